@@ -1,0 +1,71 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+/** A layer may import only the layers after it. */
+const APP_LAYERS = [
+  ['app'],
+  ['components'],
+  ['hooks'],
+  ['contexts'],
+  ['store', 'services'],
+  ['utils', 'constants', 'locales'],
+];
+const APP = APP_LAYERS.flat();
+const TOOLING = ['dev', 'test', 'bench', 'scripts'];
+
+const zones = [
+  ...APP_LAYERS.slice(1).map((target, index) => ({
+    target,
+    from: APP_LAYERS.slice(0, index + 1).flat(),
+  })),
+  { target: [...APP, 'index.tsx'], from: ['server', ...TOOLING] },
+  { target: 'server', from: [...APP, ...TOOLING] },
+  { target: 'contract', from: [...APP, 'server', ...TOOLING] },
+  { target: './server/src/*/**/*', from: './server/src/**/*routes.ts' },
+  { target: './server/src/**/*.entity.ts', from: './server/src/!(database)/**/!(*.entity).ts' },
+];
+
+export default defineConfig(
+  globalIgnores(['**/dist', 'var', '.expo', 'ios', 'android', 'expo-env.d.ts']),
+  expo,
+  typescript.configs.strict,
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The type checker covers these, at a fraction of the time.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/named': 'off',
+      'import/export': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      '@typescript-eslint/no-invalid-void-type': 'off',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['test/**'],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+    },
+  },
+  {
+    ignores: ['locales/**', 'server/src/migrations/**'],
+    rules: { 'max-lines': ['error', 300] },
+  },
+  {
+    files: APP.map((folder) => `${folder}/**`),
+    ignores: ['**/*.web.*'],
+    rules: {
+      'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'localStorage'],
+    },
+  },
+);
