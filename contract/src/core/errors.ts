@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { fieldProblemSchema } from './problems';
+
+/** Every refusal that the API gives: its HTTP status and its English message. */
+export const refusals = {
+  signed_out: [401, 'Sign in to continue'],
+  suspended: [403, 'This account is suspended'],
+  forbidden: [403, 'You are not allowed to do this'],
+  profile_required: [403, 'Set up a profile first'],
+  not_your_profile: [403, 'That profile is not one of yours'],
+  not_found: [404, 'This does not exist, or is no longer available'],
+  too_large: [413, 'That is too large to send'],
+  invalid: [422, 'Some fields need another look'],
+  malformed: [422, 'The request could not be read'],
+  too_fast: [429, 'Too many attempts. Wait a little and try again'],
+  internal: [500, 'Something went wrong on our side'],
+  unavailable: [503, 'Tarima is unavailable for a moment. Try again shortly'],
+
+  // Accounts
+  wrong_credentials: [401, 'The e-mail or the password is wrong'],
+
+  // Media
+  empty_file: [422, 'The file is empty'],
+
+  // Profiles
+  last_profile: [409, 'You need at least one profile'],
+
+  // Posts
+  stale_revision: [409, 'The post was edited after you opened it'],
+
+  // Chat
+  cannot_message: [403, "You can't message this user"],
+
+  // Moderation
+  ticket_closed: [409, 'This ticket is closed'],
+} as const satisfies Record<string, readonly [status: number, message: string]>;
+
+export type ErrorCode = keyof typeof refusals;
+
+export const apiErrorSchema = z
+  .object({
+    code: z.enum(Object.keys(refusals) as ErrorCode[]),
+    message: z.string(),
+    fields: z.record(z.string(), fieldProblemSchema).optional(),
+  })
+  .meta({ id: 'Error' });
+export type ApiErrorBody = z.infer<typeof apiErrorSchema>;

@@ -1,0 +1,8 @@
+/** What the server sends over the socket. */
+export interface ServerEvents {
+  /** The account's status or role changed: read `GET /me` again. */
+  'account:changed': () => void;
+}
+
+/** What a client sends over the socket. */
+export type ClientEvents = Record<never, never>;

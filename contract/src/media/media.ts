@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { id } from '../core';
+
+/** What it takes to draw an image, before and after it has loaded. */
+export const pictureSchema = z
+  .object({
+    id,
+    url: z.string(),
+    width: z.int(),
+    height: z.int(),
+    thumbhash: z.string(),
+    /** The main colour, as `#rrggbb`. */
+    color: z.string(),
+  })
+  .meta({ id: 'Picture' });
+export type Picture = z.infer<typeof pictureSchema>;
+
+/** The long edge, in pixels, of each size that the server keeps of an image. */
+export const PICTURE_EDGES = { small: 320, medium: 1024, full: 2048 } as const;
+export type PictureSize = keyof typeof PICTURE_EDGES;
+
+export function pictureUrl({ url }: Pick<Picture, 'url'>, size: PictureSize): string {
+  return size === 'full' ? url : `${url}${url.includes('?') ? '&' : '?'}size=${size}`;
+}
