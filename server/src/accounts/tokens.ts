@@ -1,0 +1,9 @@
+import { hash, randomBytes } from 'node:crypto';
+
+export function createToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+export function hashToken(token: string): Buffer {
+  return hash('sha256', token, 'buffer');
+}

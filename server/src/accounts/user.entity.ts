@@ -1,0 +1,36 @@
+import type { Language, User } from '@tarima/contract';
+import { Check, Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
+import { CreatedAt, Instant } from '../database/columns';
+
+@Entity('users')
+@Check('users_role_known', `role IN ('member', 'admin')`)
+@Check('users_status_known', `status IN ('active', 'suspended', 'deleted')`)
+export class UserRow {
+  @PrimaryGeneratedColumn('uuid')
+  id!: string;
+
+  @Index({ unique: true })
+  @Column('text', { nullable: true })
+  email!: string | null;
+
+  @Instant({ nullable: true })
+  email_confirmed_at!: Date | null;
+
+  @Column('text', { nullable: true })
+  password_hash!: string | null;
+
+  @Column('text', { default: 'member' })
+  role!: User['role'];
+
+  @Column('text', { default: 'active' })
+  status!: User['status'];
+
+  @Column('text', { default: 'en' })
+  language!: Language;
+
+  @Instant({ default: () => 'now()' })
+  terms_accepted_at!: Date;
+
+  @CreatedAt()
+  created_at!: Date;
+}

@@ -1,0 +1,52 @@
+import { userInfo } from 'node:os';
+import { Client, Pool, type PoolConfig } from 'pg';
+import type { Log } from '../log';
+import type { Settings } from '../settings';
+import { SetupError } from '../setup-error';
+
+/** `pg` looks for the default role in `USER`, which services and containers often lack. */
+function withDefaultRole(databaseUrl: string): string {
+  const url = new URL(databaseUrl);
+  url.username ||= process.env.PGUSER ?? userInfo().username;
+  return url.href;
+}
+
+export function connectionOptions(databaseUrl: string): PoolConfig {
+  return {
+    connectionString: withDefaultRole(databaseUrl),
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    // Our queries are short index walks on solid-state disks: compiling them only costs time.
+    options: '-c jit=off -c random_page_cost=1.1',
+  };
+}
+
+export function createPool(settings: Settings, log: Log): Pool {
+  const pool = new Pool({
+    ...connectionOptions(settings.DATABASE_URL),
+    max: settings.DATABASE_POOL_SIZE,
+    idleTimeoutMillis: 300_000,
+  });
+  // Without these listeners a cut connection would end the process. The pool opens another.
+  const report = (err: Error): void => log.warn({ err }, 'database connection lost');
+  return pool.on('error', report).on('connect', (client) => client.on('error', report));
+}
+
+/** Lends one connection of its own, or says in one line why there is none. */
+export async function withClient<Result>(
+  databaseUrl: string,
+  work: (client: Client) => Promise<Result>,
+): Promise<Result> {
+  const client = new Client(connectionOptions(databaseUrl));
+  await client.connect().catch((cause: NodeJS.ErrnoException) => {
+    throw new SetupError(
+      `Cannot reach PostgreSQL at ${new URL(databaseUrl).host} (${cause.message || cause.code}): start it, or set DATABASE_URL to its address.`,
+      { cause },
+    );
+  });
+  try {
+    return await work(client);
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,66 @@
+import { id, timestamp, type Page, type PageQuery } from '@tarima/contract';
+import type { ObjectLiteral, SelectQueryBuilder } from 'typeorm';
+import { z } from 'zod';
+import { Refusal } from '../refusal';
+
+export function writeCursor(position: unknown): string {
+  return Buffer.from(JSON.stringify(position)).toString('base64url');
+}
+
+/** A cursor comes back from outside, so it is checked like any other input. */
+export function readCursor<Schema extends z.ZodType>(
+  schema: Schema,
+  cursor: string | undefined,
+): z.output<Schema> | undefined {
+  if (!cursor) return undefined;
+  try {
+    return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw Refusal.ofField('cursor', 'invalid');
+  }
+}
+
+/** Makes a page of rows that were read with `limit + 1`: the spare one shows that more follow. */
+export function toPage<Row>(
+  rows: Row[],
+  limit: number,
+  positionOf: (row: Row) => unknown,
+): Page<Row> {
+  const items = rows.slice(0, limit);
+  const last = rows.length > limit ? items.at(-1) : undefined;
+  return { items, next_cursor: last ? writeCursor(positionOf(last)) : null };
+}
+
+export const timePosition = z.tuple([timestamp.transform((moment) => new Date(moment)), id]);
+
+interface TimeOrder<Row> {
+  readonly time?: keyof Row & string;
+  /** A uuid column that tells rows of the same moment apart. */
+  readonly tie?: keyof Row & string;
+  readonly direction?: 'ASC' | 'DESC';
+}
+
+/** Pages a query by time, newest first unless told otherwise. Its joins must not multiply rows. */
+export async function pageByTime<Row extends ObjectLiteral>(
+  query: SelectQueryBuilder<Row>,
+  { cursor, limit }: PageQuery,
+  { time = 'created_at', tie = 'id', direction = 'DESC' }: TimeOrder<Row> = {},
+): Promise<Page<Row>> {
+  const timeColumn = `${query.alias}.${time}`;
+  const tieColumn = `${query.alias}.${tie}`;
+  const position = readCursor(timePosition, cursor);
+  if (position) {
+    const [pageTime, pageTie] = position;
+    const beyond = direction === 'DESC' ? '<' : '>';
+    query.andWhere(`(${timeColumn}, ${tieColumn}) ${beyond} (:pageTime, :pageTie)`, {
+      pageTime,
+      pageTie,
+    });
+  }
+  const rows = await query
+    .orderBy(timeColumn, direction)
+    .addOrderBy(tieColumn, direction)
+    .limit(limit + 1)
+    .getMany();
+  return toPage(rows, limit, (row) => [row[time], row[tie]]);
+}

@@ -1,0 +1,9 @@
+import { accounts } from './accounts/routes';
+import type { Feature } from './feature';
+import { health } from './health/routes';
+
+// prettier-ignore
+export const features: readonly Feature[] = [
+  health,
+  accounts,
+];

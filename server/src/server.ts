@@ -1,0 +1,57 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { Context } from './context';
+import { openDatabase } from './data-source';
+import { createPool } from './database/connect';
+import { features } from './features';
+import { createApp } from './http/app';
+import { startWorker } from './jobs/worker';
+import { createLimits } from './limits/limits';
+import { createLive } from './live/live';
+import type { Ports } from './ports';
+import type { Settings } from './settings';
+import { SetupError } from './setup-error';
+
+export interface RunningServer {
+  readonly context: Context;
+  /** Stops listening, lets running requests and jobs finish, then lets go of the database. */
+  stop(): Promise<void>;
+}
+
+const SHUTDOWN_GRACE_MS = 10_000;
+/** Long enough for a 100 MB video over a slow connection. */
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
+/** Longer than the minute for which proxies commonly keep an idle connection. */
+const KEEP_ALIVE_MS = 65_000;
+
+export async function startServer(settings: Settings, ports: Ports): Promise<RunningServer> {
+  const dataSource = await openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
+  const pool = createPool(settings, ports.log);
+  const live = createLive(pool, ports.log);
+  const limits = createLimits(pool, settings);
+  const context: Context = { ...ports, settings, db: dataSource.manager, pool, limits, live };
+
+  const http = createServer(
+    { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_MS },
+    createApp(context, features),
+  );
+  live.attach(http).on('connection', (socket) => {
+    for (const feature of features) feature.onSocket?.(context, socket);
+  });
+  const jobs = features.flatMap((feature) => feature.jobs ?? []);
+  const worker = await startWorker(context, jobs);
+
+  await once(http.listen(settings.PORT, settings.HOST), 'listening').catch((cause: Error) => {
+    throw new SetupError(`${cause.message}: set HOST and PORT to a free address.`, { cause });
+  });
+
+  async function stop(): Promise<void> {
+    const impatience = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    const sweep = setInterval(() => http.closeIdleConnections(), 50);
+    await Promise.all([live.close(), worker.stop()]);
+    clearTimeout(impatience);
+    clearInterval(sweep);
+    await Promise.all([pool.end(), dataSource.destroy()]);
+  }
+  return { context, stop };
+}

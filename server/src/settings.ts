@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { SetupError } from './setup-error';
+
+const whole = z.coerce.number().int().min(0);
+
+const settingsSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  DATABASE_POOL_SIZE: whole.min(2).default(10),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin),
+  SECRET_KEY: z.string().min(32, 'use at least 32 random characters'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes('@', 'give an e-mail address'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: whole.max(65535).default(3000),
+  TRUST_PROXY: whole.default(0),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  /** Where the web app runs, if not under `/app` of `PUBLIC_URL`. */
+  WEB_APP_URL: z.url({ protocol: /^https?$/ }).optional(),
+
+  MEDIA_DIR: z.string(),
+});
+
+export type Settings = z.output<typeof settingsSchema>;
+
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  const given = Object.entries(environment).filter(([, value]) => value?.trim());
+  const result = settingsSchema.safeParse(Object.fromEntries(given), {
+    error: (issue) => (issue.input === undefined ? 'missing' : undefined),
+  });
+  if (result.success) return result.data;
+
+  const faults = result.error.issues.map(({ path, message }) => `${path.join('.')} (${message})`);
+  throw new SetupError(`Set these in the environment or in .env: ${faults.join(', ')}`);
+}
+
+/** The web app's address, with no slash at its end. */
+export function webAppUrl(settings: Settings): string {
+  return settings.WEB_APP_URL?.replace(/\/$/, '') ?? `${settings.PUBLIC_URL}/app`;
+}
