@@ -1,0 +1,2 @@
+export * from './clock-time';
+export * from './wall-clock';
