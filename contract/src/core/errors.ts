@@ -21,6 +21,19 @@ export const refusals = {
 
   // Media
   empty_file: [422, 'The file is empty'],
+  unsupported_file: [
+    422,
+    'Use a picture (JPEG, PNG, WebP, GIF, AVIF), a video (MP4, MOV, WebM) or audio (MP3, M4A, AAC, WAV, FLAC, Ogg)',
+  ],
+  unsupported_codec: [422, 'This encoding cannot be played. Export it as H.264, AAC or MP3'],
+  damaged_file: [422, 'The file is damaged or incomplete'],
+  too_many_pixels: [422, 'A picture can have up to 64 megapixels'],
+  video_too_long: [422, 'A video can last up to 3 minutes'],
+  image_too_large: [413, 'A picture can be up to 20 MB'],
+  video_too_large: [413, 'A video can be up to 100 MB'],
+  audio_too_large: [413, 'An audio file can be up to 20 MB'],
+  file_too_large: [413, 'A video can be up to 100 MB, and any other file up to 20 MB'],
+  storage_unavailable: [503, 'Files are unavailable for a moment. Try again shortly'],
 
   // Profiles
   last_profile: [409, 'You need at least one profile'],

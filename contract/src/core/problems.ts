@@ -16,6 +16,11 @@ export const problemMessages = {
   // Accounts
   bad_email: 'Enter an e-mail address such as name@example.org',
 
+  // Media
+  upload_missing: 'This file is no longer on the server. Add it again',
+  upload_in_use: 'This file is already used elsewhere. Add it again',
+  not_a_picture: 'Choose a picture',
+
   // Profiles
   bad_link: 'Enter a web address such as example.org/band',
 

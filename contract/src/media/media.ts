@@ -22,3 +22,25 @@ export type PictureSize = keyof typeof PICTURE_EDGES;
 export function pictureUrl({ url }: Pick<Picture, 'url'>, size: PictureSize): string {
   return size === 'full' ? url : `${url}${url.includes('?') ? '&' : '?'}size=${size}`;
 }
+
+const recording = { id, url: z.string(), size_bytes: z.int(), duration_s: z.int() };
+
+/** An uploaded file. Unless it is public its `url` expires, so caches key on its `id`. */
+export const mediaSchema = z
+  .discriminatedUnion('type', [
+    z.object({
+      type: z.literal('image'),
+      ...pictureSchema.shape,
+      size_bytes: z.int(),
+      duration_s: z.null(),
+    }),
+    z.object({ type: z.literal('video'), ...recording, width: z.int(), height: z.int() }),
+    z.object({ type: z.literal('audio'), ...recording }),
+  ])
+  .meta({ id: 'Media' });
+export type Media = z.infer<typeof mediaSchema>;
+
+/** The id in a file's address, which stays the same while its signature changes. */
+export function mediaIdOf(url: string): string | undefined {
+  return id.safeParse(/\/media\/([^/?#]+)(?:[?#]|$)/.exec(url)?.[1]).data;
+}
