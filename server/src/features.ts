@@ -1,11 +1,17 @@
 import { accounts } from './accounts/routes';
 import type { Feature } from './feature';
+import { follows } from './follows/routes';
 import { health } from './health/routes';
 import { media } from './media/routes';
+import { profiles } from './profiles/routes';
+import { ratings } from './ratings/routes';
 
 // prettier-ignore
 export const features: readonly Feature[] = [
   health,
   accounts,
   media,
+  profiles,
+  follows,
+  ratings,
 ];

@@ -23,9 +23,14 @@ export interface Credentials {
   readonly profileId?: string;
 }
 
-// Every request runs this, so it is one prepared statement.
+// Every request runs this, so it is one prepared statement. It picks the profile that was asked
+// for if that is the user's own, and otherwise their oldest.
 const CALLER_BY_TOKEN = `
-  SELECT s.user_id, s.id AS session_id, u.role, u.status, $2::uuid AS profile_id
+  SELECT s.user_id, s.id AS session_id, u.role, u.status, (
+    SELECT p.id FROM profiles p
+    WHERE p.user_id = s.user_id
+    ORDER BY p.id = $2 DESC, p.created_at, p.id LIMIT 1
+  ) AS profile_id
   FROM sessions s JOIN users u ON u.id = s.user_id
   WHERE s.token_hash = $1 AND u.status <> 'deleted'`;
 

@@ -1,9 +1,11 @@
 import { Foundation1799000000000 } from './1799000000000-foundation';
 import { Media1799000000200 } from './1799000000200-media';
+import { Profiles1799000000400 } from './1799000000400-profiles';
 
 // TypeORM runs these in the order of the timestamps in their names.
 // prettier-ignore
 export const migrations = [
   Foundation1799000000000,
   Media1799000000200,
+  Profiles1799000000400,
 ];
