@@ -3,10 +3,27 @@ import type { Settings } from '../settings';
 import type { MediaRow } from './media.entity';
 import { signedQuery } from './signature';
 
-type AddressColumns = Pick<MediaRow, 'id' | 'published' | 'withheld'>;
-export type PictureColumns = AddressColumns &
-  Pick<MediaRow, 'width' | 'height' | 'thumbhash' | 'color'>;
-export type MediaColumns = PictureColumns & Pick<MediaRow, 'type' | 'size_bytes' | 'duration_s'>;
+const ADDRESS_COLUMNS = ['id', 'published', 'withheld'] as const;
+const PICTURE_COLUMNS = [...ADDRESS_COLUMNS, 'width', 'height', 'thumbhash', 'color'] as const;
+const MEDIA_COLUMNS = [...PICTURE_COLUMNS, 'type', 'size_bytes', 'duration_s'] as const;
+
+type AddressColumns = Pick<MediaRow, (typeof ADDRESS_COLUMNS)[number]>;
+export type PictureColumns = Pick<MediaRow, (typeof PICTURE_COLUMNS)[number]>;
+export type MediaColumns = Pick<MediaRow, (typeof MEDIA_COLUMNS)[number]>;
+
+function jsonOf(alias: string, columns: readonly string[]): string {
+  return `json_build_object(${columns.map((name) => `'${name}', ${alias}.${name}`).join(', ')})`;
+}
+
+/** SQL for the `MediaColumns` of the media row that a query calls `alias`. */
+export function mediaJson(alias: string): string {
+  return jsonOf(alias, MEDIA_COLUMNS);
+}
+
+/** SQL for the `PictureColumns` of the picture whose id is in `idColumn`, or for null. */
+export function pictureJson(idColumn: string): string {
+  return `(SELECT ${jsonOf('picture', PICTURE_COLUMNS)} FROM media picture WHERE picture.id = ${idColumn})`;
+}
 
 export function isPublic({ published, withheld }: AddressColumns): boolean {
   return published && !withheld;
