@@ -4,6 +4,7 @@ export * from './events';
 export * from './links';
 export * from './media';
 export * from './money';
+export * from './notifications';
 export * from './profiles';
 export * from './routes';
 export * from './time';

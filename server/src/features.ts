@@ -1,8 +1,10 @@
 import { accounts } from './accounts/routes';
+import { blocks } from './blocks/routes';
 import type { Feature } from './feature';
 import { follows } from './follows/routes';
 import { health } from './health/routes';
 import { media } from './media/routes';
+import { notifications } from './notifications/routes';
 import { profiles } from './profiles/routes';
 import { ratings } from './ratings/routes';
 
@@ -14,4 +16,6 @@ export const features: readonly Feature[] = [
   profiles,
   follows,
   ratings,
+  blocks,
+  notifications,
 ];

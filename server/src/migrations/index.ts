@@ -1,6 +1,8 @@
 import { Foundation1799000000000 } from './1799000000000-foundation';
 import { Media1799000000200 } from './1799000000200-media';
 import { Profiles1799000000400 } from './1799000000400-profiles';
+import { Blocks1799000000450 } from './1799000000450-blocks';
+import { Notifications1799000000900 } from './1799000000900-notifications';
 
 // TypeORM runs these in the order of the timestamps in their names.
 // prettier-ignore
@@ -8,4 +10,6 @@ export const migrations = [
   Foundation1799000000000,
   Media1799000000200,
   Profiles1799000000400,
+  Blocks1799000000450,
+  Notifications1799000000900,
 ];
