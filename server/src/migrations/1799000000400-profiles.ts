@@ -8,6 +8,8 @@ export class Profiles1799000000400 extends ForwardMigration {
       type text NOT NULL,
       display_name text NOT NULL,
       bio text NOT NULL DEFAULT '',
+      avatar_id uuid REFERENCES media ON DELETE SET NULL,
+      cover_id uuid REFERENCES media ON DELETE SET NULL,
       city text NOT NULL DEFAULT '',
       town_id integer,
       time_zone text,
@@ -38,6 +40,29 @@ export class Profiles1799000000400 extends ForwardMigration {
       CONSTRAINT profiles_position_on_earth CHECK (abs(lat) <= 90 AND abs(lng) <= 180)
     );
     CREATE UNIQUE INDEX ON profiles (user_id, type);
+    CREATE INDEX ON profiles (avatar_id) WHERE avatar_id IS NOT NULL;
+    CREATE INDEX ON profiles (cover_id) WHERE cover_id IS NOT NULL;
+    CREATE TRIGGER count_media_uses AFTER INSERT OR DELETE OR UPDATE OF avatar_id, cover_id ON profiles
+      FOR EACH ROW EXECUTE FUNCTION count_media_uses('avatar_id', 'cover_id');
+
+    CREATE FUNCTION hide_profiles() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      UPDATE profiles SET hidden = (NEW.status <> 'active') WHERE user_id = NEW.id;
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER hide_profiles AFTER UPDATE OF status ON users
+      FOR EACH ROW WHEN (OLD.status <> NEW.status) EXECUTE FUNCTION hide_profiles();
+
+    CREATE TABLE profile_photos (
+      profile_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
+      position smallint NOT NULL,
+      media_id uuid NOT NULL REFERENCES media ON DELETE CASCADE,
+      PRIMARY KEY (profile_id, position),
+      CONSTRAINT profile_photos_count CHECK (position BETWEEN 0 AND 7)
+    );
+    CREATE INDEX ON profile_photos (media_id);
+    CREATE TRIGGER count_media_uses AFTER INSERT OR DELETE OR UPDATE OF media_id ON profile_photos
+      FOR EACH ROW EXECUTE FUNCTION count_media_uses('media_id');
 
     CREATE TABLE follows (
       follower_profile_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,

@@ -2,6 +2,7 @@ import { PROFILE_TYPES, type ProfileType } from '@tarima/contract';
 import { Check, Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { UserRow } from '../accounts/user.entity';
 import { CreatedAt, oneOf } from '../database/columns';
+import { MediaRow } from '../media/media.entity';
 
 @Entity('profiles')
 @Index(['user_id', 'type'], { unique: true })
@@ -27,6 +28,16 @@ export class ProfileRow {
 
   @Column('text', { default: '' })
   bio!: string;
+
+  @Index({ where: 'avatar_id IS NOT NULL' })
+  @Column('uuid', { nullable: true })
+  @ForeignKey(() => MediaRow, { onDelete: 'SET NULL' })
+  avatar_id!: string | null;
+
+  @Index({ where: 'cover_id IS NOT NULL' })
+  @Column('uuid', { nullable: true })
+  @ForeignKey(() => MediaRow, { onDelete: 'SET NULL' })
+  cover_id!: string | null;
 
   @Column('text', { default: '' })
   city!: string;
@@ -69,14 +80,14 @@ export class ProfileRow {
   @Column('jsonb', { default: {} })
   details!: object;
 
-  /** True while its owner is suspended. */
-  @Column('boolean', { default: false })
-  hidden!: boolean;
-
   @CreatedAt()
   created_at!: Date;
 
-  // Triggers on ratings and follows keep the rest.
+  // Triggers on users, ratings and follows keep the rest.
+
+  /** True while its owner is suspended. */
+  @Column('boolean', { default: false })
+  hidden!: boolean;
 
   @Column('double precision', { default: 0 })
   rating_avg!: number;

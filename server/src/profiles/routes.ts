@@ -1,4 +1,8 @@
 import { defineFeature } from '../feature';
+import { ProfilePhotoRow } from './profile-photo.entity';
 import { ProfileRow } from './profile.entity';
 
-export const profiles = defineFeature({}, { entities: [ProfileRow], handlers: () => ({}) });
+export const profiles = defineFeature(
+  {},
+  { entities: [ProfileRow, ProfilePhotoRow], handlers: () => ({}) },
+);
