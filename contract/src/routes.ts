@@ -1,8 +1,10 @@
 import { healthRoutes } from './core';
+import { townRoutes } from './towns';
 
 /** Every HTTP route. The server's checks, the app's client and the OpenAPI document derive from it. */
 export const routes = {
   ...healthRoutes,
+  ...townRoutes,
 };
 
 export type Routes = typeof routes;

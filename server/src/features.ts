@@ -7,6 +7,7 @@ import { media } from './media/routes';
 import { notifications } from './notifications/routes';
 import { profiles } from './profiles/routes';
 import { ratings } from './ratings/routes';
+import { towns } from './towns/routes';
 
 // prettier-ignore
 export const features: readonly Feature[] = [
@@ -18,4 +19,5 @@ export const features: readonly Feature[] = [
   ratings,
   blocks,
   notifications,
+  towns,
 ];

@@ -1,5 +1,6 @@
 import { Foundation1799000000000 } from './1799000000000-foundation';
 import { Media1799000000200 } from './1799000000200-media';
+import { Towns1799000000300 } from './1799000000300-towns';
 import { Profiles1799000000400 } from './1799000000400-profiles';
 import { Blocks1799000000450 } from './1799000000450-blocks';
 import { Notifications1799000000900 } from './1799000000900-notifications';
@@ -12,4 +13,5 @@ export const migrations = [
   Profiles1799000000400,
   Blocks1799000000450,
   Notifications1799000000900,
+  Towns1799000000300,
 ];

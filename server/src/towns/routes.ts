@@ -1,0 +1,22 @@
+import { townRoutes } from '@tarima/contract';
+import { defineFeature } from '../feature';
+import { found } from '../refusal';
+import { nearestTown } from './nearest-town';
+import { presentTown } from './present';
+import { suggestTowns } from './suggest-towns';
+import { TownRow } from './town.entity';
+
+export const towns = defineFeature(townRoutes, {
+  entities: [TownRow],
+  handlers: ({ db, pool }) => ({
+    suggestTowns: async ({ query }) => ({
+      items: await suggestTowns(pool, query),
+      next_cursor: null,
+    }),
+    getNearestTown: async ({ query }) => {
+      const town = await nearestTown(db, query);
+      return { town: town && presentTown(town) };
+    },
+    getTown: async ({ params }) => presentTown(found(await db.findOneBy(TownRow, params))),
+  }),
+});
