@@ -10,7 +10,10 @@ export default defineConfig({
     expect: { requireAssertions: true, poll: { timeout: 20_000 } },
     silent: 'passed-only',
     projects: [
-      { extends: true, test: { name: 'rules', include: ['test/{contract,utils}/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: { name: 'rules', include: ['test/{contract,scripts,utils}/**/*.test.ts'] },
+      },
       {
         extends: true,
         test: {

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { DatabaseError, escapeIdentifier } from 'pg';
 import { withClient } from '../server/src/database/connect';
 import { SetupError } from '../server/src/setup-error';
@@ -10,6 +11,10 @@ export function databaseUrl(name?: string): string {
   const url = new URL(process.env.DATABASE_URL ?? DEFAULT_URL);
   if (name) url.pathname = name;
   return url.href;
+}
+
+export function scratchDatabaseUrl(): string {
+  return databaseUrl(`tarima_test_${randomBytes(6).toString('hex')}`);
 }
 
 function nameOf(url: string): string {

@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import assert from 'node:assert/strict';
 import { fillPath, routes } from '@tarima/contract';
 
 /** Calls a declared route over HTTP, and holds a successful answer to the contract. */
@@ -17,7 +17,7 @@ async function send(url, route, { params, query = {}, body, headers } = {}) {
   const answersJson = response.headers.get('Content-Type')?.includes('json');
   const answer = answersJson ? await response.json() : await response.text();
   // Parsing drops undeclared fields, so a field that leaks makes the two differ.
-  if (response.ok && route.output) expect(answer).toEqual(route.output.parse(answer));
+  if (response.ok && route.output) assert.deepEqual(answer, route.output.parse(answer));
   return { status: response.status, headers: response.headers, body: answer };
 }
 

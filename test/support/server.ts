@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, inject } from 'vitest';
-import { createDatabase, databaseUrl, dropDatabase } from '../../dev/databases';
+import { createDatabase, dropDatabase, scratchDatabaseUrl } from '../../dev/databases';
 import { freePort } from '../../dev/free-port';
 import { openSession } from '../../server/src/accounts/sessions';
 import { UserRow } from '../../server/src/accounts/user.entity';
@@ -19,7 +19,7 @@ import { apiClient } from './client';
  */
 export async function testServer({ env = {}, ports = {} } = {}) {
   const shared = {
-    DATABASE_URL: databaseUrl(`tarima_test_${randomBytes(6).toString('hex')}`),
+    DATABASE_URL: scratchDatabaseUrl(),
     DATABASE_POOL_SIZE: '6',
     SECRET_KEY: randomBytes(32).toString('hex'),
     SMTP_URL: `smtp://127.0.0.1:${await freePort()}`,

@@ -1,0 +1,44 @@
+import { rm } from 'node:fs/promises';
+import { build, type Metafile } from 'esbuild';
+import { OFFLINE_EXPO, runTool } from '../../dev/tools';
+
+export async function bundleServer(folder = 'dist/server'): Promise<Metafile> {
+  await rm(folder, { recursive: true, force: true });
+  const { metafile } = await build({
+    entryPoints: { main: 'server/src/main.ts' },
+    outdir: folder,
+    tsconfig: 'server/tsconfig.json',
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    bundle: true,
+    // Libraries stay in node_modules. The contract is TypeScript source, so it comes along.
+    packages: 'external',
+    alias: { '@tarima/contract': './contract/src/index.ts' },
+    // TypeORM knows entities and migrations by their class names.
+    keepNames: true,
+    sourcemap: true,
+    metafile: true,
+  });
+  return metafile;
+}
+
+/** The web app as the server serves it: under `/app`, calling the origin that it came from. */
+export function bundleWeb(folder = 'dist/web', flags: string[] = []): Promise<void> {
+  return runTool('expo', ['export', '--platform=web', `--output-dir=${folder}`, ...flags], {
+    ...OFFLINE_EXPO,
+    WEB_BASE_PATH: '/app',
+    EXPO_PUBLIC_API_URL: undefined,
+    // Our commands have read .env already, and Expo would bring the phones' address back from it.
+    EXPO_NO_DOTENV: '1',
+  });
+}
+
+export function bundlePhone(
+  platform: 'ios' | 'android',
+  folder: string,
+  flags: string[],
+): Promise<void> {
+  const target = [`--platform=${platform}`, `--output-dir=${folder}`];
+  return runTool('expo', ['export', ...target, ...flags], OFFLINE_EXPO);
+}
