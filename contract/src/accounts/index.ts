@@ -1,1 +1,4 @@
+export * from './about';
+export * from './credentials';
+export * from './routes';
 export * from './user';

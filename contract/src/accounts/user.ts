@@ -9,6 +9,9 @@ export const userSchema = z
     id,
     email: z.string().nullable(),
     email_confirmed: z.boolean(),
+    /** A new address that waits for its code. */
+    pending_email: z.string().nullable(),
+    /** Holds `email` when the account has a password. */
     auth_providers: z.array(z.enum(['email', ...SOCIAL_PROVIDERS])),
     role: z.enum(['member', 'admin']),
     status: z.enum(['active', 'suspended', 'deleted']),
@@ -18,3 +21,6 @@ export const userSchema = z
   })
   .meta({ id: 'User' });
 export type User = z.infer<typeof userSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema }).meta({ id: 'Session' });
+export type Session = z.infer<typeof sessionSchema>;

@@ -1,4 +1,4 @@
-import { hash, randomBytes } from 'node:crypto';
+import { createHmac, hash, randomBytes } from 'node:crypto';
 
 export function createToken(): string {
   return randomBytes(32).toString('base64url');
@@ -6,4 +6,9 @@ export function createToken(): string {
 
 export function hashToken(token: string): Buffer {
   return hash('sha256', token, 'buffer');
+}
+
+/** A hash that only a holder of `key` can make, or try guesses against. */
+export function keyedHash(key: string, text: string): Buffer {
+  return createHmac('sha256', key).update(text).digest();
 }

@@ -16,6 +16,10 @@ export class UserRow {
   @Instant({ nullable: true })
   email_confirmed_at!: Date | null;
 
+  /** Takes the place of `email` once it is confirmed. */
+  @Column('text', { nullable: true })
+  pending_email!: string | null;
+
   @Column('text', { nullable: true })
   password_hash!: string | null;
 
