@@ -8,6 +8,7 @@ export * from './money';
 export * from './notifications';
 export * from './profiles';
 export * from './routes';
+export * from './social';
 export * from './search';
 export * from './time';
 export * from './towns';

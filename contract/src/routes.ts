@@ -1,9 +1,11 @@
+import { accountRoutes } from './accounts';
 import { healthRoutes } from './core';
 import { townRoutes } from './towns';
 
 /** Every HTTP route. The server's checks, the app's client and the OpenAPI document derive from it. */
 export const routes = {
   ...healthRoutes,
+  ...accountRoutes,
   ...townRoutes,
 };
 

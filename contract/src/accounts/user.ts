@@ -22,5 +22,7 @@ export const userSchema = z
   .meta({ id: 'User' });
 export type User = z.infer<typeof userSchema>;
 
-export const sessionSchema = z.object({ token: z.string(), user: userSchema }).meta({ id: 'Session' });
+export const sessionSchema = z
+  .object({ token: z.string(), user: userSchema })
+  .meta({ id: 'Session' });
 export type Session = z.infer<typeof sessionSchema>;

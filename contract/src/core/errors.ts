@@ -18,6 +18,18 @@ export const refusals = {
 
   // Accounts
   wrong_credentials: [401, 'The e-mail or the password is wrong'],
+  email_taken: [409, 'An account already uses this e-mail address'],
+  email_required: [409, 'Add an e-mail address first'],
+  nothing_to_confirm: [409, 'No e-mail address is waiting to be confirmed'],
+  last_sign_in_method: [409, 'Add another way to sign in before you remove this one'],
+  social_denied: [403, 'You did not give Tarima permission, so nothing has changed'],
+  social_unavailable: [503, 'That service is not answering. Try again later, or use another'],
+  social_expired: [409, 'This sign-in has expired. Start it again'],
+  social_taken: [409, 'That social account is linked to another Tarima account'],
+  social_already_linked: [
+    409,
+    'Another account of that service is linked already. Unlink it first',
+  ],
 
   // Media
   empty_file: [422, 'The file is empty'],

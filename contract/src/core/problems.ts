@@ -15,6 +15,11 @@ export const problemMessages = {
 
   // Accounts
   bad_email: 'Enter an e-mail address such as name@example.org',
+  email_taken: 'An account already uses this address',
+  same_email: 'This is your address already',
+  wrong_password: 'The password is wrong',
+  bad_code: 'Enter the {{limit}} digits from the e-mail',
+  wrong_code: 'This code is wrong or has expired',
 
   // Media
   upload_missing: 'This file is no longer on the server. Add it again',

@@ -5,6 +5,15 @@ const HOUR = 3600;
 export const rates = {
   sign_up: { calls: 200, seconds: HOUR },
   sign_in: { calls: 300, seconds: 15 * MINUTE },
+  social_sign_in: { calls: 600, seconds: 15 * MINUTE },
+  provider_callback: { calls: 600, seconds: MINUTE },
+  account_write: { calls: 120, seconds: HOUR },
+  email_change: { calls: 10, seconds: 24 * HOUR },
+  // These four are counted for each e-mail address.
+  password_guess: { calls: 10, seconds: 15 * MINUTE },
+  password_guess_anywhere: { calls: 100, seconds: HOUR },
+  code_mail: { calls: 6, seconds: HOUR },
+  code_guess: { calls: 30, seconds: 24 * HOUR },
 
   profile_write: { calls: 600, seconds: HOUR },
 

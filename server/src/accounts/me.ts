@@ -11,7 +11,11 @@ export async function getMe({ db }: Context, caller: Caller): Promise<Me> {
   return { user: await presentUser(db, await db.findOneByOrFail(UserRow, { id: caller.user_id })) };
 }
 
-export function updateMe(db: EntityManager, caller: Caller, changes: Partial<UserRow>): Promise<User> {
+export function updateMe(
+  db: EntityManager,
+  caller: Caller,
+  changes: Partial<UserRow>,
+): Promise<User> {
   return transaction(db, async (tx) => {
     const user = await lockCaller(tx, caller);
     return presentUser(tx, await updateUser(tx, user, changes));

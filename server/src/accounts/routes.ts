@@ -4,7 +4,13 @@ import { getAbout } from './about';
 import { changeEmail, confirmEmail, resendEmailCode } from './email';
 import { IdentityRow } from './identity.entity';
 import { MailedCodeRow } from './mailed-code.entity';
-import { confirmationMail, emailChangeMail, linkMail, passwordChangedMail, resetMail } from './mails';
+import {
+  confirmationMail,
+  emailChangeMail,
+  linkMail,
+  passwordChangedMail,
+  resetMail,
+} from './mails';
 import { getMe, updateMe } from './me';
 import { changePassword, confirmReset, requestReset } from './new-password';
 import { SessionRow } from './session.entity';

@@ -26,7 +26,11 @@ export async function register(
   });
 }
 
-export async function signIn({ db, limits }: Context, login: Login, source: string): Promise<Session> {
+export async function signIn(
+  { db, limits }: Context,
+  login: Login,
+  source: string,
+): Promise<Session> {
   const known = await db.findOneBy(UserRow, { email: login.email });
   const isRight = await isRightPassword(limits, known?.password_hash, { ...login, source });
   if (!known?.password_hash || !isRight) throw new Refusal('wrong_credentials');
