@@ -1,4 +1,5 @@
 import { Foundation1799000000000 } from './1799000000000-foundation';
+import { Accounts1799000000100 } from './1799000000100-accounts';
 import { Media1799000000200 } from './1799000000200-media';
 import { Towns1799000000300 } from './1799000000300-towns';
 import { Profiles1799000000400 } from './1799000000400-profiles';
@@ -9,6 +10,7 @@ import { Notifications1799000000900 } from './1799000000900-notifications';
 // prettier-ignore
 export const migrations = [
   Foundation1799000000000,
+  Accounts1799000000100,
   Media1799000000200,
   Profiles1799000000400,
   Blocks1799000000450,
