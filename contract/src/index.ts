@@ -12,3 +12,4 @@ export * from './social';
 export * from './search';
 export * from './time';
 export * from './towns';
+export * from './vocabulary';

@@ -48,6 +48,9 @@ export const refusals = {
   storage_unavailable: [503, 'Files are unavailable for a moment. Try again shortly'],
 
   // Profiles
+  type_taken: [409, 'You already have a profile of this type'],
+  own_profile: [403, "You can't follow or rate your own profiles"],
+  cannot_reach: [403, "You can't follow or rate this user"],
   last_profile: [409, 'You need at least one profile'],
 
   // Posts

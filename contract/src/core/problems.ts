@@ -27,6 +27,8 @@ export const problemMessages = {
   not_a_picture: 'Choose a picture',
 
   // Profiles
+  bad_phone: 'Enter a phone number such as +34 944 12 34 56',
+  hours_overlap: 'These times overlap',
   bad_link: 'Enter a web address such as example.org/band',
 
   // Money

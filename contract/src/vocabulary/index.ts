@@ -1,0 +1,6 @@
+export * from './broader';
+export * from './genres';
+export * from './instruments';
+export * from './subjects';
+export * from './term';
+export * from './type-names';

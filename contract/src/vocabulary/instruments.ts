@@ -1,0 +1,82 @@
+import type { Vocabulary } from './term';
+
+/** Instruments and voices, the most played first. */
+export const INSTRUMENTS = {
+  vocals: ['Vocals', 'Voz', 'voice', 'singer', 'singing', 'vocalist', 'cantante', 'canto'],
+  guitar: ['Guitar', 'Guitarra', 'guitarist', 'guitarrista'],
+  bass: ['Bass', 'Bajo', 'bassist', 'bajista'],
+  drums: ['Drums', 'Batería', 'drum kit', 'drummer', 'baterista'],
+  piano: ['Piano', 'Piano', 'pianist', 'pianista'],
+  keyboards: ['Keyboards', 'Teclados', 'keys', 'keyboardist', 'teclista'],
+  violin: ['Violin', 'Violín', 'fiddle', 'violinist', 'violinista'],
+  saxophone: ['Saxophone', 'Saxofón', 'sax', 'saxo', 'saxophonist', 'saxofonista'],
+  trumpet: ['Trumpet', 'Trompeta', 'trumpeter', 'trompetista'],
+  percussion: ['Percussion', 'Percusión', 'percussionist', 'percusionista'],
+
+  electric_guitar: ['Electric guitar', 'Guitarra eléctrica'],
+  acoustic_guitar: ['Acoustic guitar', 'Guitarra acústica'],
+  classical_guitar: ['Classical guitar', 'Guitarra clásica', 'spanish guitar', 'guitarra española'],
+  flamenco_guitar: ['Flamenco guitar', 'Guitarra flamenca', 'tocaor', 'tocaora'],
+  ukulele: ['Ukulele', 'Ukelele'],
+  banjo: ['Banjo', 'Banjo'],
+  mandolin: ['Mandolin', 'Mandolina'],
+  bandurria: ['Bandurria', 'Bandurria'],
+  lute: ['Lute', 'Laúd'],
+  timple: ['Timple', 'Timple'],
+  harp: ['Harp', 'Arpa', 'harpist', 'arpista'],
+  viola: ['Viola', 'Viola', 'violist', 'violista'],
+  cello: ['Cello', 'Violonchelo', 'chelo', 'cellist', 'chelista', 'violonchelista'],
+  double_bass: ['Double bass', 'Contrabajo', 'upright bass', 'contrabajista'],
+
+  flute: ['Flute', 'Flauta travesera', 'flauta', 'flautist', 'flautista'],
+  recorder: ['Recorder', 'Flauta dulce'],
+  clarinet: ['Clarinet', 'Clarinete', 'clarinettist', 'clarinetista'],
+  oboe: ['Oboe', 'Oboe', 'oboist', 'oboísta'],
+  bassoon: ['Bassoon', 'Fagot', 'fagotista'],
+  harmonica: ['Harmonica', 'Armónica'],
+  bagpipes: ['Bagpipes', 'Gaita', 'piper', 'gaitero', 'gaitera'],
+  dulzaina: ['Dulzaina', 'Dulzaina', 'dolçaina', 'gralla'],
+  txistu: ['Txistu', 'Txistu', 'chistu'],
+  trombone: ['Trombone', 'Trombón', 'trombonist', 'trombonista'],
+  french_horn: ['French horn', 'Trompa', 'trompista'],
+  cornet: ['Cornet', 'Corneta'],
+  euphonium: ['Euphonium', 'Bombardino'],
+  tuba: ['Tuba', 'Tuba', 'sousaphone', 'sousafón'],
+
+  synthesizer: ['Synthesizer', 'Sintetizador', 'synth', 'sinte'],
+  organ: ['Organ', 'Órgano', 'organist', 'organista'],
+  accordion: ['Accordion', 'Acordeón', 'acordeonista', 'trikitixa'],
+  turntables: ['Turntables', 'Platos de DJ', 'decks', 'giradiscos'],
+
+  cajon: ['Cajón', 'Cajón'],
+  congas: ['Congas and bongos', 'Congas y bongos'],
+  snare_drum: ['Snare drum', 'Caja'],
+  bass_drum: ['Bass drum', 'Bombo'],
+  marimba: ['Marimba and vibraphone', 'Marimba y vibráfono', 'xylophone', 'xilófono'],
+  castanets: ['Castanets', 'Castañuelas'],
+  tambourine: ['Tambourine', 'Pandereta'],
+
+  soprano: ['Soprano', 'Soprano'],
+  mezzo_soprano: ['Mezzo-soprano', 'Mezzosoprano'],
+  contralto: ['Contralto', 'Contralto'],
+  tenor: ['Tenor', 'Tenor'],
+  baritone: ['Baritone', 'Barítono'],
+  bass_voice: ['Bass voice', 'Voz de bajo'],
+  backing_vocals: ['Backing vocals', 'Coros', 'corista'],
+  cante: ['Flamenco singing', 'Cante flamenco', 'cantaor', 'cantaora'],
+  mc: ['MC', 'MC', 'rapper', 'rapero', 'rapera'],
+} as const satisfies Vocabulary;
+
+/** What a shop stocks or a luthier works on. */
+// prettier-ignore
+export const INSTRUMENT_FAMILIES = {
+  guitars: ['Guitars and basses', 'Guitarras y bajos', 'guitar', 'guitarra', 'bass', 'bajo'],
+  bowed: ['Bowed strings', 'Cuerda frotada', 'violin', 'viola', 'cello', 'violonchelo', 'contrabajo'],
+  keyboards: ['Pianos and keyboards', 'Pianos y teclados', 'piano', 'keyboard', 'teclado'],
+  drums: ['Drums and percussion', 'Batería y percusión', 'drums', 'batería', 'percussion', 'percusión'],
+  woodwind: ['Woodwind', 'Viento madera', 'saxophone', 'saxofón', 'clarinet', 'clarinete', 'flute', 'flauta'],
+  brass: ['Brass', 'Viento metal', 'trumpet', 'trompeta', 'trombone', 'trombón', 'tuba'],
+  traditional: ['Traditional', 'Tradicionales'],
+  amplifiers: ['Amps and effects', 'Amplificadores y efectos', 'amplifier', 'ampli', 'pedal'],
+  pro_audio: ['Studio, PA and DJ', 'Estudio, sonido y DJ', 'microphone', 'micrófono'],
+} as const satisfies Vocabulary;
