@@ -1,11 +1,13 @@
 import { accountRoutes } from './accounts';
 import { healthRoutes } from './core';
+import { mediaRoutes } from './media';
 import { townRoutes } from './towns';
 
 /** Every HTTP route. The server's checks, the app's client and the OpenAPI document derive from it. */
 export const routes = {
   ...healthRoutes,
   ...accountRoutes,
+  ...mediaRoutes,
   ...townRoutes,
 };
 

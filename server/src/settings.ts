@@ -41,6 +41,14 @@ const settingsSchema = z.object({
   INSTAGRAM_PLATFORMS: platforms,
 
   MEDIA_DIR: z.string(),
+  /** Keeps files in an S3-compatible bucket. `MEDIA_DIR` then holds only uploads in progress. */
+  S3_URL: z
+    .url()
+    .regex(
+      /^https?:\/\/[^:/]+:[^@/]+@[^/]+\/[\w.-]+\/?(\?|$)/,
+      'give https://ACCESS_KEY:SECRET@host/bucket, with the secret percent-encoded',
+    )
+    .optional(),
 });
 
 export type Settings = z.output<typeof settingsSchema>;

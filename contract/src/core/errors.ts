@@ -45,6 +45,7 @@ export const refusals = {
   video_too_large: [413, 'A video can be up to 100 MB'],
   audio_too_large: [413, 'An audio file can be up to 20 MB'],
   file_too_large: [413, 'A video can be up to 100 MB, and any other file up to 20 MB'],
+  bad_range: [416, 'The file has no such range of bytes'],
   storage_unavailable: [503, 'Files are unavailable for a moment. Try again shortly'],
 
   // Profiles

@@ -15,9 +15,11 @@ export const pictureSchema = z
   .meta({ id: 'Picture' });
 export type Picture = z.infer<typeof pictureSchema>;
 
+export const PICTURE_SIZES = ['small', 'medium', 'full'] as const;
+export type PictureSize = (typeof PICTURE_SIZES)[number];
+
 /** The long edge, in pixels, of each size that the server keeps of an image. */
 export const PICTURE_EDGES = { small: 320, medium: 1024, full: 2048 } as const;
-export type PictureSize = keyof typeof PICTURE_EDGES;
 
 export function pictureUrl({ url }: Pick<Picture, 'url'>, size: PictureSize): string {
   return size === 'full' ? url : `${url}${url.includes('?') ? '&' : '?'}size=${size}`;

@@ -1,0 +1,60 @@
+import { stat } from 'node:fs/promises';
+import { MEDIA_LIMITS, PICTURE_EDGES, PICTURE_SIZES } from '@tarima/contract';
+import sharp, { type Sharp } from 'sharp';
+import { rgbaToThumbHash } from 'thumbhash';
+import { Refusal } from '../refusal';
+import type { CleanedFile } from './cleaned-file';
+
+const JPEG_QUALITY = 82;
+/** The most that ThumbHash takes. */
+const THUMBNAIL_EDGE = 100;
+
+// Each upload is read once, so a cache would only hold on to memory and to deleted files.
+sharp.cache(false);
+
+function shrink(image: Sharp, edge: number): Sharp {
+  return image.resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
+}
+
+/** Decodes once, to bare upright pixels, and gives a way to start from them again and again. */
+async function decode(path: string): Promise<() => Sharp> {
+  const { width, height } = await sharp(path, { limitInputPixels: false }).metadata();
+  if (width * height > MEDIA_LIMITS.image.pixels) throw new Refusal('too_many_pixels');
+
+  // Some phones write JPEGs that raise harmless warnings.
+  const upright = sharp(path, { failOn: 'error' }).autoOrient().flatten({ background: 'white' });
+  const { data, info } = await shrink(upright, PICTURE_EDGES.full)
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const raw = { width: info.width, height: info.height, channels: info.channels };
+  return () => sharp(data, { raw });
+}
+
+async function placeholderOf(image: Sharp): Promise<{ thumbhash: string; color: string }> {
+  const { data, info } = await shrink(image, THUMBNAIL_EDGE)
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const { dominant } = await sharp(data, { raw: info }).stats();
+  return {
+    thumbhash: Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64'),
+    color: `#${Buffer.from([dominant.r, dominant.g, dominant.b]).toString('hex')}`,
+  };
+}
+
+export async function cleanImage(original: string): Promise<CleanedFile> {
+  const pixels = await decode(original);
+  const sizes = PICTURE_SIZES.map((size) => ({ size, path: `${original}.${size}` }));
+  const [placeholder] = await Promise.all([
+    placeholderOf(pixels()),
+    ...sizes.map(({ size, path }) =>
+      shrink(pixels(), PICTURE_EDGES[size]).jpeg({ quality: JPEG_QUALITY }).toFile(path),
+    ),
+  ]);
+  const { width, height } = await pixels().metadata();
+  const { size: size_bytes } = await stat(`${original}.full`);
+  return {
+    facts: { type: 'image', content_type: 'image/jpeg', size_bytes, width, height, ...placeholder },
+    sizes,
+  };
+}
