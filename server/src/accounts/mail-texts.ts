@@ -22,6 +22,10 @@ const en = {
     subject: 'Your e-mail address is about to change',
     body: 'Someone signed in to your Tarima account asked to move it to another address. It moves as soon as that address is confirmed.',
   },
+  provider_linked: {
+    subject: 'There is a new way to sign in to your account',
+    body: 'A social account was linked to your Tarima account. You can see it, and unlink it, in Settings.',
+  },
   ifNotYou: (support: string): string =>
     `If it was not you, reset your password from the sign-in screen now, or write to ${support}.`,
 };
@@ -47,6 +51,10 @@ const es: typeof en = {
   email_change: {
     subject: 'Tu dirección de correo va a cambiar',
     body: 'Alguien ha pedido desde tu cuenta de Tarima pasarla a otra dirección. El cambio se hará en cuanto se confirme esa dirección.',
+  },
+  provider_linked: {
+    subject: 'Hay una nueva forma de entrar en tu cuenta',
+    body: 'Se ha vinculado una cuenta social a tu cuenta de Tarima. Puedes verla, y desvincularla, en Ajustes.',
   },
   ifNotYou: (support) =>
     `Si no has sido tú, restablece ahora tu contraseña desde la pantalla de acceso o escribe a ${support}.`,

@@ -19,7 +19,7 @@ function codeMail(purpose: CodePurpose, to: (user: UserRow) => string | null): M
   });
 }
 
-function warningMail(event: 'password_changed' | 'email_change'): MailJob {
+function warningMail(event: 'password_changed' | 'email_change' | 'provider_linked'): MailJob {
   return defineMail({
     name: `mail_${event}`,
     write({ settings }, user) {
@@ -39,3 +39,4 @@ export const resetMail = codeMail('reset', (user) => user.email);
 export const linkMail = codeMail('link', (user) => user.email);
 export const passwordChangedMail = warningMail('password_changed');
 export const emailChangeMail = warningMail('email_change');
+export const providerLinkedMail = warningMail('provider_linked');

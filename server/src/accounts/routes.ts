@@ -7,7 +7,6 @@ import { MailedCodeRow } from './mailed-code.entity';
 import {
   confirmationMail,
   emailChangeMail,
-  linkMail,
   passwordChangedMail,
   resetMail,
 } from './mails';
@@ -20,7 +19,7 @@ import { UserRow } from './user.entity';
 
 export const accounts = defineFeature(accountRoutes, {
   entities: [UserRow, SessionRow, IdentityRow, MailedCodeRow],
-  jobs: [confirmationMail, resetMail, linkMail, passwordChangedMail, emailChangeMail],
+  jobs: [confirmationMail, resetMail, passwordChangedMail, emailChangeMail],
   onSocket: dropIfSignedOut,
   handlers(context) {
     const { db, live, settings } = context;

@@ -1,4 +1,5 @@
 import type { Language, Session } from '@tarima/contract';
+import type { EntityManager } from 'typeorm';
 import type { Context } from '../context';
 import { transaction } from '../database/transaction';
 import { queueMail } from '../mail/queue';
@@ -26,20 +27,26 @@ export async function register(
   });
 }
 
-export async function signIn(
+/** Runs `work` on the locked account if the password is right, and otherwise gives null. */
+export async function withPassword<Result>(
   { db, limits }: Context,
-  login: Login,
-  source: string,
-): Promise<Session> {
-  const known = await db.findOneBy(UserRow, { email: login.email });
-  const isRight = await isRightPassword(limits, known?.password_hash, { ...login, source });
-  if (!known?.password_hash || !isRight) throw new Refusal('wrong_credentials');
+  guess: Login & { source: string },
+  work: (tx: EntityManager, user: UserRow) => Promise<Result>,
+): Promise<Result | null> {
+  const known = await db.findOneBy(UserRow, { email: guess.email });
+  const isRight = await isRightPassword(limits, known?.password_hash, guess);
+  if (!known?.password_hash || !isRight) return null;
 
   const { id, password_hash } = known;
   return transaction(db, async (tx) => {
     // A reset may have replaced the password while it was being checked.
     const user = await lockUser(tx, { id, password_hash });
-    if (!user) throw new Refusal('wrong_credentials');
-    return signInAs(tx, user);
+    return user && work(tx, user);
   });
+}
+
+export async function signIn(context: Context, login: Login, source: string): Promise<Session> {
+  const session = await withPassword(context, { ...login, source }, signInAs);
+  if (!session) throw new Refusal('wrong_credentials');
+  return session;
 }

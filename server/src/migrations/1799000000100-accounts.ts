@@ -25,5 +25,11 @@ export class Accounts1799000000100 extends ForwardMigration {
     );
     CREATE UNIQUE INDEX ON identities (user_id, provider);
     CREATE INDEX ON identities (alias);
+
+    CREATE TABLE social_steps (
+      secret_hash bytea PRIMARY KEY,
+      facts jsonb NOT NULL,
+      expires_at timestamptz(3) NOT NULL
+    );
   `;
 }
