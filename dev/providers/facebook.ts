@@ -32,7 +32,9 @@ export const facebook: Protocol = {
     const grant = grants.ofBearer(authorization);
     if (!grant) return INVALID_TOKEN;
     // As for an app that has "Require app secret" turned on.
-    const proof = createHmac('sha256', keys.client_secret).update(authorization.replace('Bearer ', ''));
+    const proof = createHmac('sha256', keys.client_secret).update(
+      authorization.replace('Bearer ', ''),
+    );
     if (fields.appsecret_proof !== proof.digest('hex')) {
       return graphError(100, 'Invalid appsecret_proof provided in the API argument.');
     }

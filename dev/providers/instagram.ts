@@ -27,7 +27,10 @@ export const instagram: Protocol = {
     if (!grant) return tokenError('Matching code was not found or was already used');
     // A number, and so rounded: a client that relied on it would find the wrong person.
     const user_id = Number(idOf(grant, 'instagram'));
-    return [200, { data: [{ access_token: grants.issueToken(grant), user_id, permissions: SCOPE }] }];
+    return [
+      200,
+      { data: [{ access_token: grants.issueToken(grant), user_id, permissions: SCOPE }] },
+    ];
   },
 
   user({ fields, authorization, grants }) {

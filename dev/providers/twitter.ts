@@ -25,7 +25,9 @@ export const twitter: Protocol = {
   objection({ scope, state, code_challenge, code_challenge_method }) {
     if (!state) return 'A state is required.';
     if (!code_challenge || code_challenge_method !== 'S256') return 'A code challenge is required.';
-    return scope && scopesOf(scope).every((name) => SCOPES.includes(name)) ? null : 'Invalid scope.';
+    return scope && scopesOf(scope).every((name) => SCOPES.includes(name))
+      ? null
+      : 'Invalid scope.';
   },
 
   token({ fields, authorization, keys, grants }) {

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { createLog, type Log } from './log';
 import { createSmtpMailer, type Mailer } from './mail/mailer';
 import type { Settings } from './settings';
+import { socialEndpoints, type SocialEndpoints } from './social/endpoints';
 import { createDiskStorage } from './storage/disk';
 import { createS3Storage } from './storage/s3';
 import type { Storage } from './storage/storage';
@@ -10,6 +11,7 @@ import type { Storage } from './storage/storage';
 export interface Ports {
   readonly log: Log;
   readonly mailer: Mailer;
+  readonly socialEndpoints: SocialEndpoints;
   readonly storage: Storage;
 }
 
@@ -17,6 +19,7 @@ export function createPorts(settings: Settings): Ports {
   return {
     log: createLog(settings),
     mailer: createSmtpMailer(settings),
+    socialEndpoints,
     storage: settings.S3_URL
       ? createS3Storage(settings.S3_URL)
       : createDiskStorage(join(settings.MEDIA_DIR, 'files')),

@@ -4,12 +4,7 @@ import { getAbout } from './about';
 import { changeEmail, confirmEmail, resendEmailCode } from './email';
 import { IdentityRow } from './identity.entity';
 import { MailedCodeRow } from './mailed-code.entity';
-import {
-  confirmationMail,
-  emailChangeMail,
-  passwordChangedMail,
-  resetMail,
-} from './mails';
+import { confirmationMail, emailChangeMail, passwordChangedMail, resetMail } from './mails';
 import { getMe, updateMe } from './me';
 import { changePassword, confirmReset, requestReset } from './new-password';
 import { SessionRow } from './session.entity';

@@ -11,9 +11,16 @@ import { Refusal } from '../refusal';
 import { redeemHandover, type Handover } from './handover';
 import type { Identity } from './steps';
 
-export async function addIdentity(tx: EntityManager, identity: Identity, user_id: string): Promise<void> {
+export async function addIdentity(
+  tx: EntityManager,
+  identity: Identity,
+  user_id: string,
+): Promise<void> {
   const insertion = tx.createQueryBuilder().insert().into(IdentityRow);
-  await insertion.values({ ...identity, user_id }).orIgnore().execute();
+  await insertion
+    .values({ ...identity, user_id })
+    .orIgnore()
+    .execute();
 
   const { provider, subject } = identity;
   const stored = await tx.findOneBy(IdentityRow, { provider, subject });
@@ -21,7 +28,11 @@ export async function addIdentity(tx: EntityManager, identity: Identity, user_id
   if (stored.user_id !== user_id) throw new Refusal('social_taken');
 }
 
-export async function linkProvider(db: EntityManager, caller: Caller, handover: Handover): Promise<User> {
+export async function linkProvider(
+  db: EntityManager,
+  caller: Caller,
+  handover: Handover,
+): Promise<User> {
   const { identity } = await redeemHandover(db, handover);
   return transaction(db, async (tx) => {
     const user = await lockCaller(tx, caller);
@@ -31,7 +42,11 @@ export async function linkProvider(db: EntityManager, caller: Caller, handover: 
   });
 }
 
-export function unlinkProvider(db: EntityManager, caller: Caller, provider: SocialProvider): Promise<User> {
+export function unlinkProvider(
+  db: EntityManager,
+  caller: Caller,
+  provider: SocialProvider,
+): Promise<User> {
   return transaction(db, async (tx) => {
     const row = await lockCaller(tx, caller);
     const { affected } = await tx.delete(IdentityRow, { user_id: row.id, provider });

@@ -18,7 +18,10 @@ interface LinkProof {
   readonly code?: string;
 }
 
-async function matchOf(db: EntityManager, ticket: string): Promise<{ user_id: string; address: string }> {
+async function matchOf(
+  db: EntityManager,
+  ticket: string,
+): Promise<{ user_id: string; address: string }> {
   const { user_id } = unexpired(await readStep(db, 'link', ticket));
   const { email } = await db.findOneByOrFail(UserRow, { id: user_id });
   return { user_id, address: unexpired(email) };

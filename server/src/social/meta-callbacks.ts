@@ -34,7 +34,10 @@ function signedUserId(signedRequest: string, appSecret: string): string {
   }
 }
 
-function namedIdentity({ db, settings }: Context, { params, body }: MetaCall): Promise<IdentityRow | null> {
+function namedIdentity(
+  { db, settings }: Context,
+  { params, body }: MetaCall,
+): Promise<IdentityRow | null> {
   const { provider } = params;
   const id = signedUserId(body.signed_request, found(keysOf(settings, provider)).client_secret);
   return db.findOneBy(IdentityRow, [

@@ -11,7 +11,10 @@ import { redeemHandover, type Handover } from './handover';
 import { addIdentity } from './links';
 import { beginStep, takeStep, unexpired, type Identity } from './steps';
 
-async function lockOwner(tx: EntityManager, { provider, subject }: Identity): Promise<UserRow | null> {
+async function lockOwner(
+  tx: EntityManager,
+  { provider, subject }: Identity,
+): Promise<UserRow | null> {
   const linked = await tx.findOneBy(IdentityRow, { provider, subject });
   if (!linked) return null;
   const { user_id } = linked;
@@ -20,7 +23,11 @@ async function lockOwner(tx: EntityManager, { provider, subject }: Identity): Pr
   return (await tx.existsBy(IdentityRow, { provider, subject, user_id })) ? user : null;
 }
 
-async function signUp(tx: EntityManager, identity: Identity, columns: Partial<UserRow>): Promise<Session> {
+async function signUp(
+  tx: EntityManager,
+  identity: Identity,
+  columns: Partial<UserRow>,
+): Promise<Session> {
   const user = await createUser(tx, columns);
   await addIdentity(tx, identity, user.id);
   if (user.email && !user.email_confirmed_at) await queueMail(tx, confirmationMail, user.id);
@@ -44,7 +51,12 @@ export async function finishSocialSignIn(
     const match = await tx.findOneBy(UserRow, { email });
     if (match) {
       const ticket = await beginStep(tx, 'link', { identity, user_id: match.id });
-      return { outcome: 'email_matches', ticket, email, has_password: match.password_hash !== null };
+      return {
+        outcome: 'email_matches',
+        ticket,
+        email,
+        has_password: match.password_hash !== null,
+      };
     }
 
     const email_confirmed_at = person.email_confirmed ? new Date() : null;

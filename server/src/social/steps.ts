@@ -13,7 +13,12 @@ export type Identity = Pick<IdentityRow, 'provider' | 'subject' | 'alias'>;
 
 interface Facts {
   /** The browser is at the provider. The secret is OAuth's `state`. */
-  consent: { provider: SocialProvider; challenge: string; return_url: string; code_verifier: string };
+  consent: {
+    provider: SocialProvider;
+    challenge: string;
+    return_url: string;
+    code_verifier: string;
+  };
   /** The browser is on its way back to the app. The secret is the one-time code. */
   handover: { provider: SocialProvider; challenge: string; person: Person };
   /** The person has yet to prove that the matching account is theirs. */

@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import { keyedHash } from '../../accounts/tokens';
-import { ask, bearer, offeredEmail, providerId, tokenReply, withQuery, type Adapter } from './adapter';
+import {
+  ask,
+  bearer,
+  offeredEmail,
+  providerId,
+  tokenReply,
+  withQuery,
+  type Adapter,
+} from './adapter';
 
 const userReply = z.object({ id: providerId, email: offeredEmail });
 

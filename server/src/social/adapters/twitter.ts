@@ -1,6 +1,14 @@
 import { hash } from 'node:crypto';
 import { z } from 'zod';
-import { ask, bearer, offeredEmail, providerId, tokenReply, withQuery, type Adapter } from './adapter';
+import {
+  ask,
+  bearer,
+  offeredEmail,
+  providerId,
+  tokenReply,
+  withQuery,
+  type Adapter,
+} from './adapter';
 
 const userReply = z.object({ data: z.object({ id: providerId, confirmed_email: offeredEmail }) });
 
