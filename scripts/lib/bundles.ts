@@ -5,7 +5,7 @@ import { OFFLINE_EXPO, runTool } from '../../dev/tools';
 export async function bundleServer(folder = 'dist/server'): Promise<Metafile> {
   await rm(folder, { recursive: true, force: true });
   const { metafile } = await build({
-    entryPoints: { main: 'server/src/main.ts' },
+    entryPoints: { main: 'server/src/main.ts', admin: 'server/src/admin-command.ts' },
     outdir: folder,
     tsconfig: 'server/tsconfig.json',
     platform: 'node',
