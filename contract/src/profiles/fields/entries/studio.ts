@@ -1,0 +1,66 @@
+import type { FieldEntries } from '../kinds';
+import { PER, UNITS } from '../units';
+
+export const STUDIO_FIELDS = {
+  studio_services: {
+    types: ['studio'],
+    section: 'services',
+    kind: 'choices',
+    options: {
+      recording: ['Recording', 'Grabación'],
+      mixing: ['Mixing', 'Mezcla', 'mix'],
+      mastering: ['Mastering', 'Masterización'],
+      production: ['Production', 'Producción', 'producer', 'productor'],
+      podcast: ['Podcast', 'Pódcast'],
+    },
+    label: ['Services', 'Servicios'],
+    icon: 'microphone-variant',
+    filter: 'all',
+    card: 2,
+  },
+  engineer_included: {
+    types: ['studio'],
+    section: 'services',
+    kind: 'flag',
+    label: ['Engineer included', 'Técnico incluido'],
+    icon: 'tune-vertical',
+    filter: 'yes',
+    card: 3,
+  },
+  price_day: {
+    types: ['studio'],
+    section: 'booking',
+    kind: 'price',
+    per: PER.day,
+    label: ['Price a day', 'Precio por día'],
+    icon: 'calendar-today',
+    card: 4,
+  },
+  live_room_area: {
+    types: ['studio'],
+    section: 'equipment',
+    kind: 'number',
+    min: 1,
+    max: 2000,
+    step: 5,
+    unit: UNITS.square_metres,
+    label: ['Live room', 'Sala de grabación'],
+    icon: 'floor-plan',
+  },
+  studio_gear: {
+    types: ['studio'],
+    section: 'equipment',
+    kind: 'text',
+    max: 1000,
+    label: ['Gear', 'Equipo'],
+    icon: 'amplifier',
+  },
+  credits: {
+    types: ['studio'],
+    section: 'services',
+    kind: 'text',
+    max: 1000,
+    label: ['Credits', 'Trabajos realizados'],
+    icon: 'album',
+  },
+} as const satisfies FieldEntries;

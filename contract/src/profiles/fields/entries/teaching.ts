@@ -1,0 +1,101 @@
+import { SUBJECTS, TEACHING_LANGUAGES } from '../../../vocabulary';
+import type { FieldEntries } from '../kinds';
+import { FROM_PRICE, PER } from '../units';
+
+/** Training centres and private teachers. */
+export const TEACHING_FIELDS = {
+  subjects: {
+    types: ['training_centre', 'teacher'],
+    section: 'teaching',
+    kind: 'choices',
+    options: SUBJECTS,
+    label: ['Subjects', 'Materias'],
+    icon: 'book-music-outline',
+    filter: 'any',
+    card: 2,
+  },
+  ages: {
+    types: ['training_centre'],
+    section: 'teaching',
+    kind: 'choices',
+    options: {
+      toddlers: ['Under 6', 'Menores de 6', 'toddlers', 'bebés'],
+      children: ['Children', 'Niños', 'kids', 'infantil'],
+      teenagers: ['Teenagers', 'Adolescentes', 'teens'],
+      adults: ['Adults', 'Adultos'],
+    },
+    label: ['Ages', 'Edades'],
+    icon: 'human-male-child',
+    filter: 'any',
+    card: 3,
+  },
+  levels: {
+    types: ['training_centre', 'teacher'],
+    section: 'teaching',
+    kind: 'choices',
+    options: {
+      beginner: ['Beginner', 'Iniciación', 'principiante'],
+      intermediate: ['Intermediate', 'Intermedio'],
+      advanced: ['Advanced', 'Avanzado'],
+    },
+    label: ['Levels', 'Niveles'],
+    icon: 'stairs-up',
+    filter: 'any',
+  },
+  online: {
+    types: ['training_centre'],
+    section: 'teaching',
+    kind: 'flag',
+    label: ['Online classes', 'Clases online'],
+    icon: 'laptop',
+    filter: 'yes',
+    card: 4,
+  },
+  qualifications: {
+    types: ['training_centre'],
+    section: 'teaching',
+    kind: 'flag',
+    label: ['Official qualifications', 'Titulación oficial'],
+    icon: 'certificate-outline',
+  },
+  lesson_places: {
+    types: ['teacher'],
+    section: 'teaching',
+    kind: 'choices',
+    options: {
+      online: ['Online', 'Online'],
+      own_place: ['Own place', 'En su espacio'],
+      travels: ['Travels to you', 'A domicilio'],
+    },
+    label: ['Where', 'Dónde'],
+    icon: 'map-marker-outline',
+    filter: 'any',
+    card: 3,
+  },
+  languages: {
+    types: ['teacher'],
+    section: 'teaching',
+    kind: 'choices',
+    options: TEACHING_LANGUAGES,
+    label: ['Languages', 'Idiomas'],
+    icon: 'translate',
+  },
+  monthly_fee: {
+    types: ['training_centre'],
+    section: 'booking',
+    kind: 'price',
+    per: PER.month,
+    label: ['Monthly fee from', 'Cuota mensual desde'],
+    icon: 'cash',
+    card: 1,
+    brief: FROM_PRICE,
+  },
+  trial_lesson: {
+    types: ['training_centre', 'teacher'],
+    section: 'booking',
+    kind: 'flag',
+    label: ['Trial lesson', 'Clase de prueba', 'trial class'],
+    icon: 'gift-outline',
+    card: 5,
+  },
+} as const satisfies FieldEntries;

@@ -1,0 +1,3 @@
+export * from './open-state';
+export * from './opening-hours';
+export * from './week-spans';
