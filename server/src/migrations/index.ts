@@ -2,6 +2,7 @@ import { Foundation1799000000000 } from './1799000000000-foundation';
 import { Accounts1799000000100 } from './1799000000100-accounts';
 import { Media1799000000200 } from './1799000000200-media';
 import { Towns1799000000300 } from './1799000000300-towns';
+import { Search1799000000350 } from './1799000000350-search';
 import { Profiles1799000000400 } from './1799000000400-profiles';
 import { Blocks1799000000450 } from './1799000000450-blocks';
 import { Notifications1799000000900 } from './1799000000900-notifications';
@@ -12,8 +13,9 @@ export const migrations = [
   Foundation1799000000000,
   Accounts1799000000100,
   Media1799000000200,
+  Towns1799000000300,
+  Search1799000000350,
   Profiles1799000000400,
   Blocks1799000000450,
   Notifications1799000000900,
-  Towns1799000000300,
 ];

@@ -1,0 +1,19 @@
+/** A table that can be searched by text. It has a `words` tsvector column with a GIN index. */
+export interface Corpus {
+  readonly table: string;
+  /** SQL that holds for rows that anyone may find. Only their words are offered as corrections. */
+  readonly visible: string;
+}
+
+/**
+ * A fact kept among a row's words, so that one index serves text and filters alike. Folded text has
+ * no capitals, so nothing that people write can pass for a label.
+ */
+export function label(kind: string, value: string): string {
+  return `${kind.toUpperCase()}:${value}`;
+}
+
+/** A word or label as the text forms of tsvector and tsquery take it. */
+export function lexeme(word: string): string {
+  return `'${word.replace(/['\\]/g, '$&$&')}'`;
+}

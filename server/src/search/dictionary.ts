@@ -1,0 +1,112 @@
+import { wordForms } from '@tarima/contract';
+import type { Pool } from 'pg';
+import { prepared } from '../database/prepared';
+import { label, type Corpus } from './corpus';
+import { isMusicWord, musicTerms } from './music-words';
+import { isFiller, type TypedWord } from './typed-words';
+
+/** What a corpus holds of the words of one search. Counts are estimates. */
+export interface Dictionary {
+  readonly rows: number;
+  /** How many rows hold each word that was asked for, or that is a slip away from one. */
+  readonly uses: ReadonlyMap<string, number>;
+  /** How many rows hold a longer word that starts with the unfinished one. */
+  readonly completions: number;
+}
+
+interface Entry {
+  readonly word: string;
+  readonly uses: number;
+}
+
+const ROWS = label('count', 'rows');
+const COMPLETIONS = label('count', 'completions');
+const COMPLETIONS_COUNTED = 200;
+const CORRECTABLE = /^\p{L}{4,}$/u;
+
+/** A word with few uses may have lost them all since the last recount, so its rows are counted. */
+function withCurrentUses({ table, visible }: Corpus, entries: string): string {
+  return `
+    SELECT word, CASE WHEN uses > 2 THEN uses ELSE (
+      SELECT count(*)::integer FROM ${table}
+      WHERE words @@ array_to_tsvector(ARRAY[entry.word])::text::tsquery AND ${visible}
+    ) END AS uses FROM (${entries}) entry`;
+}
+
+function entriesWhere({ table }: Corpus, condition: string): string {
+  return `SELECT word, uses FROM search_words WHERE corpus = '${table}' AND ${condition}`;
+}
+
+function lookUpSql(corpus: Corpus): string {
+  const askedAndNeighbours = `
+    ${entriesWhere(corpus, 'word = ANY ((SELECT $1::text[])::text[])')}
+    UNION ALL
+    SELECT neighbour.* FROM unnest((SELECT $2::text[])) AS typed, LATERAL (
+      ${entriesWhere(corpus, 'typo_keys(word) && shortenings(typed)')}
+        AND NOT EXISTS (${entriesWhere(corpus, 'word = typed')})
+      ORDER BY uses DESC, word LIMIT 10
+    ) neighbour`;
+  const completions = entriesWhere(
+    corpus,
+    'word > (SELECT $3::text) AND word < (SELECT $3 || chr(1114111))',
+  );
+  return `
+    ${withCurrentUses(corpus, askedAndNeighbours)}
+    UNION ALL
+    SELECT '${COMPLETIONS}', CASE WHEN count(*) < ${COMPLETIONS_COUNTED} THEN coalesce(sum(uses), 0)::integer ELSE -1 END
+    FROM (${completions} ORDER BY word LIMIT ${COMPLETIONS_COUNTED}) completion
+    UNION ALL
+    SELECT '${ROWS}', reltuples::integer FROM pg_class WHERE oid = '${corpus.table}'::regclass`;
+}
+
+function toUses(entries: readonly Entry[]): Map<string, number> {
+  return new Map(entries.filter(({ uses }) => uses !== 0).map(({ word, uses }) => [word, uses]));
+}
+
+export function mayBeMistyped(word: string): boolean {
+  return CORRECTABLE.test(word) && !isMusicWord(word) && !isFiller(word);
+}
+
+/** Each word run together with the next: "sound garden" may be Soundgarden. */
+export function joinedPairs(words: readonly TypedWord[]): string[] {
+  return words.slice(1).map(({ word }, index) => `${words[index]?.word}${word}`);
+}
+
+/** One query for all that reading these words and weighing these labels usually needs. */
+export async function lookUp(
+  pool: Pool,
+  corpus: Corpus,
+  typed: readonly TypedWord[],
+  labels: readonly string[] = [],
+): Promise<Dictionary> {
+  const words = typed.map(({ word }) => word);
+  const synonyms = musicTerms.read(typed).flatMap(({ meaning = [] }) => meaning.flat());
+  const asked = [...words, ...synonyms].flatMap(wordForms).concat(joinedPairs(typed), labels);
+  const unfinished = typed.find((word) => word.unfinished)?.word;
+  const uses = toUses(
+    await prepared<Entry>(pool, lookUpSql(corpus), [
+      asked,
+      words.filter(mayBeMistyped),
+      unfinished,
+    ]),
+  );
+
+  const rows = Math.max(uses.get(ROWS) ?? 0, 1);
+  const completions = uses.get(COMPLETIONS) ?? 0;
+  return { rows, uses, completions: completions < 0 ? rows : completions };
+}
+
+/** Words that start or end nearly as these do: a wider and slower net, for two slips in a word. */
+export async function lookUpDistant(
+  pool: Pool,
+  corpus: Corpus,
+  words: readonly string[],
+): Promise<Map<string, number>> {
+  const similar = `
+    SELECT alike.* FROM unnest((SELECT $1::text[])) AS typed, LATERAL (
+      ${entriesWhere(corpus, 'typo_keys(word) && typo_keys(typed)')}
+      ORDER BY least(levenshtein(typed, word), levenshtein(typed, left(word, length(typed)))), uses DESC, word
+      LIMIT 20
+    ) alike`;
+  return toUses(await prepared<Entry>(pool, withCurrentUses(corpus, similar), [words]));
+}

@@ -1,0 +1,22 @@
+import { findableWords } from '@tarima/contract';
+import type { EntityManager } from 'typeorm';
+import { lexeme, type Corpus } from './corpus';
+import { withoutFillers } from './typed-words';
+
+// A word that is already listed is neither written nor locked, so writers never queue for a counter.
+// New ones go in sorted, so that two writers with the same new words cannot deadlock.
+const LIST_NEW_WORDS = `
+  INSERT INTO search_words (corpus, word)
+  SELECT $1, word FROM unnest(tsvector_to_array($2::tsvector)) AS word ORDER BY word
+  ON CONFLICT DO NOTHING`;
+
+/** The value for a `words` column. */
+export function wordVector(texts: readonly string[], labels: readonly string[] = []): string {
+  const words = texts.flatMap((text) => withoutFillers(findableWords(text), String));
+  return [...new Set([...words, ...labels])].map(lexeme).join(' ');
+}
+
+/** Adds a vector's words to the dictionary that corrects typos. Call it beside every write. */
+export async function learnWords(tx: EntityManager, corpus: Corpus, vector: string): Promise<void> {
+  await tx.query(LIST_NEW_WORDS, [corpus.table, vector]);
+}
