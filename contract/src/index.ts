@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './core';
+export * from './discover';
 export * from './events';
 export * from './geo';
 export * from './links';

@@ -1,5 +1,6 @@
 import { accountRoutes } from './accounts';
 import { healthRoutes } from './core';
+import { discoverRoutes } from './discover';
 import { mediaRoutes } from './media';
 import { townRoutes } from './towns';
 
@@ -9,6 +10,7 @@ export const routes = {
   ...accountRoutes,
   ...mediaRoutes,
   ...townRoutes,
+  ...discoverRoutes,
 };
 
 export type Routes = typeof routes;

@@ -54,6 +54,9 @@ export const refusals = {
   cannot_reach: [403, "You can't follow or rate this user"],
   last_profile: [409, 'You need at least one profile'],
 
+  // Discover
+  shortlist_full: [409, 'Your saved places are full. Remove one to save another'],
+
   // Posts
   stale_revision: [409, 'The post was edited after you opened it'],
 

@@ -1,2 +1,3 @@
+export * from './bounds';
 export * from './coordinates';
 export * from './position';
