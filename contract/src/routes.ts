@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts';
 import { healthRoutes } from './core';
 import { discoverRoutes } from './discover';
 import { mediaRoutes } from './media';
+import { followRoutes, profileRoutes, ratingRoutes } from './profiles';
 import { townRoutes } from './towns';
 
 /** Every HTTP route. The server's checks, the app's client and the OpenAPI document derive from it. */
@@ -10,6 +11,9 @@ export const routes = {
   ...accountRoutes,
   ...mediaRoutes,
   ...townRoutes,
+  ...profileRoutes,
+  ...followRoutes,
+  ...ratingRoutes,
   ...discoverRoutes,
 };
 

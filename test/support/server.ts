@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, inject } from 'vitest';
+import { isPlace } from '@tarima/contract';
 import { createDatabase, dropDatabase, scratchDatabaseUrl } from '../../dev/databases';
 import { freePort } from '../../dev/free-port';
 import { openSession } from '../../server/src/accounts/sessions';
@@ -69,6 +70,13 @@ export async function testServer({ env = {}, ports = {} } = {}) {
       await context.db.insert(UserRow, user);
       const token = await openSession(context.db, user.id);
       return { ...apiClient(url, { token }), user, token };
+    },
+    /** An account with one profile, made through the API: a band, unless `input` says otherwise. */
+    async member(input = {}) {
+      const account = await this.account();
+      const whereabouts = isPlace(input.type) && { city: 'Madrid', address: 'Calle Mayor 1' };
+      const body = { type: 'band', display_name: 'Los Ensayos', ...whereabouts, ...input };
+      return { ...account, profile: await account.createProfile({ body }) };
     },
   };
 }

@@ -1,4 +1,5 @@
 import type { Media, Picture } from '@tarima/contract';
+import { jsonOf } from '../database/json';
 import type { Settings } from '../settings';
 import type { MediaRow } from './media.entity';
 import { signedQuery } from './signature';
@@ -10,10 +11,6 @@ const MEDIA_COLUMNS = [...PICTURE_COLUMNS, 'type', 'size_bytes', 'duration_s'] a
 type AddressColumns = Pick<MediaRow, (typeof ADDRESS_COLUMNS)[number]>;
 export type PictureColumns = Pick<MediaRow, (typeof PICTURE_COLUMNS)[number]>;
 export type MediaColumns = Pick<MediaRow, (typeof MEDIA_COLUMNS)[number]>;
-
-function jsonOf(alias: string, columns: readonly string[]): string {
-  return `json_build_object(${columns.map((name) => `'${name}', ${alias}.${name}`).join(', ')})`;
-}
 
 /** SQL for the `MediaColumns` of the media row that a query calls `alias`. */
 export function mediaJson(alias: string): string {

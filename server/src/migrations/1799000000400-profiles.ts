@@ -11,7 +11,8 @@ export class Profiles1799000000400 extends ForwardMigration {
       avatar_id uuid REFERENCES media ON DELETE SET NULL,
       cover_id uuid REFERENCES media ON DELETE SET NULL,
       city text NOT NULL DEFAULT '',
-      town_id integer,
+      city_key text NOT NULL DEFAULT '',
+      town_id integer REFERENCES towns,
       time_zone text,
       address text,
       show_address boolean NOT NULL DEFAULT false,
@@ -40,6 +41,7 @@ export class Profiles1799000000400 extends ForwardMigration {
       CONSTRAINT profiles_position_on_earth CHECK (abs(lat) <= 90 AND abs(lng) <= 180)
     );
     CREATE UNIQUE INDEX ON profiles (user_id, type);
+    CREATE INDEX ON profiles (town_id);
     CREATE INDEX ON profiles (avatar_id) WHERE avatar_id IS NOT NULL;
     CREATE INDEX ON profiles (cover_id) WHERE cover_id IS NOT NULL;
     CREATE TRIGGER count_media_uses AFTER INSERT OR DELETE OR UPDATE OF avatar_id, cover_id ON profiles

@@ -1,8 +1,9 @@
-import { PROFILE_TYPES, type ProfileType } from '@tarima/contract';
+import { PROFILE_TYPES, type ProfileDetails, type ProfileType } from '@tarima/contract';
 import { Check, Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { UserRow } from '../accounts/user.entity';
 import { CreatedAt, oneOf } from '../database/columns';
 import { MediaRow } from '../media/media.entity';
+import { TownRow } from '../towns/town.entity';
 
 @Entity('profiles')
 @Index(['user_id', 'type'], { unique: true })
@@ -42,8 +43,14 @@ export class ProfileRow {
   @Column('text', { default: '' })
   city!: string;
 
+  /** Equal for every spelling of its city. */
+  @Column('text', { default: '' })
+  city_key!: string;
+
   /** Null for a city that is not listed. */
+  @Index()
   @Column('integer', { nullable: true })
+  @ForeignKey(() => TownRow)
   town_id!: number | null;
 
   /** The clock that its opening hours follow. */
@@ -78,7 +85,7 @@ export class ProfileRow {
 
   /** The answers to its type's entries in the field table. */
   @Column('jsonb', { default: {} })
-  details!: object;
+  details!: ProfileDetails;
 
   @CreatedAt()
   created_at!: Date;

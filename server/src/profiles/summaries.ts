@@ -1,18 +1,35 @@
 import type { ProfileSummary } from '@tarima/contract';
 import type { EntityManager } from 'typeorm';
+import { jsonOf, type SqlByName } from '../database/json';
 import { pictureJson, presentPicture, type PictureColumns } from '../media/present';
 import type { Settings } from '../settings';
 import { ProfileRow } from './profile.entity';
 
 export type SummaryColumns = Omit<ProfileSummary, 'avatar'> & { avatar: PictureColumns | null };
 
-/** SQL for the `SummaryColumns` of the profile that a query calls `alias`. */
-export function summaryJson(alias: string): string {
-  return `json_build_object(
-    'id', ${alias}.id, 'user_id', ${alias}.user_id, 'type', ${alias}.type,
-    'display_name', ${alias}.display_name, 'city', ${alias}.city,
-    'rating_avg', ${alias}.rating_avg, 'rating_count', ${alias}.rating_count,
-    'avatar', ${pictureJson(`${alias}.avatar_id`)})`;
+const SUMMARY_COLUMNS = [
+  'id',
+  'user_id',
+  'type',
+  'display_name',
+  'city',
+  'rating_avg',
+  'rating_count',
+];
+
+/**
+ * SQL for the `SummaryColumns` of the profile that a query calls `alias`. Fuller shapes add their
+ * own columns and expressions.
+ */
+export function summaryJson(
+  alias: string,
+  columns: readonly (keyof ProfileRow)[] = [],
+  expressions: SqlByName = {},
+): string {
+  return jsonOf(alias, [...SUMMARY_COLUMNS, ...columns], {
+    avatar: pictureJson(`${alias}.avatar_id`),
+    ...expressions,
+  });
 }
 
 export function presentSummary(settings: Settings, columns: SummaryColumns): ProfileSummary {
