@@ -9,11 +9,12 @@ export const rates = {
   provider_callback: { calls: 600, seconds: MINUTE },
   account_write: { calls: 120, seconds: HOUR },
   email_change: { calls: 10, seconds: 24 * HOUR },
-  // These four are counted for each e-mail address.
+  // Counted for each e-mail address: guesses from one source, and from all sources together.
   password_guess: { calls: 10, seconds: 15 * MINUTE },
   password_guess_anywhere: { calls: 100, seconds: HOUR },
+  code_guess: { calls: 15, seconds: 24 * HOUR },
+  code_guess_anywhere: { calls: 45, seconds: 24 * HOUR },
   code_mail: { calls: 6, seconds: HOUR },
-  code_guess: { calls: 30, seconds: 24 * HOUR },
 
   profile_write: { calls: 600, seconds: HOUR },
 

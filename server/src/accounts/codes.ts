@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { transaction } from '../database/transaction';
 import { Refusal } from '../refusal';
 import type { Settings } from '../settings';
+import { forgiveGuesses, spendGuess } from './guesses';
 import { MailedCodeRow, type CodePurpose } from './mailed-code.entity';
 import { keyedHash } from './tokens';
 import type { UserRow } from './user.entity';
@@ -42,12 +43,13 @@ export async function issueCode({ db, settings }: Context, scope: CodeScope): Pr
 export async function redeemCode<Result>(
   { db, limits, settings }: Context,
   scope: CodeScope,
-  code: string,
+  { code, source }: { code: string; source: string },
   work: (tx: EntityManager, user: UserRow) => Promise<Result>,
 ): Promise<Result> {
   const key = { user_id: scope.user_id, purpose: scope.purpose };
+  const guesser = { email: scope.address, source };
   // Asking for code after code must not buy guess after guess.
-  await limits.spend('code_guess', scope.address);
+  await spendGuess(limits, 'code', guesser);
   // The try is counted outside the transaction, which a wrong guess rolls back.
   const usable = { ...key, tries_left: MoreThan(0), expires_at: MoreThan(new Date()) };
   const counted = await db.decrement(MailedCodeRow, usable, 'tries_left', 1);
@@ -59,6 +61,6 @@ export async function redeemCode<Result>(
     if (!user || !counted.affected || !used.affected) throw Refusal.ofField('code', 'wrong_code');
     return work(tx, user);
   });
-  await limits.reset('code_guess', scope.address);
+  await forgiveGuesses(limits, 'code', guesser);
   return result;
 }

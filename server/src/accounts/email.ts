@@ -27,7 +27,8 @@ export async function confirmEmail(context: Context, caller: Caller, code: strin
   const address = await awaitedAddress(context.db, caller);
   const scope = { user_id: caller.user_id, purpose: 'confirm', address } as const;
   const confirmed = { email: address, email_confirmed_at: new Date(), pending_email: null };
-  return redeemCode(context, scope, code, (tx) => updateMe(tx, caller, confirmed));
+  const guess = { code, source: caller.session_id };
+  return redeemCode(context, scope, guess, (tx) => updateMe(tx, caller, confirmed));
 }
 
 export async function changeEmail(

@@ -7,9 +7,10 @@ import { queueMail } from '../mail/queue';
 import { Refusal } from '../refusal';
 import type { Caller } from './caller';
 import { redeemCode } from './codes';
+import { forgiveGuesses } from './guesses';
 import { passwordChangedMail, resetMail } from './mails';
 import { claimAccount, replacePassword } from './ownership';
-import { forgiveGuesses, hashPassword, requirePassword } from './passwords';
+import { hashPassword, requirePassword } from './passwords';
 import { presentUser } from './present';
 import { signInAs } from './sessions';
 import { UserRow } from './user.entity';
@@ -36,11 +37,11 @@ export async function confirmReset(
   const user_id = await accountIdOf(db, email);
   const scope = { user_id, purpose: 'reset', address: email } as const;
 
-  const session = await redeemCode(context, scope, code, async (tx, user) => {
+  const session = await redeemCode(context, scope, { code, source }, async (tx, user) => {
     const claimed = await claimAccount(tx, live, user, email);
     return signInAs(tx, await replacePassword(tx, live, claimed, { password_hash }));
   });
-  await forgiveGuesses(limits, { email, source });
+  await forgiveGuesses(limits, 'password', { email, source });
   return session;
 }
 

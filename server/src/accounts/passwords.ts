@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import type { Limits } from '../limits/limits';
 import { Refusal } from '../refusal';
 import type { Caller } from './caller';
+import { forgiveGuesses, spendGuess, type Guesser } from './guesses';
 import { UserRow } from './user.entity';
 
 /** Argon2id with 19 MiB and two passes: the library's defaults, and OWASP's advice. */
@@ -10,33 +11,17 @@ export function hashPassword(password: string): Promise<string> {
   return hash(password);
 }
 
-interface Guesser {
-  /** The address whose password is being tried. */
-  readonly email: string;
-  /** Where the tries come from: a network address, or a session. */
-  readonly source: string;
-}
-
-export async function forgiveGuesses(limits: Limits, { email, source }: Guesser): Promise<void> {
-  await limits.reset('password_guess', `${email} ${source}`);
-  await limits.reset('password_guess_anywhere', email);
-}
-
-/**
- * Takes as long without a hash as with one. Each source has a small allowance for an address, so
- * that a stranger cannot lock its owner out, and all sources together have a larger one.
- */
+/** Takes as long without a hash as with one, so that timing does not show who has an account. */
 export async function isRightPassword(
   limits: Limits,
   passwordHash: string | null | undefined,
-  { password, email, source }: Guesser & { password: string },
+  { password, ...guesser }: Guesser & { password: string },
 ): Promise<boolean> {
-  await limits.spend('password_guess', `${email} ${source}`);
-  await limits.spend('password_guess_anywhere', email);
+  await spendGuess(limits, 'password', guesser);
   if (!passwordHash) return hashPassword(password).then(() => false);
   if (!(await verify(passwordHash, password))) return false;
 
-  await forgiveGuesses(limits, { email, source });
+  await forgiveGuesses(limits, 'password', guesser);
   return true;
 }
 

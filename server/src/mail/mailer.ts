@@ -22,7 +22,12 @@ export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
   const transport = createTransport(url.href, { from: MAIL_FROM });
   return {
     async send({ to, ...content }) {
-      await transport.sendMail({ ...content, to: { name: '', address: to } });
+      await transport
+        .sendMail({ ...content, to: { name: '', address: to } })
+        .catch((error: Error) => {
+          // A refusal often quotes the address, and failures are both logged and kept in the queue.
+          throw new Error(error.message.replace(/\S+@\S+/g, '(address)'));
+        });
     },
   };
 }

@@ -49,7 +49,7 @@ export async function confirmLink(
   }
 
   if (code) {
-    return redeemCode(context, { ...match, purpose: 'link' }, code, async (tx, user) =>
+    return redeemCode(context, { ...match, purpose: 'link' }, { code, source }, async (tx, user) =>
       link(tx, await claimAccount(tx, context.live, user, match.address)),
     );
   }
