@@ -1,10 +1,13 @@
 import { z } from 'zod';
 import { declareRoutes, languageSchema } from '../core';
+import { profileSchema } from '../profiles';
 import { aboutSchema, appPlatformSchema } from './about';
 import { emailSchema, mailedCodeSchema, newPasswordSchema, passwordSchema } from './credentials';
 import { sessionSchema, userSchema } from './user';
 
-const meSchema = z.object({ user: userSchema }).meta({ id: 'Me' });
+const meSchema = z
+  .object({ user: userSchema, profiles: z.array(profileSchema) })
+  .meta({ id: 'Me' });
 export type Me = z.infer<typeof meSchema>;
 
 export const accountRoutes = declareRoutes({
@@ -71,7 +74,7 @@ export const accountRoutes = declareRoutes({
     method: 'GET',
     path: '/me',
     access: 'member',
-    summary: 'Gives the account and its profiles',
+    summary: 'Gives the account and its profiles, oldest first',
     output: meSchema,
   },
   setLanguage: {
