@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts';
 import { healthRoutes } from './core';
 import { discoverRoutes } from './discover';
 import { mediaRoutes } from './media';
+import { openApiRoutes, pageRoutes } from './pages';
 import { followRoutes, profileRoutes, ratingRoutes } from './profiles';
 import { townRoutes } from './towns';
 
@@ -15,6 +16,8 @@ export const routes = {
   ...followRoutes,
   ...ratingRoutes,
   ...discoverRoutes,
+  ...pageRoutes,
+  ...openApiRoutes,
 };
 
 export type Routes = typeof routes;

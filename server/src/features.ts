@@ -5,6 +5,8 @@ import { follows } from './follows/routes';
 import { health } from './health/routes';
 import { media } from './media/routes';
 import { notifications } from './notifications/routes';
+import { openApi } from './openapi/routes';
+import { pages } from './pages/routes';
 import { profiles } from './profiles/routes';
 import { ratings } from './ratings/routes';
 import { towns } from './towns/routes';
@@ -20,4 +22,6 @@ export const features: readonly Feature[] = [
   blocks,
   notifications,
   towns,
+  pages,
+  openApi,
 ];

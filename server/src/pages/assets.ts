@@ -1,0 +1,16 @@
+import { createRequire } from 'node:module';
+import type { Routes } from '@tarima/contract';
+import type { Call } from '../http/handler';
+
+const { resolve: resolvePackageFile } = createRequire(import.meta.url);
+
+const FILES = {
+  'inter.woff2': resolvePackageFile(
+    '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2',
+  ),
+};
+
+export function sendAsset({ params, response }: Call<Routes['getPageAsset']>): void {
+  // The project itself may sit under a folder whose name starts with a dot.
+  response.sendFile(FILES[params.name], { dotfiles: 'allow', maxAge: '7d' });
+}
