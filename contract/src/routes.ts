@@ -3,8 +3,12 @@ import { healthRoutes } from './core';
 import { discoverRoutes } from './discover';
 import { mediaRoutes } from './media';
 import { openApiRoutes, pageRoutes } from './pages';
+import { feedRoutes, postRoutes } from './posts';
 import { followRoutes, profileRoutes, ratingRoutes } from './profiles';
+import { reactionRoutes } from './reactions';
+import { reviewRoutes } from './review';
 import { townRoutes } from './towns';
+import { concertRoutes, lessonRoutes, marketplaceRoutes } from './trade';
 
 /** Every HTTP route. The server's checks, the app's client and the OpenAPI document derive from it. */
 export const routes = {
@@ -18,6 +22,13 @@ export const routes = {
   ...discoverRoutes,
   ...pageRoutes,
   ...openApiRoutes,
+  ...postRoutes,
+  ...feedRoutes,
+  ...reactionRoutes,
+  ...reviewRoutes,
+  ...marketplaceRoutes,
+  ...lessonRoutes,
+  ...concertRoutes,
 };
 
 export type Routes = typeof routes;

@@ -1,14 +1,21 @@
 import { accounts } from './accounts/routes';
 import { blocks } from './blocks/routes';
+import { concerts } from './concerts/routes';
 import type { Feature } from './feature';
+import { feed } from './feed/routes';
 import { follows } from './follows/routes';
 import { health } from './health/routes';
+import { lessons } from './lessons/routes';
+import { marketplace } from './marketplace/routes';
 import { media } from './media/routes';
 import { notifications } from './notifications/routes';
 import { openApi } from './openapi/routes';
 import { pages } from './pages/routes';
+import { posts } from './posts/routes';
 import { profiles } from './profiles/routes';
 import { ratings } from './ratings/routes';
+import { reactions } from './reactions/routes';
+import { reviewQueue } from './review/routes';
 import { towns } from './towns/routes';
 
 // prettier-ignore
@@ -24,4 +31,11 @@ export const features: readonly Feature[] = [
   towns,
   pages,
   openApi,
+  posts,
+  feed,
+  reactions,
+  reviewQueue,
+  marketplace,
+  lessons,
+  concerts,
 ];

@@ -58,6 +58,9 @@ export const refusals = {
   shortlist_full: [409, 'Your saved places are full. Remove one to save another'],
 
   // Posts
+  not_approved: [409, 'This post has not been approved'],
+  already_decided: [409, 'This post has already been reviewed'],
+  post_removed: [409, 'A removed post cannot be edited'],
   stale_revision: [409, 'The post was edited after you opened it'],
 
   // Chat

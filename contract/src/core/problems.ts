@@ -35,6 +35,11 @@ export const problemMessages = {
   bad_amount: 'Enter an amount such as 12.50',
 
   // Posts
+  repeated_file: 'The same file is here twice',
+  wrong_file_type: 'These files do not fit this kind of post',
+  kind_is_fixed: 'A post cannot change its kind',
+  not_a_venue: 'This venue cannot be linked',
+  unknown_time_zone: "Choose a town from the list, so that we know the venue's time zone",
   date_in_past: 'Date must be in the future',
 } as const;
 

@@ -21,6 +21,7 @@ export const rates = {
   upload: { calls: 2000, seconds: HOUR },
 
   post_write: { calls: 600, seconds: HOUR },
+  verdict: { calls: 6000, seconds: HOUR },
 
   reaction: { calls: 3000, seconds: HOUR },
 

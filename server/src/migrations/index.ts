@@ -5,6 +5,11 @@ import { Towns1799000000300 } from './1799000000300-towns';
 import { Search1799000000350 } from './1799000000350-search';
 import { Profiles1799000000400 } from './1799000000400-profiles';
 import { Blocks1799000000450 } from './1799000000450-blocks';
+import { Posts1799000000600 } from './1799000000600-posts';
+import { Feed1799000000610 } from './1799000000610-feed';
+import { Reactions1799000000620 } from './1799000000620-reactions';
+import { Trade1799000000630 } from './1799000000630-trade';
+import { AdminActions1799000000640 } from './1799000000640-admin-actions';
 import { Notifications1799000000900 } from './1799000000900-notifications';
 
 // TypeORM runs these in the order of the timestamps in their names.
@@ -18,4 +23,9 @@ export const migrations = [
   Profiles1799000000400,
   Blocks1799000000450,
   Notifications1799000000900,
+  Posts1799000000600,
+  Feed1799000000610,
+  Reactions1799000000620,
+  Trade1799000000630,
+  AdminActions1799000000640,
 ];

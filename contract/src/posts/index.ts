@@ -1,0 +1,12 @@
+export { cityQuery } from './city';
+export * from './concert';
+export * from './dates';
+export * from './edit';
+export * from './input';
+export * from './kinds';
+export * from './lesson';
+export * from './link-item';
+export * from './listing';
+export * from './offer';
+export * from './post';
+export * from './routes';

@@ -1,0 +1,3 @@
+export * from './admin-action';
+export * from './routes';
+export * from './verdict';

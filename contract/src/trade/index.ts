@@ -1,0 +1,4 @@
+export * from './concerts';
+export * from './lessons';
+export * from './marketplace';
+export * from './nights';

@@ -1,0 +1,42 @@
+import type { Page, PageQuery, Post } from '@tarima/contract';
+import type { Viewer } from '../access/posts';
+import { readCursor, timePosition } from '../database/paging';
+import { prepared } from '../database/prepared';
+import type { Reading } from '../posts/load-posts';
+import { rowsToRead, showPage, type Placed } from '../posts/page-posts';
+
+const TOP = ['infinity', '00000000-0000-0000-0000-000000000000'];
+
+/** SQL in which `$1` is the viewer's user id, and `$4` onwards are `values`. */
+interface Streams {
+  /** A FROM item. The streams are read once for each of its rows. */
+  readonly forEach: string;
+  /** Each selects a post's `id` and, as `place`, a time by which an index orders it. */
+  readonly streams: readonly string[];
+  /** A rule of `access/posts`. */
+  readonly isShown: (post: string, viewer: string) => string;
+  readonly values?: readonly unknown[];
+}
+
+/** Merges lists that are each in order of time, reading no more than a page of any. */
+export async function pageMerged(
+  reading: Reading,
+  viewer: Viewer,
+  { forEach, streams, isShown, values = [] }: Streams,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Post>> {
+  const firstPage = `ORDER BY place DESC, id DESC LIMIT ${rowsToRead(limit)}`;
+  const pages = streams.map(
+    (stream) => `(
+      SELECT id, place FROM (${stream}) entry
+      WHERE (place, id) < ((SELECT $2::timestamptz), $3)
+        AND (SELECT ${isShown('post', '$1')} FROM posts post WHERE post.id = entry.id)
+      ${firstPage})`,
+  );
+  const sql = `
+    SELECT DISTINCT page.id, page.place FROM ${forEach}, LATERAL (${pages.join(' UNION ALL ')}) page
+    ${firstPage}`;
+  const position = readCursor(timePosition, cursor) ?? TOP;
+  const rows = await prepared<Placed>(reading.pool, sql, [viewer.user_id, ...position, ...values]);
+  return showPage(reading, viewer, rows, limit);
+}

@@ -1,0 +1,11 @@
+import { isSharedSql } from '../access/posts';
+import type { Corpus } from '../search/corpus';
+
+/** The rows that the Marketplace's indexes hold. */
+export const ON_SALE = `published_at IS NOT NULL AND state <> 'sold'`;
+
+export const listingCorpus: Corpus = {
+  table: 'listings',
+  visible: `${ON_SALE} AND (
+    SELECT ${isSharedSql('post', 'NULL')} FROM posts post WHERE post.id = listings.post_id)`,
+};

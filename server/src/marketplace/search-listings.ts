@@ -1,0 +1,63 @@
+import {
+  currencyOfCountry,
+  id,
+  toCents,
+  type MarketplaceQuery,
+  type Page,
+  type Post,
+} from '@tarima/contract';
+import { z } from 'zod';
+import type { Viewer } from '../access/posts';
+import type { Context } from '../context';
+import { cityAsked, homeOf } from '../posts/home';
+import { newestFirst, pagePosts, type PostOrder } from '../posts/page-posts';
+import { matchText } from '../search/match-text';
+import { listingCorpus, ON_SALE } from './corpus';
+import { ListingRow } from './listing.entity';
+
+const pricePosition = z.tuple([z.int32(), id]);
+
+const ORDERS: Record<MarketplaceQuery['sort'], PostOrder> = {
+  newest: newestFirst('published_at'),
+  price_asc: { by: 'price_cents', direction: 'ASC', position: pricePosition },
+  price_desc: { by: 'price_cents', direction: 'DESC', position: pricePosition },
+};
+
+async function currencyAsked(
+  { pool }: Context,
+  viewer: Viewer,
+  { currency, price_min, price_max, sort }: MarketplaceQuery,
+): Promise<string | undefined> {
+  const comparesPrices = Boolean(price_min ?? price_max) || sort !== 'newest';
+  if (currency || !comparesPrices) return currency;
+  return (await homeOf(pool, viewer.profile_id))?.currency ?? currencyOfCountry(null);
+}
+
+export async function searchListings(
+  context: Context,
+  viewer: Viewer,
+  query: MarketplaceQuery,
+): Promise<Page<Post> & { corrected: string | null }> {
+  const { q = '', deal, condition, category, price_min, price_max, sort } = query;
+  const [text, city_key, currency] = await Promise.all([
+    matchText(context.pool, listingCorpus, q),
+    cityAsked(context, viewer, query),
+    currencyAsked(context, viewer, query),
+  ]);
+
+  const candidates = context.db.createQueryBuilder(ListingRow, 'listing').where(ON_SALE);
+  for (const [column, value] of Object.entries({ deal, condition, category, city_key, currency })) {
+    if (value !== undefined) candidates.andWhere({ [column]: value });
+  }
+  if (price_min) candidates.andWhere('price_cents >= :min', { min: toCents(price_min) });
+  if (price_max) candidates.andWhere('price_cents <= :max', { max: toCents(price_max) });
+  if (text) candidates.andWhere('words @@ CAST(:words AS tsquery)', { words: text.tsquery });
+
+  const page = await pagePosts(
+    context,
+    viewer,
+    { candidates, idColumn: 'post_id', order: ORDERS[sort], plannedEachTime: true },
+    query,
+  );
+  return { ...page, corrected: text?.corrected ?? null };
+}
