@@ -1,0 +1,3 @@
+import { drawBrand } from './brand';
+
+await drawBrand('assets/brand');
