@@ -7,6 +7,7 @@ import { feedRoutes, postRoutes } from './posts';
 import { followRoutes, profileRoutes, ratingRoutes } from './profiles';
 import { reactionRoutes } from './reactions';
 import { reviewRoutes } from './review';
+import { socialRoutes } from './social';
 import { townRoutes } from './towns';
 import { concertRoutes, lessonRoutes, marketplaceRoutes } from './trade';
 
@@ -14,6 +15,7 @@ import { concertRoutes, lessonRoutes, marketplaceRoutes } from './trade';
 export const routes = {
   ...healthRoutes,
   ...accountRoutes,
+  ...socialRoutes,
   ...mediaRoutes,
   ...townRoutes,
   ...profileRoutes,

@@ -16,12 +16,14 @@ import { profiles } from './profiles/routes';
 import { ratings } from './ratings/routes';
 import { reactions } from './reactions/routes';
 import { reviewQueue } from './review/routes';
+import { social } from './social/routes';
 import { towns } from './towns/routes';
 
 // prettier-ignore
 export const features: readonly Feature[] = [
   health,
   accounts,
+  social,
   media,
   profiles,
   follows,

@@ -1,2 +1,3 @@
 export * from './flow';
+export * from './meta-routes';
 export * from './routes';

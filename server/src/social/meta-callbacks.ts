@@ -1,5 +1,5 @@
 import { randomBytes, timingSafeEqual } from 'node:crypto';
-import { fillPath, socialRoutes, type ParsedInput, type RouteOutput } from '@tarima/contract';
+import { fillPath, metaRoutes, type ParsedInput, type RouteOutput } from '@tarima/contract';
 import { z } from 'zod';
 import { IdentityRow } from '../accounts/identity.entity';
 import { closeSessions } from '../accounts/sessions';
@@ -12,7 +12,7 @@ import type { Settings } from '../settings';
 import { providerId } from './adapters/adapter';
 import { keysOf } from './offer';
 
-type MetaCall = ParsedInput<typeof socialRoutes.deauthorizeProvider>;
+type MetaCall = ParsedInput<typeof metaRoutes.deauthorizeProvider>;
 
 const payloadSchema = z.object({
   algorithm: z.string().toUpperCase().pipe(z.literal('HMAC-SHA256')),
@@ -77,13 +77,13 @@ export function isConfirmationCode(settings: Settings, provider: string, code: s
 export async function deleteProviderData(
   context: Context,
   call: MetaCall,
-): Promise<RouteOutput<typeof socialRoutes.deleteProviderData>> {
+): Promise<RouteOutput<typeof metaRoutes.deleteProviderData>> {
   const { db, settings } = context;
   const { provider } = call.params;
   const identity = await namedIdentity(context, call);
   if (identity) await db.delete(IdentityRow, { provider, subject: identity.subject });
 
   const code = confirmationCode(settings, provider, randomBytes(NONCE_LENGTH / 2).toString('hex'));
-  const statusPath = fillPath(socialRoutes.getProviderDeletion.path, { provider, code });
+  const statusPath = fillPath(metaRoutes.getProviderDeletion.path, { provider, code });
   return { url: `${settings.PUBLIC_URL}${statusPath}`, confirmation_code: code };
 }
