@@ -14,8 +14,6 @@ export const PROFILE_LIMITS = {
   photos: 8,
 } as const;
 
-const photoIds = z.array(id).overwrite((ids) => [...new Set(ids)]);
-
 const anyProfile = z.object({
   type: profileTypeSchema,
   display_name: line(PROFILE_LIMITS.display_name),
@@ -23,7 +21,7 @@ const anyProfile = z.object({
   avatar_id: id.nullish(),
   cover_id: id.nullish(),
   /** A place's gallery. */
-  photo_ids: photoIds.max(PROFILE_LIMITS.photos).optional(),
+  photo_ids: z.array(id).max(PROFILE_LIMITS.photos).optional(),
   city: cityName.nullish(),
   town_id: townId.nullish(),
   /** The member's country. It settles a typed city that several countries have, and is not kept. */
@@ -59,7 +57,10 @@ function schemaOf(type: ProfileType): z.ZodObject {
   return anyProfile
     .extend({
       type: z.literal(type),
-      photo_ids: photoIds.max(isPlace(type) ? PROFILE_LIMITS.photos : 0).optional(),
+      photo_ids: z
+        .array(id)
+        .max(isPlace(type) ? PROFILE_LIMITS.photos : 0)
+        .optional(),
       details: detailsSchemaOf(type).optional(),
     })
     .superRefine(

@@ -24,4 +24,4 @@ export function tidyTags(typed: readonly string[]): string[] {
   return [...bySpelling.values()];
 }
 
-export const tagsSchema = z.array(line(TAG_LENGTH)).overwrite(tidyTags).max(MAX_TAGS);
+export const tagsSchema = z.array(line(TAG_LENGTH)).max(MAX_TAGS).overwrite(tidyTags);

@@ -38,6 +38,6 @@ export async function saveProfile(
   await tx.delete(ProfilePhotoRow, { profile_id: id });
   await tx.insert(
     ProfilePhotoRow,
-    photo_ids.map((media_id, position) => ({ profile_id: id, position, media_id })),
+    [...new Set(photo_ids)].map((media_id, position) => ({ profile_id: id, position, media_id })),
   );
 }

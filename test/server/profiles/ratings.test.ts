@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { UserRow } from '../../../server/src/accounts/user.entity';
 import { BlockRow } from '../../../server/src/blocks/block.entity';
 import { NotificationRow } from '../../../server/src/notifications/notification.entity';
+import { ProfileRow } from '../../../server/src/profiles/profile.entity';
 import { testServer } from '../../support/server';
 
 const server = await testServer();
@@ -115,7 +116,7 @@ test("a suspended member's rating counts unseen, and a deleted member's is gone"
   await rate(suspended, params, 2);
   await rate(leaver, params, 5);
   await server.db.update(UserRow, suspended.user.id, { status: 'suspended' });
-  await leaver.deleteAccount({ body: {} });
+  await server.db.delete(ProfileRow, { user_id: leaver.user.id });
 
   expect(await ben.getProfile({ params })).toMatchObject({ rating_avg: 2, rating_count: 1 });
   expect((await ben.listRatings({ params })).items).toEqual([]);

@@ -26,8 +26,8 @@ function valueSchema(control: Control): z.ZodType {
     case 'choices':
       return z
         .array(z.enum(Object.keys(control.options)))
-        .overwrite(distinct)
-        .max(MAX_CHOICES);
+        .max(MAX_CHOICES)
+        .overwrite(distinct);
     case 'number':
       return z.number().min(control.min).max(control.max).int();
     case 'price':
@@ -43,7 +43,7 @@ function valueSchema(control: Control): z.ZodType {
     case 'link':
       return linkSchema;
     case 'links':
-      return z.array(linkSchema).overwrite(distinct).max(control.max);
+      return z.array(linkSchema).max(control.max).overwrite(distinct);
     case 'hours':
       return openingHoursSchema.transform((hours) => (areHoursKnown(hours) ? hours : undefined));
     case 'rooms':
