@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { line, problem } from '../core';
 
 export const LINK_LENGTH = { min: 1, max: 2000 } as const;
