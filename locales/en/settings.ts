@@ -1,0 +1,21 @@
+export const settings = {
+  title: 'Settings',
+  appearance: 'Look and feel',
+  theme: 'Theme',
+  themes: {
+    system: 'Follow the system',
+    black: 'Black',
+    charcoal: 'Charcoal',
+    light: 'Light',
+  },
+  language: 'Language',
+  haptics: 'Haptics',
+  hapticsDetail: 'A soft tap when you press something',
+  about: 'About Tarima',
+  terms: 'Terms',
+  privacy: 'Privacy notice',
+  credits: 'Credits',
+  updatedOn: 'Last changed on {{date}}',
+  session: 'This device',
+  signOut: 'Sign out',
+} as const;

@@ -1,0 +1,7 @@
+export const tabs = {
+  feed: 'Feed',
+  discover: 'Discover',
+  marketplace: 'Marketplace',
+  chats: 'Chats',
+  you: 'You',
+} as const;

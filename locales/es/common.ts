@@ -1,0 +1,33 @@
+import type * as en from '../en';
+import type { Translated } from '../translated';
+
+export const common: Translated<typeof en.common> = {
+  add: 'Añadir',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  clear: 'Borrar',
+  close: 'Cerrar',
+  continue: 'Continuar',
+  delete: 'Eliminar',
+  dismiss: 'Descartar',
+  done: 'Hecho',
+  edit: 'Editar',
+  hide: 'Ocultar',
+  loading: 'Cargando',
+  more: 'Más opciones',
+  remove: 'Quitar',
+  removeNamed: 'Quitar {{name}}',
+  retry: 'Reintentar',
+  save: 'Guardar',
+  seeAll: 'Ver todo',
+  send: 'Enviar',
+  share: 'Compartir',
+  show: 'Mostrar',
+  withUnread: '{{label}}, {{unread}} sin leer',
+  rated_one: '{{average}} estrellas de {{count}} valoración',
+  rated_other: '{{average}} estrellas de {{count}} valoraciones',
+  discardTitle: '¿Descartar los cambios?',
+  discardHint: 'Lo que has escrito aquí no se ha guardado.',
+  discard: 'Descartar',
+  keepEditing: 'Seguir editando',
+};

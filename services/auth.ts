@@ -1,0 +1,21 @@
+import type { Session } from '@tarima/contract';
+import type { Api, ApiInput } from './api';
+
+/** The ways in and out of an account. */
+export interface Auth {
+  signUp(details: ApiInput<'register'>['body']): Promise<Session>;
+  signIn(credentials: ApiInput<'signIn'>['body']): Promise<Session>;
+  requestReset(address: ApiInput<'requestReset'>['body']): Promise<void>;
+  confirmReset(proof: ApiInput<'confirmReset'>['body']): Promise<Session>;
+  signOut(): Promise<void>;
+}
+
+export function createAuth(api: Api): Auth {
+  return {
+    signUp: (body) => api.register({ body }),
+    signIn: (body) => api.signIn({ body }),
+    requestReset: (body) => api.requestReset({ body }),
+    confirmReset: (body) => api.confirmReset({ body }),
+    signOut: () => api.signOut(),
+  };
+}

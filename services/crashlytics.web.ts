@@ -1,0 +1,6 @@
+import type { CrashReporter } from './crashes';
+
+/** Crashlytics has no web version, so the browser's console gets the report. */
+export function createCrashReporter(): CrashReporter {
+  return { report: console.error };
+}

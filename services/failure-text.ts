@@ -1,0 +1,14 @@
+import type { FieldProblem } from '@tarima/contract';
+import { i18n } from '@/locales/i18n';
+import { ApiError } from './api-error';
+
+export function problemText({ code, limit }: Pick<FieldProblem, 'code' | 'limit'>): string {
+  return i18n.t(`problems.${code}`, { limit: limit?.toLocaleString(i18n.language) ?? '' });
+}
+
+/** Why something failed, in the member's language. */
+export function failureText(error: unknown): string {
+  if (!(error instanceof ApiError)) return i18n.t('failures.unexpected');
+  const [firstProblem] = Object.values(error.fields);
+  return firstProblem ? problemText(firstProblem) : i18n.t(`failures.${error.code}`);
+}

@@ -1,0 +1,15 @@
+import { createApi } from './api';
+import { createAuth } from './auth';
+import { createCrashReporter } from './crashlytics';
+import { createHttp } from './http';
+import type { Services } from './services';
+
+export function createServices(serverUrl: string): Services {
+  const http = createHttp(serverUrl);
+  const api = createApi(http);
+  return {
+    api,
+    auth: createAuth(api),
+    crashes: createCrashReporter(),
+  };
+}

@@ -1,0 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createJSONStorage, type PersistStorage } from 'zustand/middleware';
+
+export function deviceStorage<State>(): PersistStorage<State> | undefined {
+  return createJSONStorage(() => AsyncStorage);
+}

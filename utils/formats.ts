@@ -1,0 +1,55 @@
+import {
+  formatMoney,
+  termName,
+  TYPE_NAMES,
+  type Language,
+  type ProfileType,
+} from '@tarima/contract';
+import dayjs, { type ConfigType } from 'dayjs';
+import 'dayjs/locale/es';
+import relativeTime from 'dayjs/plugin/relativeTime';
+
+dayjs.extend(relativeTime);
+
+export interface Formats {
+  type(type: ProfileType): string;
+  number(value: number): string;
+  money(amount: string, currency: string): string;
+  rating(average: number): string;
+  distance(km: number): string;
+  ago(moment: ConfigType): string;
+  /** A dayjs pattern, with the language's names for days and months. */
+  date(moment: ConfigType, pattern?: string): string;
+  time(moment: ConfigType): string;
+}
+
+export function formatsFor(language: Language): Formats {
+  const decimal = (value: number, digits: number): string =>
+    value.toLocaleString(language, {
+      minimumFractionDigits: digits,
+      maximumFractionDigits: digits,
+    });
+
+  return {
+    type: (type) => termName(TYPE_NAMES[type], language),
+    number: (value) => value.toLocaleString(language),
+    money: (amount, currency) => formatMoney(amount, currency, language),
+    rating: (average) => decimal(average, 1),
+    distance(km) {
+      const metres = Math.round(km * 100) * 10;
+      return metres < 1000 ? `${metres}\u00a0m` : `${decimal(km, km < 9.95 ? 1 : 0)}\u00a0km`;
+    },
+    // A phone whose clock is behind must not say "in a few seconds".
+    ago: (moment) =>
+      dayjs(Math.min(dayjs(moment).valueOf(), Date.now()))
+        .locale(language)
+        .fromNow(),
+    date: (moment, pattern = 'D MMM YYYY') => dayjs(moment).locale(language).format(pattern),
+    time: (moment) => dayjs(moment).format('HH:mm'),
+  };
+}
+
+/** The muted line under a title: whichever parts there are, joined by dots. */
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' • ');
+}
