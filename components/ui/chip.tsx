@@ -1,0 +1,95 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { radius, space, TOUCH_TARGET } from '@/constants/layout';
+import { themedStyles } from '@/contexts/theme';
+import type { Action } from './button';
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface ChipProps extends Action {
+  /** `checkbox` and `radio` choose, `remove` takes a choice back, `menu` opens a sheet. */
+  kind?: 'button' | 'checkbox' | 'radio' | 'remove' | 'menu';
+  selected?: boolean;
+  disabled?: boolean;
+}
+
+export function Chip({
+  label,
+  icon,
+  kind = 'button',
+  selected = kind === 'remove',
+  ...props
+}: ChipProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const tone = selected ? 'onPrimaryContainer' : 'text';
+  const chooses = kind === 'checkbox' || kind === 'radio';
+  const leadingIcon = kind === 'checkbox' && selected ? 'check' : icon;
+
+  return (
+    <Touchable
+      role={chooses ? kind : 'button'}
+      aria-checked={chooses ? selected : undefined}
+      aria-label={kind === 'remove' ? t('common.removeNamed', { name: label }) : label}
+      style={styles.target}
+      {...props}
+    >
+      <View style={[styles.chip, selected && styles.selected]}>
+        {leadingIcon && <Icon name={leadingIcon} size={18} tone={selected ? tone : 'muted'} />}
+        <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+        {kind === 'remove' && <Icon name="close" size={18} tone={tone} />}
+        {kind === 'menu' && <Icon name="expand-more" size={18} tone={tone} />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** One line of chips that scrolls sideways, from edge to edge of the screen. */
+export function ChipRow({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Chips that wrap over as many lines as they need. */
+export function ChipGroup({ label, children }: PropsWithChildren<{ label?: string }>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={label} style={styles.group}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  target: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+  chip: {
+    minHeight: 36,
+    minWidth: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: radius.md,
+    backgroundColor: colors.container,
+  },
+  selected: { backgroundColor: colors.primaryContainer },
+  label: { flexShrink: 1 },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  row: { gap: space.sm, paddingHorizontal: space.md },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+}));

@@ -1,0 +1,95 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '@/constants/layout';
+import { useTheme } from '@/contexts/theme';
+import { itemsOf, type Pages } from '@/utils/pages';
+import { Button } from './button';
+import { NotLoaded } from './loaded';
+import { Spinner } from './spinner';
+
+interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
+  query: UseInfiniteQueryResult<Pages<Item>>;
+  /** Rows are recycled: any state of a row's own must be reset when its item changes. */
+  renderItem: (item: Item, index: number) => ReactNode;
+  header?: ReactNode;
+  empty: ReactNode;
+  skeleton?: ReactNode;
+  /** Room after the last item. */
+  clearance?: number;
+}
+
+// New items at the top should come into view, not be scrolled past.
+const NO_ANCHORING = { disabled: true };
+
+/** One of the API's lists with all its states, pull to refresh and endless scrolling. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  header,
+  empty,
+  skeleton,
+  clearance = space.md,
+  ...list
+}: PagedListProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const items = useMemo(() => itemsOf(query.data), [query.data]);
+  const [pulled, setPulled] = useState(false);
+  const scroller = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(scroller);
+
+  async function refresh(): Promise<void> {
+    setPulled(true);
+    await query.refetch();
+    setPulled(false);
+  }
+
+  function loadMore(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      ref={scroller}
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => <>{renderItem(item, index)}</>}
+      ListHeaderComponent={<>{header}</>}
+      ListEmptyComponent={
+        <>{query.data ? empty : <NotLoaded query={query} skeleton={skeleton} />}</>
+      }
+      ListFooterComponent={
+        <View style={[styles.end, { paddingBottom: bottom + clearance }]}>
+          {query.isFetchingNextPage && <Spinner />}
+          {query.isFetchNextPageError && !query.isFetching && (
+            <Button look="neutral" icon="refresh" label={t('common.retry')} onPress={loadMore} />
+          )}
+        </View>
+      }
+      onEndReached={loadMore}
+      onEndReachedThreshold={1.5}
+      refreshControl={
+        <RefreshControl
+          refreshing={pulled && query.isFetching}
+          onRefresh={refresh}
+          tintColor={colors.primary}
+          colors={[colors.onPrimary]}
+          progressBackgroundColor={colors.primary}
+        />
+      }
+      maintainVisibleContentPosition={NO_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      {...list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  end: { alignItems: 'center', paddingTop: space.md },
+});

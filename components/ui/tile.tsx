@@ -1,0 +1,46 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { radius, space } from '@/constants/layout';
+import { dotted } from '@/utils/formats';
+import { Text } from './text';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface TileProps extends TouchableProps {
+  label: string;
+  detail?: string;
+  large?: boolean;
+}
+
+const SHADE = ['#00000000', '#000000d9'] as const;
+
+/** Rounded artwork with its label on a gradient. The children are the artwork, filling the tile. */
+export function Tile({ label, detail, large, style, children, ...props }: TileProps): ReactNode {
+  return (
+    <Touchable aria-label={dotted(label, detail)} style={[styles.tile, style]} {...props}>
+      {children}
+      <LinearGradient colors={SHADE} style={[styles.caption, large && styles.roomy]}>
+        <Text
+          variant={large ? 'title' : 'label'}
+          weight="semibold"
+          tone="onArtwork"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant="caption" tone="onArtwork" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {detail}
+          </Text>
+        ) : null}
+      </LinearGradient>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { justifyContent: 'flex-end', overflow: 'hidden', borderRadius: radius.lg },
+  caption: { padding: 10, paddingTop: space.xl },
+  roomy: { padding: space.md },
+});

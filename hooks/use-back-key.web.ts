@@ -1,0 +1,20 @@
+import { useEffect, useEffectEvent } from 'react';
+
+const takers: unknown[] = [];
+
+export function useBackKey(active: boolean, onBack: () => void): void {
+  const handleBack = useEffectEvent(onBack);
+  useEffect(() => {
+    if (!active) return undefined;
+    const onKey = ({ key }: KeyboardEvent): void => {
+      if (key === 'Escape' && takers.at(-1) === onKey) handleBack();
+    };
+    takers.push(onKey);
+    // Text inputs keep their key presses from bubbling, so listen on the way down.
+    document.addEventListener('keydown', onKey, true);
+    return () => {
+      takers.splice(takers.indexOf(onKey), 1);
+      document.removeEventListener('keydown', onKey, true);
+    };
+  }, [active]);
+}

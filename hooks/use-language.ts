@@ -1,0 +1,6 @@
+import type { Language } from '@tarima/contract';
+import { usePreferences } from '@/store/preferences';
+
+export function useLanguage(): Language {
+  return usePreferences((preferences) => preferences.language);
+}
