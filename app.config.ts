@@ -1,0 +1,81 @@
+import type { ExpoConfig } from 'expo/config';
+import english from './locales/native/en.json';
+import { version } from './package.json';
+
+const { APP_ID = 'app.tarima', GOOGLE_MAPS_ANDROID_KEY, WEB_BASE_PATH } = process.env;
+const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+
+// Firebase's plugins abort a build that lacks the Google services files.
+const crashlytics = Boolean(GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST);
+const BLACK = '#000000';
+
+const config: ExpoConfig = {
+  name: 'Tarima',
+  slug: 'tarima',
+  description: 'Find your stage.',
+  version,
+  scheme: 'tarima',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/brand/icon.png',
+  locales: { en: './locales/native/en.json', es: './locales/native/es.json' },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    googleServicesFile: GOOGLE_SERVICES_PLIST,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    googleServicesFile: GOOGLE_SERVICES_JSON,
+    adaptiveIcon: {
+      foregroundImage: './assets/brand/adaptive-icon.png',
+      monochromeImage: './assets/brand/monochrome-icon.png',
+      backgroundColor: BLACK,
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { output: 'single', favicon: './assets/brand/favicon.png' },
+  experiments: { typedRoutes: true, baseUrl: WEB_BASE_PATH },
+  extra: { crashlytics, androidMap: Boolean(GOOGLE_MAPS_ANDROID_KEY) },
+  plugins: [
+    'expo-router',
+    'expo-web-browser',
+    'expo-background-task',
+    'expo-video',
+    '@react-native-community/datetimepicker',
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-audio', { microphonePermission: english.ios.NSMicrophoneUsageDescription }],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }],
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: english.ios.NSPhotoLibraryUsageDescription,
+        cameraPermission: english.ios.NSCameraUsageDescription,
+        microphonePermission: english.ios.NSMicrophoneUsageDescription,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: english.ios.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/brand/splash-light.png',
+        imageWidth: 160,
+        backgroundColor: '#fffdf9',
+        dark: { image: './assets/brand/splash.png', backgroundColor: BLACK },
+      },
+    ],
+    ...(crashlytics ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
+  ],
+};
+
+export default config;

@@ -1,0 +1,20 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { dropOfflineCopy, offlineCopyOf } from '@/services/offline-copy';
+import { createQueryClient } from '@/services/query-client';
+import { useSession } from '@/store/session';
+
+/** Each sign-in gets a cache of its own, so the next person on this phone sees nothing of it. */
+export function AccountCache({ children }: PropsWithChildren): ReactNode {
+  const userId = useSession((session) => session.userId);
+  const cache = useMemo(
+    () => ({ client: createQueryClient(), persistOptions: offlineCopyOf(userId) }),
+    [userId],
+  );
+  useEffect(() => {
+    if (!userId) void dropOfflineCopy();
+    return () => cache.client.clear();
+  }, [cache, userId]);
+
+  return <PersistQueryClientProvider {...cache}>{children}</PersistQueryClientProvider>;
+}

@@ -1,0 +1,37 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { NotLoaded, Screen, ScreenScroll, Skeleton } from '@/components/ui';
+import { MemberContext } from '@/contexts/member';
+import { useAccount } from '@/hooks/account';
+import { Mark } from './mark';
+import { SuspendedScreen } from './suspended-screen';
+
+/** Lets a signed-in account through to its screens once it is known to be active. */
+export function MemberNavigator(): ReactNode {
+  const account = useAccount();
+
+  if (account.data === 'suspended') return <SuspendedScreen />;
+  if (!account.data) {
+    const pulsingMark = (
+      <Skeleton style={{ alignSelf: 'center' }}>
+        <Mark size={96} />
+      </Skeleton>
+    );
+    return (
+      <Screen>
+        <ScreenScroll centered>
+          <NotLoaded query={account} skeleton={pulsingMark} />
+        </ScreenScroll>
+      </Screen>
+    );
+  }
+  return (
+    <MemberContext value={account.data}>
+      {/* Sheets are drawn by their nearest provider, and members' sheets need to know the member. */}
+      <BottomSheetModalProvider>
+        <Stack screenOptions={{ headerShown: false }} />
+      </BottomSheetModalProvider>
+    </MemberContext>
+  );
+}

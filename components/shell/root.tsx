@@ -1,0 +1,59 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { useFonts } from 'expo-font';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { ServicesContext } from '@/contexts/services';
+import { ChosenTheme } from '@/contexts/theme';
+import { useLanguage } from '@/hooks/use-language';
+import { useRestored } from '@/hooks/use-restored';
+import { i18n } from '@/locales/i18n';
+import type { Services } from '@/services/services';
+import { usePreferences } from '@/store/preferences';
+import { useSession } from '@/store/session';
+import { AccountCache } from './account-cache';
+import { SystemChrome } from './system-chrome';
+
+const FONTS = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  ...MaterialIcons.font,
+  ...MaterialCommunityIcons.font,
+};
+
+/** All that surrounds the routes. The splash stays until the first screen can be drawn whole. */
+export function Root({ services, children }: PropsWithChildren<{ services: Services }>): ReactNode {
+  const language = useLanguage();
+  const [fontsLoaded, fontFailure] = useFonts(FONTS);
+  const restored = [useRestored(useSession), useRestored(usePreferences)].every(Boolean);
+  const ready = restored && (fontsLoaded || fontFailure !== null);
+
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+  }, [language]);
+  useEffect(() => {
+    if (ready) hideSplash();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <ServicesContext value={services}>
+      <ChosenTheme>
+        <SystemChrome />
+        <GestureHandlerRootView>
+          <KeyboardProvider>
+            <AccountCache>{children}</AccountCache>
+          </KeyboardProvider>
+        </GestureHandlerRootView>
+      </ChosenTheme>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,47 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { COLUMN_WIDTH } from '@/constants/layout';
+import { TABS } from '@/constants/tabs';
+import { themedStyles } from '@/contexts/theme';
+import { useOverlay } from '@/hooks/use-overlay';
+import { TabItem } from './tab-item';
+import { YouSheet } from './you-sheet';
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const youSheet = useOverlay();
+  const current = state.routes[state.index];
+
+  function openTab(name: string): void {
+    const route = state.routes.find((candidate) => candidate.name === name);
+    // Lists listen for this, to scroll to their top when their own tab is pressed again.
+    navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+    if (route !== current) navigation.navigate(name, route?.params);
+  }
+
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.items}>
+        {TABS.map(({ route, label, icon }) => (
+          <TabItem
+            key={route}
+            label={t(label)}
+            icon={icon}
+            active={route === current?.name}
+            onPress={() => openTab(route)}
+          />
+        ))}
+        <TabItem label={t('tabs.you')} icon="face" active={false} onPress={youSheet.open} />
+      </View>
+      <YouSheet overlay={youSheet} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { alignItems: 'center', backgroundColor: colors.containerLow },
+  items: { width: '100%', maxWidth: COLUMN_WIDTH.readable, height: 80, flexDirection: 'row' },
+}));

@@ -1,0 +1,9 @@
+import { Tabs } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useOpenWaitingLink } from '@/hooks/shared-links';
+import { TabBar } from './tab-bar';
+
+export function TabNavigator(): ReactNode {
+  useOpenWaitingLink();
+  return <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />} />;
+}

@@ -1,0 +1,84 @@
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import { useTheme } from '@/contexts/theme';
+
+const PLECTRUM = 'M50 96C38 96 8 50 8 28 8 10 30 4 50 4s42 6 42 24c0 22-30 68-42 68Z';
+const SOUND_BARS = 'M32 36v8m9-17v26m9-33v42m9-32v20m9-13v6';
+/** Each groove's radius, and the dashes that leave two arcs of it. */
+const GROOVES = [
+  [42, '62 70'],
+  [35, '42 68'],
+  [28, '24 64'],
+] as const;
+
+/** A record and a plectrum in outline. They fill the room that the words leave, and no more. */
+export function DriftingShapes(): ReactNode {
+  const [room, setRoom] = useState(0);
+  return (
+    <View
+      aria-hidden
+      style={styles.room}
+      onLayout={({ nativeEvent: { layout } }) => setRoom(Math.min(layout.height, layout.width))}
+    >
+      {room > 0 && (
+        <>
+          <Drift size={room * 1.15} turn={140} seconds={40} place={styles.record}>
+            <Circle cx={50} cy={50} r={49} />
+            {GROOVES.map(([r, dashes]) => (
+              <Circle key={r} cx={50} cy={50} r={r} strokeDasharray={dashes} opacity={0.55} />
+            ))}
+            <Circle cx={50} cy={50} r={16} />
+            <Circle cx={50} cy={50} r={2} />
+          </Drift>
+          <Drift size={room * 0.42} turn={-35} seconds={14} place={styles.plectrum}>
+            <Path d={PLECTRUM} />
+            <Path d={SOUND_BARS} opacity={0.55} />
+          </Drift>
+        </>
+      )}
+    </View>
+  );
+}
+
+interface DriftProps {
+  size: number;
+  turn: number;
+  seconds: number;
+  place: ViewStyle;
+}
+
+function Drift({ size, turn, seconds, place, children }: PropsWithChildren<DriftProps>): ReactNode {
+  const { colors } = useTheme();
+  const phase = useSharedValue(0);
+  useEffect(() => {
+    const pace = { duration: seconds * 1000, easing: Easing.inOut(Easing.sin) };
+    phase.set(withRepeat(withTiming(1, pace), -1, true));
+  }, [phase, seconds]);
+  const drift = useAnimatedStyle(() => ({
+    transform: [{ translateY: -12 * phase.get() }, { rotate: `${turn * phase.get() - 15}deg` }],
+  }));
+
+  return (
+    <Animated.View style={[place, drift]}>
+      <Svg width={size} height={size} viewBox="0 0 100 100">
+        <G fill="none" stroke={colors.primary} strokeWidth={250 / size} strokeLinecap="round">
+          {children}
+        </G>
+      </Svg>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flex: 1, minHeight: 120, pointerEvents: 'none' },
+  record: { position: 'absolute', left: '42%', bottom: '8%' },
+  plectrum: { position: 'absolute', left: '3%', bottom: '10%' },
+});

@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { renderRouter } from 'expo-router/testing-library';
+import { Root } from '@/components/shell/root';
+import { beginSession, endSession } from '@/store/session';
+import { standInApi } from '../stand-ins/api';
+import { standInAuth, TOKEN } from '../stand-ins/auth';
+import { aProfile, aUser } from '../stand-ins/records';
+
+/** Renders the real routes at `url`, with stand-ins handed to the root in place of the services. */
+export async function openApp(
+  url,
+  {
+    signedIn = true,
+    user = aUser(),
+    profiles = [aProfile({ user_id: user.id, own: true })],
+    answers,
+  } = {},
+) {
+  const store = { user, profiles };
+  const services = {
+    api: standInApi(store, answers),
+    auth: standInAuth(store),
+    crashes: { report: jest.fn() },
+  };
+
+  await AsyncStorage.clear();
+  if (signedIn) beginSession({ token: TOKEN, user });
+  else endSession();
+
+  const wrapper = ({ children }) => <Root services={services}>{children}</Root>;
+  renderRouter('./app', { initialUrl: url, wrapper });
+  return { ...services, store };
+}
