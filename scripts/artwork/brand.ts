@@ -14,13 +14,13 @@ interface BrandImage {
 }
 
 const BRAND_IMAGES: Record<string, BrandImage> = {
-  icon: { size: 1024, share: 0.6, colour: PRIMARY, ground: 'square' },
+  icon: { size: 1024, share: 0.58, colour: PRIMARY, ground: 'square' },
   // Android may mask all but a central circle, 61% of the width across.
-  'adaptive-icon': { size: 1024, share: 0.42, colour: PRIMARY },
-  'monochrome-icon': { size: 1024, share: 0.42, colour: '#fff' },
+  'adaptive-icon': { size: 1024, share: 0.4, colour: PRIMARY },
+  'monochrome-icon': { size: 1024, share: 0.4, colour: '#fff' },
   'notification-icon': { size: 96, share: 0.84, colour: '#fff' },
-  splash: { size: 1024, share: 0.56, colour: PRIMARY },
-  'splash-light': { size: 1024, share: 0.56, colour: PRIMARY_ON_LIGHT },
+  splash: { size: 512, share: 1, colour: PRIMARY },
+  'splash-light': { size: 512, share: 1, colour: PRIMARY_ON_LIGHT },
   favicon: { size: 96, share: 0.75, colour: PRIMARY, ground: 'rounded' },
 };
 
