@@ -14,7 +14,7 @@ export async function bundleServer(folder = 'dist/server'): Promise<Metafile> {
     bundle: true,
     // Libraries stay in node_modules. The contract is TypeScript source, so it comes along.
     packages: 'external',
-    alias: { '@tarima/contract': './contract/src/index.ts' },
+    alias: { '@tarima/contract': './contract/src' },
     // TypeORM knows entities and migrations by their class names.
     keepNames: true,
     sourcemap: true,
