@@ -1,4 +1,6 @@
 export * from './accounts';
+export * from './blocks';
+export * from './chat';
 export * from './core';
 export * from './discover';
 export * from './events';
@@ -15,6 +17,7 @@ export * from './review';
 export * from './routes';
 export * from './search';
 export * from './social';
+export * from './suspension';
 export * from './time';
 export * from './towns';
 export * from './trade';

@@ -1,13 +1,17 @@
 import { accountRoutes } from './accounts';
+import { blockRoutes } from './blocks';
+import { chatRoutes } from './chat';
 import { healthRoutes } from './core';
 import { discoverRoutes } from './discover';
 import { mediaRoutes } from './media';
+import { notificationRoutes } from './notifications';
 import { openApiRoutes, pageRoutes } from './pages';
 import { feedRoutes, postRoutes } from './posts';
 import { followRoutes, profileRoutes, ratingRoutes } from './profiles';
 import { reactionRoutes } from './reactions';
 import { reviewRoutes } from './review';
 import { socialRoutes } from './social';
+import { suspensionRoutes } from './suspension';
 import { townRoutes } from './towns';
 import { concertRoutes, lessonRoutes, marketplaceRoutes } from './trade';
 
@@ -31,6 +35,10 @@ export const routes = {
   ...marketplaceRoutes,
   ...lessonRoutes,
   ...concertRoutes,
+  ...chatRoutes,
+  ...blockRoutes,
+  ...notificationRoutes,
+  ...suspensionRoutes,
 };
 
 export type Routes = typeof routes;

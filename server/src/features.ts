@@ -1,5 +1,6 @@
 import { accounts } from './accounts/routes';
 import { blocks } from './blocks/routes';
+import { chat } from './chat/routes';
 import { concerts } from './concerts/routes';
 import type { Feature } from './feature';
 import { feed } from './feed/routes';
@@ -17,6 +18,7 @@ import { ratings } from './ratings/routes';
 import { reactions } from './reactions/routes';
 import { reviewQueue } from './review/routes';
 import { social } from './social/routes';
+import { suspension } from './suspension/routes';
 import { towns } from './towns/routes';
 
 // prettier-ignore
@@ -40,4 +42,6 @@ export const features: readonly Feature[] = [
   marketplace,
   lessons,
   concerts,
+  chat,
+  suspension,
 ];

@@ -7,7 +7,7 @@ import { features } from './features';
 import { createApp } from './http/app';
 import { startWorker } from './jobs/worker';
 import { createLimits } from './limits/limits';
-import { createLive } from './live/live';
+import { openLive } from './live/live';
 import type { Ports } from './ports';
 import type { Settings } from './settings';
 import { SetupError } from './setup-error';
@@ -27,8 +27,8 @@ const KEEP_ALIVE_MS = 65_000;
 export async function startServer(settings: Settings, ports: Ports): Promise<RunningServer> {
   const dataSource = await openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
   const pool = createPool(settings, ports.log);
-  const live = createLive(pool, ports.log);
   const limits = createLimits(pool, settings);
+  const { live, closeLive } = await openLive({ settings, pool, limits, log: ports.log });
   const context: Context = { ...ports, settings, db: dataSource.manager, pool, limits, live };
 
   const http = createServer(
@@ -48,7 +48,7 @@ export async function startServer(settings: Settings, ports: Ports): Promise<Run
   async function stop(): Promise<void> {
     const impatience = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE_MS);
     const sweep = setInterval(() => http.closeIdleConnections(), 50);
-    await Promise.all([live.close(), worker.stop()]);
+    await Promise.all([closeLive(), worker.stop()]);
     clearTimeout(impatience);
     clearInterval(sweep);
     await Promise.all([pool.end(), dataSource.destroy()]);

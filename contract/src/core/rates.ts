@@ -25,7 +25,11 @@ export const rates = {
 
   reaction: { calls: 3000, seconds: HOUR },
 
-  message: { calls: 600, seconds: MINUTE },
+  socket_connection: { calls: 300, seconds: MINUTE },
+  conversation: { calls: 300, seconds: HOUR },
+  message: { calls: 1200, seconds: MINUTE },
+  reading: { calls: 1200, seconds: MINUTE },
+  block: { calls: 300, seconds: HOUR },
 
   report: { calls: 100, seconds: HOUR },
 } as const satisfies Record<string, { calls: number; seconds: number }>;

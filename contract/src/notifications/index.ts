@@ -1,1 +1,3 @@
 export * from './kinds';
+export * from './notification';
+export * from './routes';

@@ -1,6 +1,7 @@
-import { Check, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+import { Check, Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import { UserRow } from '../accounts/user.entity';
 import { CreatedAt } from '../database/columns';
+import { ProfileRow } from '../profiles/profile.entity';
 
 /** Each user holds their own block, so two who block each other make two rows. */
 @Entity('blocks')
@@ -15,6 +16,12 @@ export class BlockRow {
   @PrimaryColumn('uuid')
   @ForeignKey(() => UserRow, { onDelete: 'CASCADE' })
   blocked_id!: string;
+
+  /** The profile by which the blocker knows the other. */
+  @Index()
+  @Column('uuid', { nullable: true })
+  @ForeignKey(() => ProfileRow, { onDelete: 'SET NULL' })
+  profile_id!: string | null;
 
   @CreatedAt()
   created_at!: Date;

@@ -15,7 +15,9 @@ export function connectionOptions(databaseUrl: string): PoolConfig {
   return {
     connectionString: withDefaultRole(databaseUrl),
     connectionTimeoutMillis: 10_000,
+    // A connection that only listens would otherwise take hours to notice a dead network.
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     // Our queries are short index walks on solid-state disks: compiling them only costs time.
     options: '-c jit=off -c random_page_cost=1.1',
   };

@@ -1,4 +1,4 @@
-import { id, timestamp, type Page, type PageQuery } from '@tarima/contract';
+import { id, PAGE_SIZE, timestamp, type Page, type PageQuery } from '@tarima/contract';
 import type { ObjectLiteral, SelectQueryBuilder } from 'typeorm';
 import { z } from 'zod';
 import { Refusal } from '../refusal';
@@ -20,6 +20,11 @@ export function readCursor<Schema extends z.ZodType>(
   }
 }
 
+/** A plan is kept only for a literal LIMIT, and two of them serve every page size. */
+export function rowsToRead(limit: number): number {
+  return (limit > PAGE_SIZE.usual ? PAGE_SIZE.max : PAGE_SIZE.usual) + 1;
+}
+
 /** Makes a page of rows that were read with `limit + 1`: the spare one shows that more follow. */
 export function toPage<Row>(
   rows: Row[],
@@ -32,6 +37,11 @@ export function toPage<Row>(
 }
 
 export const timePosition = z.tuple([timestamp.transform((moment) => new Date(moment)), id]);
+
+/** Where a newest-first list goes on, for SQL of the form `(time, id) < ($1, $2)`. */
+export function readTimeCursor(cursor: string | undefined): [time: Date | 'infinity', id: string] {
+  return readCursor(timePosition, cursor) ?? ['infinity', '00000000-0000-0000-0000-000000000000'];
+}
 
 interface TimeOrder<Row> {
   readonly time?: keyof Row & string;

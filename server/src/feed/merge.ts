@@ -1,11 +1,9 @@
 import type { Page, PageQuery, Post } from '@tarima/contract';
 import type { Viewer } from '../access/posts';
-import { readCursor, timePosition } from '../database/paging';
+import { readTimeCursor, rowsToRead } from '../database/paging';
 import { prepared } from '../database/prepared';
 import type { Reading } from '../posts/load-posts';
-import { rowsToRead, showPage, type Placed } from '../posts/page-posts';
-
-const TOP = ['infinity', '00000000-0000-0000-0000-000000000000'];
+import { showPage, type Placed } from '../posts/page-posts';
 
 /** SQL in which `$1` is the viewer's user id, and `$4` onwards are `values`. */
 interface Streams {
@@ -36,7 +34,7 @@ export async function pageMerged(
   const sql = `
     SELECT DISTINCT page.id, page.place FROM ${forEach}, LATERAL (${pages.join(' UNION ALL ')}) page
     ${firstPage}`;
-  const position = readCursor(timePosition, cursor) ?? TOP;
+  const position = readTimeCursor(cursor);
   const rows = await prepared<Placed>(reading.pool, sql, [viewer.user_id, ...position, ...values]);
   return showPage(reading, viewer, rows, limit);
 }

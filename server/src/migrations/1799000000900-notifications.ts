@@ -10,9 +10,9 @@ export class Notifications1799000000900 extends ForwardMigration {
       user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
       kind text NOT NULL,
       ref_id uuid NOT NULL,
-      post_id uuid,
-      profile_id uuid,
-      conversation_id uuid,
+      post_id uuid REFERENCES posts ON DELETE CASCADE,
+      profile_id uuid REFERENCES profiles ON DELETE CASCADE,
+      conversation_id uuid REFERENCES conversations ON DELETE CASCADE,
       ticket_id uuid,
       actor_count integer NOT NULL DEFAULT 0,
       read boolean NOT NULL DEFAULT false,
@@ -30,10 +30,10 @@ export class Notifications1799000000900 extends ForwardMigration {
 
     CREATE TABLE notification_actors (
       notification_id uuid NOT NULL REFERENCES notifications ON DELETE CASCADE,
-      profile_id uuid NOT NULL,
+      profile_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
       recipient_id uuid NOT NULL,
       ref_id uuid NOT NULL,
-      comment_id uuid,
+      comment_id uuid REFERENCES comments ON DELETE CASCADE,
       created_at timestamptz(3) NOT NULL DEFAULT now(),
       PRIMARY KEY (notification_id, profile_id)
     );
@@ -61,5 +61,14 @@ export class Notifications1799000000900 extends ForwardMigration {
       CONSTRAINT notification_mutes_toggle_known
         CHECK (toggle IN (${KINDS}, 'unread_message_email'))
     );
+
+    CREATE FUNCTION forget_notifications() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      DELETE FROM notifications WHERE user_id = NEW.id;
+      DELETE FROM notification_mutes WHERE user_id = NEW.id;
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER forget_notifications AFTER UPDATE OF status ON users
+      FOR EACH ROW WHEN (NEW.status = 'deleted') EXECUTE FUNCTION forget_notifications();
   `;
 }

@@ -10,6 +10,7 @@ import { Feed1799000000610 } from './1799000000610-feed';
 import { Reactions1799000000620 } from './1799000000620-reactions';
 import { Trade1799000000630 } from './1799000000630-trade';
 import { AdminActions1799000000640 } from './1799000000640-admin-actions';
+import { Chat1799000000700 } from './1799000000700-chat';
 import { Notifications1799000000900 } from './1799000000900-notifications';
 
 // TypeORM runs these in the order of the timestamps in their names.
@@ -28,4 +29,5 @@ export const migrations = [
   Reactions1799000000620,
   Trade1799000000630,
   AdminActions1799000000640,
+  Chat1799000000700,
 ];

@@ -1,5 +1,7 @@
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import { CreatedAt } from '../database/columns';
+import { ProfileRow } from '../profiles/profile.entity';
+import { CommentRow } from '../reactions/comment.entity';
 import { NotificationRow } from './notification.entity';
 
 /** One of the profiles in "A and 3 others liked your post". */
@@ -12,6 +14,7 @@ export class NotificationActorRow {
   notification_id!: string;
 
   @PrimaryColumn('uuid')
+  @ForeignKey(() => ProfileRow, { onDelete: 'CASCADE' })
   profile_id!: string;
 
   /** This and `ref_id` repeat the notification's, so that one index finds an earlier act. */
@@ -23,6 +26,7 @@ export class NotificationActorRow {
 
   @Index({ where: 'comment_id IS NOT NULL' })
   @Column('uuid', { nullable: true })
+  @ForeignKey(() => CommentRow, { onDelete: 'CASCADE' })
   comment_id!: string | null;
 
   @CreatedAt()

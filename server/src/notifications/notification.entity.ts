@@ -1,7 +1,10 @@
 import { NOTIFICATION_KINDS, type NotificationKind } from '@tarima/contract';
 import { Check, Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { UserRow } from '../accounts/user.entity';
+import { ConversationRow } from '../chat/conversation.entity';
 import { CreatedAt, oneOf } from '../database/columns';
+import { PostRow } from '../posts/post.entity';
+import { ProfileRow } from '../profiles/profile.entity';
 
 /**
  * One line of a member's list. While it is unread, more of the same kind about the same subject
@@ -32,14 +35,17 @@ export class NotificationRow {
 
   @Index({ where: 'post_id IS NOT NULL' })
   @Column('uuid', { nullable: true })
+  @ForeignKey(() => PostRow, { onDelete: 'CASCADE' })
   post_id!: string | null;
 
   @Index({ where: 'profile_id IS NOT NULL' })
   @Column('uuid', { nullable: true })
+  @ForeignKey(() => ProfileRow, { onDelete: 'CASCADE' })
   profile_id!: string | null;
 
   @Index({ where: 'conversation_id IS NOT NULL' })
   @Column('uuid', { nullable: true })
+  @ForeignKey(() => ConversationRow, { onDelete: 'CASCADE' })
   conversation_id!: string | null;
 
   @Index({ where: 'ticket_id IS NOT NULL' })

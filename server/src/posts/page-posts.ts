@@ -1,8 +1,8 @@
-import { PAGE_SIZE, type Page, type PageQuery, type Post } from '@tarima/contract';
+import { type Page, type PageQuery, type Post } from '@tarima/contract';
 import type { ObjectLiteral, SelectQueryBuilder } from 'typeorm';
 import type { z } from 'zod';
 import { isSharedSql, isVisibleSql, type Viewer } from '../access/posts';
-import { readCursor, timePosition, toPage } from '../database/paging';
+import { readCursor, rowsToRead, timePosition, toPage } from '../database/paging';
 import { prepared } from '../database/prepared';
 import { loadPosts, type Reading } from './load-posts';
 
@@ -36,11 +36,6 @@ interface PostList {
   readonly withUnapproved?: boolean;
   /** The best index depends on the filters' values, so no plan is kept. */
   readonly plannedEachTime?: boolean;
-}
-
-/** A plan is kept only for a literal LIMIT, and two of them serve every page size. */
-export function rowsToRead(limit: number): number {
-  return (limit > PAGE_SIZE.usual ? PAGE_SIZE.max : PAGE_SIZE.usual) + 1;
 }
 
 export async function showPage(
