@@ -18,6 +18,12 @@ export const pageRoutes = declareRoutes({
   getPrivacyPage: { ...page, path: '/privacy', summary: 'Shows the privacy notice' },
   getDeletionPage: { ...page, path: '/delete-account', summary: 'Tells how to delete an account' },
   getCreditsPage: { ...page, path: '/credits', summary: 'Credits the data and artwork in use' },
+  getPostPage: {
+    ...page,
+    path: '/post/:id',
+    params: sharedParams,
+    summary: 'Shows a shared post, while it is approved',
+  },
   getProfilePage: {
     ...page,
     path: '/profile/:id',
@@ -29,7 +35,7 @@ export const pageRoutes = declareRoutes({
     path: '/static/:name',
     access: 'public',
     summary: 'Serves a font or a picture of the pages',
-    params: z.object({ name: z.enum(['inter.woff2']) }),
+    params: z.object({ name: z.enum(['inter.woff2', 'mark.svg', 'favicon.png', 'icon.png']) }),
     produces: '*/*',
   },
 });

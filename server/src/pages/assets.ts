@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { resolve } from 'node:path';
 import type { Routes } from '@tarima/contract';
 import type { Call } from '../http/handler';
 
@@ -8,6 +9,9 @@ const FILES = {
   'inter.woff2': resolvePackageFile(
     '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2',
   ),
+  'mark.svg': resolve('assets/brand/mark.svg'),
+  'favicon.png': resolve('assets/brand/favicon.png'),
+  'icon.png': resolve('assets/brand/icon.png'),
 };
 
 export function sendAsset({ params, response }: Call<Routes['getPageAsset']>): void {

@@ -1,5 +1,6 @@
 import { PROFILE_TYPES, termName, TYPE_NAMES } from '@tarima/contract';
 import { waysIn, type Page, type Visit } from './layout';
+import { chipsOf } from './parts';
 import { template } from './template';
 import type { PageTexts } from './texts';
 
@@ -22,7 +23,7 @@ const STAGE = `
   <path d="M56 198v18M179 198v18M301 198v18M424 198v18"/>
 </svg>`;
 
-const home = template<{ texts: PageTexts; types: string[]; waysIn: string }>(`
+const home = template<{ texts: PageTexts; types: string; waysIn: string }>(`
 ${STAGE}
 <div class="stack">
   <h1 class="display"><%= it.texts.tagline %></h1>
@@ -36,7 +37,7 @@ ${STAGE}
 </div>
 <section class="stack">
   <h2><%= it.texts.forWhom %></h2>
-  <p class="row"><% for (const type of it.types) { %><span class="chip"><%= type %></span> <% } %></p>
+  <%~ it.types %>
 </section>`);
 
 export function homePage(visit: Visit): Page {
@@ -45,7 +46,7 @@ export function homePage(visit: Visit): Page {
   return {
     title: texts.tagline,
     description: texts.pitch,
-    content: home({ texts, types, waysIn: waysIn(visit) }),
+    content: home({ texts, types: chipsOf(types), waysIn: waysIn(visit) }),
     indexed: true,
   };
 }

@@ -32,7 +32,8 @@ export interface Visit {
 interface LayoutView extends Visit {
   readonly page: Page;
   readonly url: string;
-  readonly imageUrl: string | undefined;
+  readonly description: string;
+  readonly imageUrl: string;
   readonly otherLanguages: readonly { code: Language; name: string }[];
 }
 
@@ -42,15 +43,16 @@ const layout = template<LayoutView>(`<!doctype html>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title><%= it.page.title %> · Tarima</title>
-  <meta name="description" content="<%= it.page.description %>">
+  <meta name="description" content="<%= it.description %>">
   <% if (!it.page.indexed) { %><meta name="robots" content="noindex"><% } %>
   <meta property="og:site_name" content="Tarima">
   <meta property="og:type" content="website">
   <meta property="og:url" content="<%= it.url %>">
   <meta property="og:title" content="<%= it.page.title %>">
-  <meta property="og:description" content="<%= it.page.description %>">
-  <% if (it.imageUrl) { %><meta property="og:image" content="<%= it.imageUrl %>"><% } %>
+  <meta property="og:description" content="<%= it.description %>">
+  <meta property="og:image" content="<%= it.imageUrl %>">
   <meta name="twitter:card" content="<%= it.page.picture ? 'summary_large_image' : 'summary' %>">
+  <link rel="icon" href="/static/favicon.png">
   <style>${STYLES}</style>
 </head>
 <body>
@@ -69,6 +71,16 @@ const layout = template<LayoutView>(`<!doctype html>
   </footer>
 </body>
 </html>`);
+
+/** About as much as the preview of a link shows. */
+const EXCERPT_LENGTH = 200;
+
+function excerpt(text: string): string {
+  const characters = Array.from(text.replace(/\s+/g, ' '));
+  return (
+    characters.slice(0, EXCERPT_LENGTH).join('') + (characters.length > EXCERPT_LENGTH ? '…' : '')
+  );
+}
 
 function languageOf(request: Request): Language {
   const preferred = languageSchema
@@ -90,7 +102,10 @@ export function sendPage(
     ...visit,
     page,
     url: `${settings.PUBLIC_URL}${response.req.path}`,
-    imageUrl: page.picture ? pictureUrl(page.picture, 'medium') : undefined,
+    description: excerpt(page.description),
+    imageUrl: page.picture
+      ? pictureUrl(page.picture, 'medium')
+      : `${settings.PUBLIC_URL}/static/icon.png`,
     otherLanguages: languageSchema.options
       .filter((code) => code !== language)
       .map((code) => ({ code, name: PAGE_TEXTS[code].languageName })),

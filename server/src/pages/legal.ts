@@ -6,6 +6,7 @@ import {
 } from '@tarima/contract/legal';
 import { supportAddress } from '../settings';
 import { waysIn, type Page, type Visit } from './layout';
+import { formatDay } from './parts';
 import { template } from './template';
 
 const legal = template<LegalDocument & { updatedOn: string; waysIn: string }>(`
@@ -36,10 +37,7 @@ export function legalPage(visit: Visit, name: LegalName): Page {
   const text = legalDocument(name, language, supportAddress(settings));
   const content = legal({
     ...text,
-    updatedOn: new Date(LEGAL_UPDATED_ON).toLocaleDateString(language, {
-      dateStyle: 'long',
-      timeZone: 'UTC',
-    }),
+    updatedOn: formatDay(LEGAL_UPDATED_ON, language),
     waysIn: name === 'deletion' ? waysIn(visit, 'settings') : '',
   });
   return { title: text.title, description: text.summary, content, indexed: true };

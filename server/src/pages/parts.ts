@@ -3,13 +3,19 @@ import {
   termName,
   TYPE_NAMES,
   type Language,
+  type Media,
   type Picture,
   type ProfileSummary,
 } from '@tarima/contract';
 import { template } from './template';
 
-export function joinFacts(facts: readonly (string | null | undefined | false)[]): string {
+export function joinFacts(facts: readonly (string | null | undefined)[]): string {
   return facts.filter(Boolean).join(' • ');
+}
+
+/** Spells out a date such as `2027-04-03`. */
+export function formatDay(date: string, language: Language): string {
+  return new Date(date).toLocaleDateString(language, { dateStyle: 'long', timeZone: 'UTC' });
 }
 
 /** "Band • Bilbao". */
@@ -35,4 +41,21 @@ const image = template<Picture & { alt: string }>(`
 
 export function imageOf(picture: Picture, alt = ''): string {
   return image({ ...picture, url: pictureUrl(picture, 'medium'), alt });
+}
+
+export const playerOf = template<Exclude<Media, { type: 'image' }>>(`
+<% if (it.type === 'video') { %>
+  <video class="picture" src="<%= it.url %>" width="<%= it.width %>" height="<%= it.height %>"
+    controls playsinline preload="metadata"></video>
+<% } else { %>
+  <audio src="<%= it.url %>" controls preload="metadata"></audio>
+<% } %>`);
+
+const chips = template<{ facts: string[] }>(`
+<p class="row"><% for (const fact of it.facts) { %><span class="chip"><%= fact %></span> <% } %></p>`);
+
+/** A row of the facts that are not empty. */
+export function chipsOf(candidates: readonly string[]): string {
+  const facts = candidates.filter(Boolean);
+  return facts.length > 0 ? chips({ facts }) : '';
 }

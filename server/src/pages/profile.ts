@@ -4,7 +4,7 @@ import { pictureJson, presentPicture, type PictureColumns } from '../media/prese
 import { ProfileRow } from '../profiles/profile.entity';
 import { presentSummary, summaryJson, type SummaryColumns } from '../profiles/summaries';
 import { waysIn, type Page, type Visit } from './layout';
-import { avatarOf, imageOf, joinFacts, typeAndTown } from './parts';
+import { avatarOf, chipsOf, imageOf, joinFacts, typeAndTown } from './parts';
 import { template } from './template';
 
 interface PlaceFacts {
@@ -50,7 +50,7 @@ interface ProfileView {
   readonly line: string;
   readonly avatar: string;
   readonly cover: string;
-  readonly facts: readonly string[];
+  readonly facts: string;
   readonly bio: string;
   readonly waysIn: string;
 }
@@ -61,9 +61,7 @@ const profile = template<ProfileView>(`
   <%~ it.avatar %>
   <div><p class="muted"><%= it.line %></p><h1><%= it.name %></h1></div>
 </div>
-<% if (it.facts.length > 0) { %>
-  <p class="row"><% for (const fact of it.facts) { %><span class="chip"><%= fact %></span> <% } %></p>
-<% } %>
+<%~ it.facts %>
 <% if (it.bio) { %><p class="card typed"><%= it.bio %></p><% } %>
 <%~ it.waysIn %>`);
 
@@ -87,7 +85,7 @@ export function profilePage(visit: Visit, { summary, place }: SharedProfile): Pa
       line,
       avatar: avatarOf(summary),
       cover: place?.cover ? imageOf(place.cover) : '',
-      facts: place ? [ratingOf(visit, summary), place.address ?? ''].filter(Boolean) : [],
+      facts: place ? chipsOf([ratingOf(visit, summary), place.address ?? '']) : '',
       bio: place?.bio ?? '',
       waysIn: waysIn(visit, `profile/${summary.id}`),
     }),

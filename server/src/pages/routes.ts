@@ -1,12 +1,13 @@
-import { pageRoutes } from '@tarima/contract';
-import type { Response } from 'express';
 import { defineFeature } from '../feature';
 import { sendAsset } from './assets';
 import { homePage } from './home';
 import { sendPage, type Page, type Visit } from './layout';
 import { legalPage } from './legal';
+import { findSharedPost, postPage } from './post';
 import { findSharedProfile, profilePage } from './profile';
 import { sharedLink } from './shared';
+import { pageRoutes } from '@tarima/contract';
+import type { Response } from 'express';
 
 export const pages = defineFeature(pageRoutes, {
   handlers: (context) => {
@@ -21,6 +22,7 @@ export const pages = defineFeature(pageRoutes, {
       getPrivacyPage: show((visit) => legalPage(visit, 'privacy')),
       getDeletionPage: show((visit) => legalPage(visit, 'deletion')),
       getCreditsPage: show((visit) => legalPage(visit, 'credits')),
+      getPostPage: sharedLink(context, findSharedPost, postPage),
       getProfilePage: sharedLink(context, findSharedProfile, profilePage),
       getPageAsset: sendAsset,
     };

@@ -9,14 +9,14 @@ export const STYLES = `
   --background: #fffdf9; --container: #f8f3ea; --container-high: #eae3d6;
   --primary: #785900; --on-primary: #ffffff;
   --primary-container: #fae8b0; --on-primary-container: #4a3600;
-  --text: #1d1b16; --muted: #4a4739;
+  --text: #1d1b16; --muted: #4a4739; --error: #ba1a1a;
 }
 @media (prefers-color-scheme: dark) {
   :root {
     --background: #000000; --container: #121416; --container-high: #2a2c2e;
     --primary: #a8c7fa; --on-primary: #003258;
     --primary-container: #004a77; --on-primary-container: #d1e4ff;
-    --text: #e3e2e6; --muted: #c4c6d0;
+    --text: #e3e2e6; --muted: #c4c6d0; --error: #ffb4ab;
   }
 }
 
@@ -28,7 +28,7 @@ body {
   font: 1rem/1.5 Inter, system-ui, sans-serif; overflow-wrap: anywhere;
 }
 main { display: flex; flex: 1; flex-direction: column; gap: 24px; }
-h1 { font-size: 2rem; font-weight: 600; line-height: 1.25; letter-spacing: -.02em; }
+h1, .title { font-size: 2rem; font-weight: 600; line-height: 1.25; letter-spacing: -.02em; }
 h2 { font-size: 1.375rem; font-weight: 600; line-height: 1.27; letter-spacing: -.01em; }
 a { color: var(--primary); }
 :focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
@@ -43,6 +43,11 @@ img, video, audio, svg { display: block; }
 .row { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; }
 .card { padding: 24px; border-radius: 24px; background: var(--container); scroll-margin: 16px; }
 .cards { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(17rem, 100%), 1fr)); gap: 12px; }
+blockquote { padding: 16px; border: 2px solid var(--container-high); border-radius: 28px; }
+.unseen { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); }
+@media (min-height: 36rem) {
+  .docked { position: sticky; bottom: 0; margin: -12px 0; padding: 12px 0; background: var(--background); }
+}
 .bullets { padding-left: 20px; }
 .bullets ::marker { color: var(--primary); }
 
@@ -56,13 +61,14 @@ img, video, audio, svg { display: block; }
   min-height: 36px; padding: 4px 14px; border-radius: 12px;
   background: var(--container-high); color: var(--text); font-size: .875rem; font-weight: 500;
 }
+.chip.warning { background: var(--error); color: var(--background); font-weight: 600; }
 a.chip, .brand, footer a { min-height: 44px; }
 .button:hover, a.chip:hover { opacity: .88; }
 .button:active, a.chip:active { scale: .97; }
 
 body > header { justify-content: space-between; }
 .brand { gap: 10px; color: var(--text); font-size: 1.375rem; font-weight: 700; letter-spacing: -.02em; }
-.brand img { border-radius: 10px; }
+.brand::before { content: ''; width: 32px; height: 32px; background: var(--primary); mask: url(/static/mark.svg); }
 footer.row { gap: 0 20px; }
 footer a { color: var(--muted); font-size: .875rem; }
 footer a:hover { text-decoration: underline; }
