@@ -2,11 +2,10 @@ import type { ExpoConfig } from 'expo/config';
 import english from './locales/native/en.json';
 import { version } from './package.json';
 
-const { APP_ID = 'app.tarima', GOOGLE_MAPS_ANDROID_KEY, WEB_BASE_PATH } = process.env;
-const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+const APP_ID = process.env.APP_ID ?? 'app.tarima';
 
 // Firebase's plugins abort a build that lacks the Google services files.
-const crashlytics = Boolean(GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST);
+const crashlytics = Boolean(process.env.GOOGLE_SERVICES_JSON && process.env.GOOGLE_SERVICES_PLIST);
 const BLACK = '#000000';
 
 const config: ExpoConfig = {
@@ -22,12 +21,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    googleServicesFile: GOOGLE_SERVICES_PLIST,
+    googleServicesFile: process.env.GOOGLE_SERVICES_PLIST,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
-    googleServicesFile: GOOGLE_SERVICES_JSON,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
       monochromeImage: './assets/brand/monochrome-icon.png',
@@ -36,8 +35,8 @@ const config: ExpoConfig = {
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: './assets/brand/favicon.png' },
-  experiments: { typedRoutes: true, baseUrl: WEB_BASE_PATH },
-  extra: { crashlytics, androidMap: Boolean(GOOGLE_MAPS_ANDROID_KEY) },
+  experiments: { typedRoutes: true, baseUrl: process.env.WEB_BASE_PATH },
+  extra: { crashlytics, androidMap: Boolean(process.env.GOOGLE_MAPS_ANDROID_KEY) },
   plugins: [
     'expo-router',
     'expo-web-browser',
@@ -47,7 +46,7 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-audio', { microphonePermission: english.ios.NSMicrophoneUsageDescription }],
-    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
     ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
     [
       'expo-image-picker',
