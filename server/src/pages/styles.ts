@@ -83,6 +83,7 @@ audio { width: 100%; }
   background: linear-gradient(135deg, var(--primary-container), var(--container-high));
   color: var(--on-primary-container); font-size: 1.375rem; font-weight: 700; object-fit: cover;
 }
+.person.large { flex-wrap: wrap; }
 .large .avatar { font-size: 2.5rem; }
 
 .stage { width: 100%; fill: none; stroke: var(--primary); stroke-width: 2.5; stroke-linecap: round; stroke-linejoin: round; }
