@@ -54,8 +54,8 @@ export const resultsPageSchema = pageOf(resultSchema).extend({
   order: z.enum(['distance', 'city', 'alphabetical']),
   /** The city that comes first, in the order `city`. */
   city: z.string().nullable(),
-  /** The currency in which price filters were read. */
-  currency: z.string(),
+  /** The currency in which price filters were read, if there were any. */
+  currency: z.string().nullable(),
   /** The text as it was read, if a typo was corrected. */
   corrected: z.string().nullable(),
   recognised: z.array(recognisedSchema),

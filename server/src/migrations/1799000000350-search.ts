@@ -12,6 +12,8 @@ export class Search1799000000350 extends ForwardMigration {
       PRIMARY KEY (corpus, word) INCLUDE (uses)
     );
 
+    CREATE TABLE search_recounts (corpus text PRIMARY KEY, analysed_at timestamptz NOT NULL);
+
     -- A word, and each way to drop one letter from it. Two words that are one slip of the finger
     -- apart always have one of these in common.
     CREATE FUNCTION shortenings(word text, mark text DEFAULT '') RETURNS text[]

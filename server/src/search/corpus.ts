@@ -17,3 +17,6 @@ export function label(kind: string, value: string): string {
 export function lexeme(word: string): string {
   return `'${word.replace(/['\\]/g, '$&$&')}'`;
 }
+
+/** Sorts after any text, so what starts with `x` lies between `x` and `x` followed by this. */
+export const LAST_CHARACTER = '\u{10FFFF}';

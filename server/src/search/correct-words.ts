@@ -2,54 +2,18 @@ import { wordForms } from '@tarima/contract';
 import type { Pool } from 'pg';
 import type { Corpus } from './corpus';
 import { joinedPairs, lookUpDistant, mayBeMistyped, type Dictionary } from './dictionary';
+import { distantWord, halvesOf, nearWord, splitWord } from './guesses';
 import { MUSIC_WORDS } from './music-words';
-import { slipsByLength } from './slips';
 import type { TypedWord } from './typed-words';
 
-const TWO_SLIPS_FROM_LENGTH = 8;
-const UNFINISHED_SLIP_FROM_LENGTH = 5;
 /** From this length, a word one slip from a music word is a typo even if a member has made it too. */
 const SURE_SLIP_FROM_LENGTH = 7;
 
-type Uses = Dictionary['uses'];
-
 export interface Corrections {
   /** What each mistyped word was meant to be. */
-  readonly meant: ReadonlyMap<TypedWord, TypedWord>;
+  readonly meant: ReadonlyMap<TypedWord, TypedWord[]>;
   /** The dictionary, with the words that were meant. */
   readonly dictionary: Dictionary;
-}
-
-function isWithin(slips: number, typed: string, word: string): boolean {
-  if (Math.abs(typed.length - word.length) > slips) return false;
-  return (slipsByLength(typed, word).at(-1) ?? Infinity) <= slips;
-}
-
-/** One slip leaves at least one of a word's first two letters among the first two. */
-function musicWordsLike(typed: string): string[] {
-  const start = typed.slice(0, 2);
-  return MUSIC_WORDS.filter(
-    (word) => start.includes(word.charAt(0)) || start.includes(word.charAt(1)),
-  );
-}
-
-/** Music words, then members' words from the most used down. */
-function candidatesFor(typed: string, uses: Uses): string[] {
-  const byUse = [...uses].sort(([, a], [, b]) => b - a).map(([word]) => word);
-  return [...musicWordsLike(typed), ...byUse];
-}
-
-function nearWord({ word: typed }: TypedWord, uses: Uses): string | undefined {
-  return candidatesFor(typed, uses).find((word) => isWithin(1, typed, word));
-}
-
-function distantWord({ word: typed, unfinished }: TypedWord, uses: Uses): string | undefined {
-  const mayBeStart = unfinished && typed.length >= UNFINISHED_SLIP_FROM_LENGTH;
-  return candidatesFor(typed, uses).find(
-    (word) =>
-      (typed.length >= TWO_SLIPS_FROM_LENGTH && isWithin(2, typed, word)) ||
-      (mayBeStart && Math.min(...slipsByLength(typed, word)) <= 1),
-  );
 }
 
 function startsMusicWord({ word, unfinished }: TypedWord): boolean {
@@ -64,17 +28,23 @@ function unknownWords(words: readonly TypedWord[], { uses, completions }: Dictio
   });
 }
 
-/** Finds what was meant by words that nothing holds. A word with no near neighbour stays as it is. */
+/** Finds what was meant by words that nothing holds. A word with no neighbour stays as it is. */
 export async function correctWords(
   pool: Pool,
   corpus: Corpus,
   words: readonly TypedWord[],
   dictionary: Dictionary,
 ): Promise<Corrections> {
-  const meant = new Map<TypedWord, TypedWord>();
-  const correct = (typed: TypedWord, word: string | undefined): void => {
-    if (word) meant.set(typed, { word, shown: word, unfinished: false, mistyped: typed.word });
-  };
+  const meant = new Map<TypedWord, TypedWord[]>();
+  function correct(typed: TypedWord, guess: string | string[] | undefined): void {
+    const asWord = (word: string): TypedWord => ({
+      word,
+      shown: word,
+      unfinished: false,
+      mistyped: typed.word,
+    });
+    if (guess) meant.set(typed, [guess].flat().map(asWord));
+  }
 
   const unknown = unknownWords(words, dictionary);
   const suspects = words.filter((typed) => mayBeMistyped(typed.word) && !startsMusicWord(typed));
@@ -86,12 +56,13 @@ export async function correctWords(
   const puzzling = suspects.filter((typed) => unknown.includes(typed) && !meant.has(typed));
   if (puzzling.length === 0) return { meant, dictionary };
 
-  const distant = await lookUpDistant(
-    pool,
-    corpus,
-    puzzling.map(({ word }) => word),
-  );
-  for (const typed of puzzling)
-    correct(typed, nearWord(typed, distant) ?? distantWord(typed, distant));
+  const spellings = puzzling.map(({ word }) => word);
+  const distant = await lookUpDistant(pool, corpus, spellings, spellings.flatMap(halvesOf).flat());
+  for (const typed of puzzling) {
+    correct(
+      typed,
+      nearWord(typed, distant) ?? splitWord(typed, distant) ?? distantWord(typed, distant),
+    );
+  }
   return { meant, dictionary: { ...dictionary, uses: new Map([...dictionary.uses, ...distant]) } };
 }

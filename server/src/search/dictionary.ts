@@ -1,7 +1,7 @@
 import { wordForms } from '@tarima/contract';
 import type { Pool } from 'pg';
 import { prepared } from '../database/prepared';
-import { label, type Corpus } from './corpus';
+import { label, LAST_CHARACTER, type Corpus } from './corpus';
 import { isMusicWord, musicTerms } from './music-words';
 import { isFiller, type TypedWord } from './typed-words';
 
@@ -13,6 +13,8 @@ export interface Dictionary {
   /** How many rows hold a longer word that starts with the unfinished one. */
   readonly completions: number;
 }
+
+export const NO_DICTIONARY: Dictionary = { rows: 1, uses: new Map(), completions: 0 };
 
 interface Entry {
   readonly word: string;
@@ -39,17 +41,14 @@ function entriesWhere({ table }: Corpus, condition: string): string {
 
 function lookUpSql(corpus: Corpus): string {
   const askedAndNeighbours = `
-    ${entriesWhere(corpus, 'word = ANY ((SELECT $1::text[])::text[])')}
+    ${entriesWhere(corpus, 'word = ANY ($1)')}
     UNION ALL
-    SELECT neighbour.* FROM unnest((SELECT $2::text[])) AS typed, LATERAL (
+    SELECT neighbour.* FROM unnest($2::text[]) AS typed, LATERAL (
       ${entriesWhere(corpus, 'typo_keys(word) && shortenings(typed)')}
         AND NOT EXISTS (${entriesWhere(corpus, 'word = typed')})
       ORDER BY uses DESC, word LIMIT 10
     ) neighbour`;
-  const completions = entriesWhere(
-    corpus,
-    'word > (SELECT $3::text) AND word < (SELECT $3 || chr(1114111))',
-  );
+  const completions = entriesWhere(corpus, `word > $3 AND word < $3 || '${LAST_CHARACTER}'`);
   return `
     ${withCurrentUses(corpus, askedAndNeighbours)}
     UNION ALL
@@ -101,12 +100,15 @@ export async function lookUpDistant(
   pool: Pool,
   corpus: Corpus,
   words: readonly string[],
+  exactly: readonly string[],
 ): Promise<Map<string, number>> {
   const similar = `
-    SELECT alike.* FROM unnest((SELECT $1::text[])) AS typed, LATERAL (
+    ${entriesWhere(corpus, 'word = ANY ($2)')}
+    UNION ALL
+    SELECT alike.* FROM unnest($1::text[]) AS typed, LATERAL (
       ${entriesWhere(corpus, 'typo_keys(word) && typo_keys(typed)')}
       ORDER BY least(levenshtein(typed, word), levenshtein(typed, left(word, length(typed)))), uses DESC, word
       LIMIT 20
     ) alike`;
-  return toUses(await prepared<Entry>(pool, withCurrentUses(corpus, similar), [words]));
+  return toUses(await prepared<Entry>(pool, withCurrentUses(corpus, similar), [words, exactly]));
 }

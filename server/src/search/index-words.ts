@@ -7,7 +7,9 @@ import { withoutFillers } from './typed-words';
 // New ones go in sorted, so that two writers with the same new words cannot deadlock.
 const LIST_NEW_WORDS = `
   INSERT INTO search_words (corpus, word)
-  SELECT $1, word FROM unnest(tsvector_to_array($2::tsvector)) AS word ORDER BY word
+  SELECT $1, given FROM unnest(tsvector_to_array($2::tsvector)) AS given
+  WHERE NOT EXISTS (SELECT FROM search_words WHERE corpus = $1 AND word = given)
+  ORDER BY given
   ON CONFLICT DO NOTHING`;
 
 /** The value for a `words` column. */

@@ -35,7 +35,7 @@ export async function matchText(
     telling,
     await lookUp(pool, corpus, telling),
   );
-  const corrected = typed.map((word) => meant.get(word) ?? word);
+  const corrected = typed.flatMap((word) => meant.get(word) ?? word);
   const conditions = textConditions(tellingWords(corrected), dictionary);
   const { tsquery, rows } = allOf(conditions);
   return {

@@ -24,11 +24,23 @@ export async function recountWords(db: EntityManager, { table }: Corpus): Promis
   await db.query(RECOUNT, [table, `SELECT words FROM ${table}`]);
 }
 
+// PostgreSQL analyses a table whenever a tenth of it has changed, which is our time to recount too.
+const CLAIM_RECOUNT = `
+  INSERT INTO search_recounts (corpus, analysed_at)
+  SELECT relname, greatest(last_analyze, last_autoanalyze) FROM pg_stat_user_tables
+  WHERE relid = $1::regclass AND coalesce(last_analyze, last_autoanalyze) IS NOT NULL
+  ON CONFLICT (corpus) DO UPDATE SET analysed_at = excluded.analysed_at
+    WHERE search_recounts.analysed_at < excluded.analysed_at
+  RETURNING corpus`;
+
 export function recountJob(corpus: Corpus): Job {
   return defineJob({
     name: `recount_${corpus.table}_words`,
     payload: z.unknown(),
-    schedule: '20 */6 * * *',
-    run: ({ db }) => recountWords(db, corpus),
+    schedule: '* * * * *',
+    async run({ db }) {
+      const due = await db.query<unknown[]>(CLAIM_RECOUNT, [corpus.table]);
+      if (due.length > 0) await recountWords(db, corpus);
+    },
   });
 }

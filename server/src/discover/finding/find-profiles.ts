@@ -1,0 +1,90 @@
+import { COUNT_LIMIT, id, type Page, type PageQuery } from '@tarima/contract';
+import type { Pool, QueryResultRow } from 'pg';
+import { z } from 'zod';
+import { readCursor, toPage } from '../../database/paging';
+import { statement } from '../../database/statement';
+import type { CardColumns } from '../../profiles/cards';
+import type { Criteria } from '../criteria';
+import { cardOf } from '../present';
+import { CANDIDATES, IN_SCOPE, MATCHES, walk } from './fragments';
+import { orderOf, ORDERS, SORT_KEY, type OrderName } from './orders';
+import { runPlan, type Statements } from './run-plan';
+
+const sortKeySchema = z.tuple([
+  z.number(),
+  z.number(),
+  z.number(),
+  z.string().regex(/^\P{Cc}*$/u),
+  z.number(),
+  id,
+]);
+type SortKey = z.output<typeof sortKeySchema>;
+
+const BEFORE_ALL: SortKey = [-1, 0, 0, '', 0, '00000000-0000-0000-0000-000000000000'];
+
+type Hit = Record<(typeof SORT_KEY)[number], unknown> & { readonly card: CardColumns };
+
+function statementsFor<Row extends QueryResultRow>(
+  select: string,
+): Record<OrderName, Statements<Row>> {
+  function inOrder(name: OrderName): Statements<Row> {
+    const { key, steps } = ORDERS[name];
+    const gather = (candidates: string): string => `
+      SELECT *, false AS spent FROM (SELECT ${key} FROM ${candidates} WHERE (${IN_SCOPE}) IS TRUE AND ${MATCHES} OFFSET 0) found
+      WHERE (${SORT_KEY.join()}) > (${SORT_KEY.map((column) => `$after_${column}`).join()})
+      ORDER BY ${SORT_KEY.join()} LIMIT $limit`;
+    const from = (hits: string): Statements<Row>['walk'] =>
+      statement(`SELECT ${select} FROM (${hits}) hit`);
+    return {
+      walk: from(walk(steps)),
+      words: from(gather(CANDIDATES.words)),
+      area: from(gather(CANDIDATES.area)),
+    };
+  }
+  return {
+    distance: inOrder('distance'),
+    city: inOrder('city'),
+    alphabetical: inOrder('alphabetical'),
+  };
+}
+
+const CARDS = statementsFor<Hit>(`${SORT_KEY.join()}, spent, ${cardOf('hit.profile_id')} AS card`);
+const COUNT = statementsFor<{ count: number }>('count(*)::integer, bool_or(spent) AS spent');
+
+function find<Row>(
+  pool: Pool,
+  statements: Record<OrderName, Statements<Row>>,
+  criteria: Criteria,
+  limit: number,
+  after = BEFORE_ALL,
+): Promise<Row[]> {
+  const values = {
+    ...Object.fromEntries(SORT_KEY.map((column, index) => [`after_${column}`, after[index]])),
+    city_key: criteria.city?.key,
+    city_only: Boolean(criteria.town),
+  };
+  return runPlan(pool, statements[orderOf(criteria)], {
+    criteria,
+    from: criteria.origin,
+    limit,
+    values,
+  });
+}
+
+export async function findProfiles(
+  pool: Pool,
+  criteria: Criteria,
+  { cursor, limit }: PageQuery,
+): Promise<Page<CardColumns>> {
+  const hits = await find(pool, CARDS, criteria, limit + 1, readCursor(sortKeySchema, cursor));
+  const { items, next_cursor } = toPage(hits, limit, (hit) =>
+    SORT_KEY.map((column) => hit[column]),
+  );
+  return { items: items.map(({ card }) => card), next_cursor };
+}
+
+/** Stops one past the limit. */
+export async function countProfiles(pool: Pool, criteria: Criteria): Promise<number> {
+  const [counted] = await find(pool, COUNT, criteria, COUNT_LIMIT + 1);
+  return counted?.count ?? 0;
+}

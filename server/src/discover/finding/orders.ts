@@ -1,0 +1,80 @@
+import type { ResultsPage } from '@tarima/contract';
+import type { Criteria } from '../criteria';
+import { CHORD, IN_SCOPE, MATCHES, pointsOutwards } from './fragments';
+
+export type OrderName = ResultsPage['order'];
+
+export function orderOf({ origin, city }: Criteria): OrderName {
+  if (origin) return 'distance';
+  return city ? 'city' : 'alphabetical';
+}
+
+/** Every order sorts by these, and keeps those that it has no use for constant. */
+export const SORT_KEY = ['tier', 'lat', 'lng', 'city_order', 'standing', 'profile_id'] as const;
+
+interface Order {
+  /** The sort key of a row. */
+  readonly key: string;
+  /** Rows in order from the cursor on, each with its sort key and whether it `matches`. */
+  readonly steps: string;
+}
+
+/** Beyond the longest chord, which is 2. */
+const UNMAPPED_TIER = 3;
+
+function sortKey({ tier = '0', lat = '0', lng = '0', city_order = `''` }): string {
+  return `(${tier})::float8 AS tier, ${lat}::float8 AS lat, ${lng}::float8 AS lng,
+    ${city_order}::text AS city_order, s.standing, s.profile_id`;
+}
+
+/** The best rated first among rows that are otherwise equal. The cursor may be among them. */
+function byStanding(key: string, rows: string, hasCursor: string): string {
+  return `(
+    SELECT ${key}, ${MATCHES} AS matches FROM profile_search s
+    WHERE ${rows} AND ${IN_SCOPE} AND (s.standing, s.profile_id) >
+      (CASE WHEN ${hasCursor} THEN $after_standing::float8 ELSE '-Infinity' END, $after_profile_id)
+    ORDER BY s.standing, s.profile_id LIMIT $budget
+  )`;
+}
+
+function tierByStanding(tier: number, rows: string): string {
+  return byStanding(
+    sortKey({ tier: `${tier}` }),
+    `$after_tier::float8 <= ${tier} AND ${rows}`,
+    `$after_tier = ${tier}`,
+  );
+}
+
+const CURSOR_POINT = '($after_tier::float8, $after_lat::float8, $after_lng::float8)';
+
+export const ORDERS: Readonly<Record<OrderName, Order>> = {
+  distance: {
+    key: sortKey({
+      tier: `CASE WHEN s.lat IS NULL THEN ${UNMAPPED_TIER} ELSE ${CHORD} END`,
+      lat: 'coalesce(s.lat, 0)',
+      lng: 'coalesce(s.lng, 0)',
+    }),
+    steps: `
+      SELECT here.* FROM (${pointsOutwards(`(chord, lat, lng) >= ${CURSOR_POINT}`)}) p,
+      LATERAL ${byStanding(
+        sortKey({ tier: 'p.chord', lat: 'p.lat', lng: 'p.lng' }),
+        's.lat = p.lat AND s.lng = p.lng',
+        `(p.chord, p.lat, p.lng) = ${CURSOR_POINT}`,
+      )} here
+      UNION ALL ${tierByStanding(UNMAPPED_TIER, 's.lat IS NULL AND $south IS NULL AND $circle_reach IS NULL')}`,
+  },
+  city: {
+    key: sortKey({ tier: '(s.city_key <> $city_key)::integer' }),
+    steps: `
+      ${tierByStanding(0, 's.city_key = $city_key')}
+      UNION ALL ${tierByStanding(1, 's.city_key <> $city_key AND NOT $city_only')}`,
+  },
+  alphabetical: {
+    key: sortKey({ city_order: 's.city_order' }),
+    steps: `
+      SELECT ${sortKey({ city_order: 's.city_order' })}, ${MATCHES} AS matches FROM profile_search s
+      WHERE ${IN_SCOPE}
+        AND (s.city_order, s.standing, s.profile_id) > ($after_city_order, $after_standing, $after_profile_id)
+      ORDER BY s.city_order, s.standing, s.profile_id LIMIT $budget`,
+  },
+};

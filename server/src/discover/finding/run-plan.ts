@@ -1,0 +1,74 @@
+import type { Position } from '@tarima/contract';
+import type { Pool } from 'pg';
+import type { Statement } from '../../database/statement';
+import type { Criteria } from '../criteria';
+import { answersPath } from '../reading/field-tests';
+import { numbersOf } from '../scopes';
+import { areaOf, toChord } from './area';
+import { planFor, type Plan } from './plan';
+
+/** Keeps points on the very edge of an area inside it, whatever the rounding. */
+const MARGIN = 1e-9;
+
+/** What the `$names` in the fragments stand for. */
+export type Values = Readonly<Record<string, unknown>>;
+
+/** One question, asked in each of the ways that a plan may choose. */
+export type Statements<Row> = Record<
+  'walk' | Plan['gatherBy'],
+  Statement<Values, Row & { spent?: boolean }>
+>;
+
+function valuesOf(criteria: Criteria, from: Position | null): Values {
+  const { circle, bounds, open } = criteria;
+  const [west, south, east, north] = bounds ?? [];
+  const area = areaOf(criteria);
+  return {
+    ...numbersOf(criteria.scope),
+    from_lat: from?.lat,
+    from_lng: from?.lng,
+    area_lat: area.centre.lat,
+    area_lng: area.centre.lng,
+    area_reach: toChord(area.km) + MARGIN,
+    circle_lat: circle?.centre.lat,
+    circle_lng: circle?.centre.lng,
+    circle_reach: circle && toChord(circle.km),
+    west,
+    south,
+    east,
+    north,
+    min_rating: criteria.minRating,
+    open_now: open === 'now',
+    open_minute: open === 'now' ? null : open,
+    answers: answersPath(criteria.fields, criteria.currency),
+  };
+}
+
+interface Question {
+  readonly criteria: Criteria;
+  /** Where distances count from. */
+  readonly from: Position | null;
+  readonly limit: number;
+  readonly values?: Values;
+}
+
+export async function runPlan<Row>(
+  pool: Pool,
+  statements: Statements<Row>,
+  question: Question,
+): Promise<Row[]> {
+  const { from, limit } = question;
+  // Only places have opening hours.
+  const onlyPlaces = question.criteria.scope === 'all' && question.criteria.open !== undefined;
+  const criteria: Criteria = onlyPlaces
+    ? { ...question.criteria, scope: 'places' }
+    : question.criteria;
+
+  const plan = planFor(criteria, limit);
+  const values = { ...valuesOf(criteria, from), ...question.values, ...plan, limit };
+  if (plan.budget > 0) {
+    const rows = await statements.walk(pool, values);
+    if (!rows.at(-1)?.spent) return rows;
+  }
+  return statements[plan.gatherBy](pool, values);
+}
