@@ -2,6 +2,7 @@ import { accounts } from './accounts/routes';
 import { blocks } from './blocks/routes';
 import { chat } from './chat/routes';
 import { concerts } from './concerts/routes';
+import { discover } from './discover/routes';
 import type { Feature } from './feature';
 import { feed } from './feed/routes';
 import { follows } from './follows/routes';
@@ -44,4 +45,5 @@ export const features: readonly Feature[] = [
   concerts,
   chat,
   suspension,
+  discover,
 ];

@@ -5,6 +5,7 @@ import { Towns1799000000300 } from './1799000000300-towns';
 import { Search1799000000350 } from './1799000000350-search';
 import { Profiles1799000000400 } from './1799000000400-profiles';
 import { Blocks1799000000450 } from './1799000000450-blocks';
+import { Discover1799000000500 } from './1799000000500-discover';
 import { Posts1799000000600 } from './1799000000600-posts';
 import { Feed1799000000610 } from './1799000000610-feed';
 import { Reactions1799000000620 } from './1799000000620-reactions';
@@ -23,11 +24,12 @@ export const migrations = [
   Search1799000000350,
   Profiles1799000000400,
   Blocks1799000000450,
-  Notifications1799000000900,
+  Discover1799000000500,
   Posts1799000000600,
   Feed1799000000610,
   Reactions1799000000620,
   Trade1799000000630,
   AdminActions1799000000640,
   Chat1799000000700,
+  Notifications1799000000900,
 ];

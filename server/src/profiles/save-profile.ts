@@ -1,5 +1,6 @@
 import { currencyOfCountry, isPlace, type CheckedProfile } from '@tarima/contract';
 import type { EntityManager } from 'typeorm';
+import { indexProfile } from '../discover/indexing/index-profile';
 import { claimMedia } from '../media/claim';
 import { locate } from './locate';
 import { withInternationalPhones } from './phones';
@@ -40,4 +41,5 @@ export async function saveProfile(
     ProfilePhotoRow,
     [...new Set(photo_ids)].map((media_id, position) => ({ profile_id: id, position, media_id })),
   );
+  await indexProfile(tx, id);
 }
