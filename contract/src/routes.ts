@@ -10,7 +10,7 @@ import { feedRoutes, postRoutes } from './posts';
 import { followRoutes, profileRoutes, ratingRoutes } from './profiles';
 import { reactionRoutes } from './reactions';
 import { reviewRoutes } from './review';
-import { socialRoutes } from './social';
+import { metaRoutes, socialRoutes } from './social';
 import { suspensionRoutes } from './suspension';
 import { townRoutes } from './towns';
 import { concertRoutes, lessonRoutes, marketplaceRoutes } from './trade';
@@ -20,6 +20,7 @@ export const routes = {
   ...healthRoutes,
   ...accountRoutes,
   ...socialRoutes,
+  ...metaRoutes,
   ...mediaRoutes,
   ...townRoutes,
   ...profileRoutes,

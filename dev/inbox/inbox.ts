@@ -33,7 +33,8 @@ function createReceiver(messages: InboxMessage[]): SMTPServer {
 function createReader(messages: readonly InboxMessage[]): Express {
   return express()
     .get('/', ({ query }, response) => {
-      response.send(inboxPage(messages, messages.find(({ id }) => id === query.id) ?? messages[0]));
+      const open = messages.find(({ id }) => id === query.id) ?? messages[0];
+      response.send(inboxPage({ messages, open }));
     })
     .get('/messages', ({ query }, response) => {
       response.json(messages.filter(({ to }) => !query.to || to === query.to));

@@ -1,9 +1,9 @@
-import { Eta } from 'eta';
+import { template } from '../../server/src/pages/template';
 import type { InboxMessage } from './message';
 
-const eta = new Eta();
+type View = { messages: readonly InboxMessage[]; open?: InboxMessage };
 
-const page = eta.compile(`<!doctype html>
+export const inboxPage = template<View>(`<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -53,7 +53,3 @@ const page = eta.compile(`<!doctype html>
   }, 2000);
 </script>
 </html>`);
-
-export function inboxPage(messages: readonly InboxMessage[], open?: InboxMessage): string {
-  return eta.render(page, { messages, open });
-}

@@ -1,9 +1,9 @@
-import { Eta } from 'eta';
+import { template } from '../../server/src/pages/template';
 import type { Protocol } from './protocol';
 
-const eta = new Eta();
+type View = Protocol & { refusal?: string };
 
-const page = eta.compile(`<!doctype html>
+export const consentPage = template<View>(`<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -24,9 +24,9 @@ const page = eta.compile(`<!doctype html>
 </style>
 <main>
   <small>A local stand-in for <%= it.title %></small>
-  <% if (it.objection) { %>
+  <% if (it.refusal) { %>
   <h1>This request is refused</h1>
-  <p><%= it.objection %></p>
+  <p><%= it.refusal %></p>
   <% } else { %>
   <h1>Sign in to Tarima?</h1>
   <form method="post">
@@ -43,7 +43,3 @@ const page = eta.compile(`<!doctype html>
   <% } %>
 </main>
 </html>`);
-
-export function consentPage({ title, color, sharesEmail }: Protocol, objection?: string): string {
-  return eta.render(page, { title, color, sharesEmail, objection });
-}

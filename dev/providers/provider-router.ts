@@ -64,7 +64,7 @@ export function providerRouter(protocol: Protocol, { keys, redirect_uri }: Regis
   const router = Router().use(express.urlencoded());
   router.use(paths.authorize, (request, response, next) => {
     const objection = objectionTo(queryOf(request));
-    if (objection) response.status(400).send(consentPage(protocol, objection));
+    if (objection) response.status(400).send(consentPage({ ...protocol, refusal: objection }));
     else next();
   });
   router.get(paths.authorize, (_request, response) => {

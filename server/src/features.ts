@@ -18,6 +18,7 @@ import { profiles } from './profiles/routes';
 import { ratings } from './ratings/routes';
 import { reactions } from './reactions/routes';
 import { reviewQueue } from './review/routes';
+import { metaCallbacks } from './social/meta-routes';
 import { social } from './social/routes';
 import { suspension } from './suspension/routes';
 import { towns } from './towns/routes';
@@ -27,6 +28,7 @@ export const features: readonly Feature[] = [
   health,
   accounts,
   social,
+  metaCallbacks,
   media,
   profiles,
   follows,

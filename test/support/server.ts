@@ -18,7 +18,7 @@ import { apiClient } from './client';
  * The real server on a database of its own, for one test file: `const server = await testServer()`.
  * Mail lands in `server.mails` and log lines in `server.logs`.
  */
-export async function testServer({ env = {}, ports = {} } = {}) {
+export async function testServer({ env = {}, ports = {}, port: firstPort } = {}) {
   const shared = {
     DATABASE_URL: scratchDatabaseUrl(),
     DATABASE_POOL_SIZE: '6',
@@ -31,8 +31,8 @@ export async function testServer({ env = {}, ports = {} } = {}) {
   const logs = [];
   const running = [];
 
-  async function start() {
-    const port = await freePort();
+  async function start(givenPort) {
+    const port = givenPort ?? (await freePort());
     const url = `http://127.0.0.1:${port}`;
     const settings = readSettings({ ...shared, PORT: String(port), PUBLIC_URL: url, ...env });
     const server = await startServer(settings, {
@@ -52,7 +52,7 @@ export async function testServer({ env = {}, ports = {} } = {}) {
     await rm(shared.MEDIA_DIR, { recursive: true });
     for (const { level, err } of logs) if (level >= 50) console.error(err.stack);
   });
-  const { url, context } = await start();
+  const { url, context } = await start(firstPort);
 
   return {
     url,

@@ -16,7 +16,8 @@ export async function socialServer(env = {}) {
   const providers = await startProviders({ publicUrl });
   afterAll(() => providers.stop());
   const server = await testServer({
-    env: { ...providers.env, PORT: String(port), PUBLIC_URL: publicUrl, ...env },
+    port,
+    env: { ...providers.env, ...env },
     ports: { socialEndpoints: providers.endpoints },
   });
 

@@ -1,5 +1,6 @@
 import type { Language } from '@tarima/contract';
-import { Eta } from 'eta';
+import { template } from '../pages/template';
+import { PAGE_TEXTS } from '../pages/texts';
 import type { Mail } from './mailer';
 
 /** What a mail says. Every part is plain text, which the layout escapes. */
@@ -13,12 +14,8 @@ export interface Letter {
   readonly note?: string;
 }
 
-const TAGLINE: Record<Language, string> = { en: 'Find your stage.', es: 'Encuentra tu escenario.' };
-
-const eta = new Eta();
-
 // Mail programs drop style sheets and much of CSS, hence the tables and the inline styles.
-const layout = eta.compile(`<!doctype html>
+const layout = template<Letter & { language: Language; signature: string }>(`<!doctype html>
 <html lang="<%= it.language %>">
 <head>
 <meta charset="utf-8">
@@ -52,11 +49,11 @@ const layout = eta.compile(`<!doctype html>
 
 export function renderLetter(letter: Letter, language: Language): Omit<Mail, 'to'> {
   const { subject, paragraphs, code, button, note } = letter;
-  const signature = `Tarima · ${TAGLINE[language]}`;
+  const signature = `Tarima · ${PAGE_TEXTS[language].tagline}`;
   const blocks = [...paragraphs, code, button && `${button.label}: ${button.url}`, note, signature];
   return {
     subject,
     text: blocks.filter(Boolean).join('\n\n'),
-    html: eta.render(layout, { ...letter, language, signature }),
+    html: layout({ ...letter, language, signature }),
   };
 }

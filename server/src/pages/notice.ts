@@ -4,7 +4,7 @@ import type { Settings } from '../settings';
 import { sendPage, waysIn } from './layout';
 import { template } from './template';
 
-interface Notice {
+export interface Notice {
   readonly title: string;
   readonly text: string;
 }

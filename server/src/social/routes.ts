@@ -2,12 +2,14 @@ import { socialRoutes } from '@tarima/contract';
 import type { Response } from 'express';
 import { linkMail, providerLinkedMail } from '../accounts/mails';
 import { defineFeature } from '../feature';
+import { sendNotice } from '../pages/notice';
 import { leaveForProvider, returnFromProvider } from './browser-trip';
 import { linkProvider, unlinkProvider } from './links';
 import { confirmLink, requestLinkCode } from './matching-email';
+import { EXPIRED_NOTICE } from './notices';
 import { finishSocialSignIn, signUpWithoutEmail } from './sign-in';
 import { SocialStepRow } from './step.entity';
-import { sweepSteps, unexpired } from './steps';
+import { sweepSteps } from './steps';
 
 function redirect(response: Response, to: URL): void {
   response.setHeader('Cache-Control', 'no-store').redirect(to.href);
@@ -17,12 +19,15 @@ export const social = defineFeature(socialRoutes, {
   entities: [SocialStepRow],
   jobs: [linkMail, providerLinkedMail, sweepSteps],
   handlers(context) {
-    const { db } = context;
+    const { db, settings } = context;
     return {
       startSocialSignIn: async (call) =>
         redirect(call.response, await leaveForProvider(context, call)),
       async returnFromProvider(call) {
-        redirect(call.response, unexpired(await returnFromProvider(context, call)));
+        const { response } = call;
+        const wayBack = await returnFromProvider(context, call);
+        if (wayBack) redirect(response, wayBack);
+        else sendNotice(settings, response.status(409), (language) => EXPIRED_NOTICE[language]);
       },
       finishSocialSignIn: ({ body }) => finishSocialSignIn(db, body),
       signUpWithoutEmail: ({ body }) => signUpWithoutEmail(db, body),
