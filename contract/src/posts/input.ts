@@ -61,7 +61,7 @@ const concertPost = ofKind('concert')
   .refine((post) => countPosters(post) > 0, problemAt('concert.poster_media_id', 'required'))
   .refine((post) => countPosters(post) < 2, problemAt('media_ids', 'too_many', 1));
 
-/** The rules that hold for a post at all times. An edit is checked with these. */
+/** The rules that hold for a post at all times. */
 export const postContentSchema = z.discriminatedUnion('kind', [
   ofKind('photo'),
   ofKind('video'),
@@ -80,14 +80,16 @@ export type PostContent = z.output<typeof postContentSchema>;
 const { starts_at, time_zone } = concertFields.shape;
 const datedPost = z.object({ concert: z.object({ starts_at, time_zone }) });
 
-// The server checks again, by the clock of the town that it finds.
 function isStillToCome(post: unknown): boolean {
   const concert = datedPost.safeParse(post).data?.concert;
   const start = concert && concertStart(concert.starts_at, concert.time_zone ?? LAST_TIME_ZONE);
   return !start || start > new Date();
 }
 
-/** A new post, whose concert must also lie in the future. */
+/**
+ * For the form of a new post, whose concert must also lie in the future. The server checks that
+ * later, once it has found the town's clock and knows that the request is no repeat.
+ */
 export const newPostSchema = postContentSchema.refine(
   isStillToCome,
   problemAt('concert.starts_at', 'date_in_past'),

@@ -3,7 +3,7 @@ import { declareRoutes, id, idParams, pageOf, pageQuery, queryFlag, queryNumber 
 import { latitude, longitude } from '../geo';
 import { cityQuery } from './city';
 import { postChangesSchema } from './edit';
-import { newPostSchema } from './input';
+import { postContentSchema } from './input';
 import { postKindSchema } from './kinds';
 import { postSchema } from './post';
 
@@ -13,7 +13,7 @@ export const postRoutes = declareRoutes({
     path: '/posts',
     access: 'profile',
     summary: 'Sends a post for review',
-    body: newPostSchema,
+    body: postContentSchema,
     output: postSchema,
     creates: true,
     rate: 'post_write',
