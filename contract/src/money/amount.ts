@@ -25,10 +25,10 @@ export function fromCents(cents: number): string {
 /** Zero or more, as the API takes it: digits, a point and at most two decimals. */
 export const amountSchema = z
   .string()
-  .refine((value) => value !== '', { ...problem('required'), abort: true })
-  .refine(isAmount, { ...problem('bad_amount'), abort: true })
+  .refine((value) => value !== '', problem('required'))
+  .refine(isAmount, problem('bad_amount'))
   .refine((value) => toCents(value) <= MAX_PRICE * 100, problem('too_big', MAX_PRICE))
-  .overwrite((value) => fromCents(toCents(value)))
+  .overwrite((value) => (isAmount(value) ? fromCents(toCents(value)) : value))
   .meta({ pattern: DECIMAL.source, examples: ['12.50'] });
 
 /** An amount above zero. */
