@@ -1,6 +1,7 @@
 import { createApi } from './api';
 import { createAuth } from './auth';
 import { createCrashReporter } from './crashlytics';
+import { createMedia } from './device-media';
 import { createHttp } from './http';
 import type { Services } from './services';
 
@@ -11,5 +12,6 @@ export function createServices(serverUrl: string): Services {
     api,
     auth: createAuth(api),
     crashes: createCrashReporter(),
+    media: createMedia(http),
   };
 }

@@ -1,10 +1,12 @@
 import type { Api } from './api';
 import type { Auth } from './auth';
 import type { CrashReporter } from './crashes';
+import type { MediaService } from './media';
 
 /** What the app needs of the world outside it. An entry point hands these to the root. */
 export interface Services {
   readonly api: Api;
   readonly auth: Auth;
   readonly crashes: CrashReporter;
+  readonly media: MediaService;
 }

@@ -14,6 +14,12 @@ export interface InputBoxProps extends InputProps {
   boxStyle?: StyleProp<ViewStyle>;
 }
 
+/** The look of a box to type in, for the controls that resemble one. */
+export function useBoxStyle(state: { focused?: boolean; invalid?: boolean }): StyleProp<ViewStyle> {
+  const styles = useStyles();
+  return [styles.box, state.focused && styles.focused, state.invalid && styles.invalid];
+}
+
 /** A filled, rounded box to type in, whose border shows focus and faults. */
 export function InputBox({
   icon,
@@ -28,7 +34,7 @@ export function InputBox({
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.box, boxStyle, focused && styles.focused, invalid && styles.invalid]}>
+    <View style={[useBoxStyle({ focused, invalid }), boxStyle]}>
       {icon && <Icon name={icon} size={22} tone="muted" />}
       <Input
         aria-invalid={invalid}

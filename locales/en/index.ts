@@ -1,4 +1,5 @@
 export * from './common';
+export * from './controls';
 export * from './errors';
 export * from './feed';
 export * from './settings';

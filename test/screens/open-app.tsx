@@ -4,6 +4,7 @@ import { Root } from '@/components/shell/root';
 import { beginSession, endSession } from '@/store/session';
 import { standInApi } from '../stand-ins/api';
 import { standInAuth, TOKEN } from '../stand-ins/auth';
+import { standInMedia } from '../stand-ins/media';
 import { aProfile, aUser } from '../stand-ins/records';
 
 /** Renders the real routes at `url`, with stand-ins handed to the root in place of the services. */
@@ -21,6 +22,7 @@ export async function openApp(
     api: standInApi(store, answers),
     auth: standInAuth(store),
     crashes: { report: jest.fn() },
+    media: standInMedia(),
   };
 
   await AsyncStorage.clear();

@@ -1,0 +1,24 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { countryCode, type Town } from '@tarima/contract';
+import { useLocales } from 'expo-localization';
+import { useMe } from '@/contexts/member';
+import { useServices } from '@/contexts/services';
+
+/** The country of the member's profiles or, failing that, the one that the device is set to. */
+export function useHomeCountry(): string | undefined {
+  const [locale] = useLocales();
+  const town = useMe().profiles.find((profile) => profile.town)?.town;
+  return town?.country ?? countryCode.safeParse(locale.regionCode).data;
+}
+
+export function useTownSuggestions(q: string): UseQueryResult<Town[]> {
+  const { api } = useServices();
+  const query = { q, country: useHomeCountry() };
+  return useQuery({
+    queryKey: ['towns', 'named', query],
+    queryFn: async ({ signal }) => (await api.suggestTowns({ query, signal })).items,
+    enabled: q !== '',
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+  });
+}

@@ -1,0 +1,37 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { toast } from 'sonner-native';
+import { useServices } from '@/contexts/services';
+import { CameraRefused, type LocalPicture, type MediaSource } from '@/services/media';
+
+interface PicturePicker {
+  pick: (source: MediaSource) => void;
+  /** While the picker is open, and then while its pictures are resized. */
+  isBusy: boolean;
+}
+
+/** Picks up to `limit` pictures, and says why when that fails. */
+export function usePicturePicker(
+  limit: number,
+  onPicked: (pictures: LocalPicture[]) => void,
+): PicturePicker {
+  const { t } = useTranslation();
+  const { media } = useServices();
+  const picking = useMutation({
+    mutationFn: (source: MediaSource) => media.pickPictures(source, limit),
+    meta: { quiet: true },
+    onSuccess(pictures) {
+      if (pictures.length > 0) onPicked(pictures);
+    },
+    onError(error) {
+      const action = {
+        label: t('controls.openSettings'),
+        onClick: () => void Linking.openSettings(),
+      };
+      if (error instanceof CameraRefused) toast.error(t('controls.cameraRefused'), { action });
+      else toast.error(t('controls.unreadablePicture'));
+    },
+  });
+  return { pick: picking.mutate, isBusy: picking.isPending };
+}

@@ -1,0 +1,29 @@
+import type { Media } from '@tarima/contract';
+import type { CallOptions } from './api';
+
+export type MediaSource = 'library' | 'camera';
+
+/** A file on this device. In a browser its address lasts only as long as the page. */
+export interface LocalFile {
+  readonly uri: string;
+  readonly mimeType: string;
+}
+
+export interface LocalPicture extends LocalFile {
+  readonly width: number;
+  readonly height: number;
+}
+
+export interface UploadOptions extends Pick<CallOptions, 'signal' | 'idempotencyKey'> {
+  /** From 0 to 1. */
+  readonly onProgress?: (progress: number) => void;
+}
+
+export class CameraRefused extends Error {}
+
+/** Files on their way from the device to the server. */
+export interface MediaService {
+  /** Upright and no larger than the server keeps. Empty when the member backs out. */
+  pickPictures(source: MediaSource, limit: number): Promise<LocalPicture[]>;
+  upload(file: LocalFile, options?: UploadOptions): Promise<Media>;
+}
