@@ -148,11 +148,11 @@ export function print({ light, night, accent, mid }: Palette, random: Random): S
   );
 }
 
-export function archedWindow({ light, night, accent, bright, mid }: Palette): Svg {
+export function archedWindow({ light, night, accent, bright, mid }: Palette, sunny = true): Svg {
   const arch = 'M-130 0V-260A130 130 0 0 1 130-260V0Z';
   return group(
     downwards([bright, light], (paint) => shape(arch, paint)),
-    disc(44, -180, 50, accent),
+    sunny ? disc(44, -180, 50, accent) : '',
     shape('M-130 0V-90h44v-44l26-30l26 30v70h50v-40h60v30h54V0Z', mix(mid, bright, 0.5)),
     line(`${arch}M0 0V-390M-130-260H130`, night, 10),
     rect(-150, 0, 300, 18, night, 4),
