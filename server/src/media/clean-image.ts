@@ -1,6 +1,7 @@
 import { stat } from 'node:fs/promises';
 import { MEDIA_LIMITS, PICTURE_EDGES, PICTURE_SIZES } from '@tarima/contract';
-import sharp, { type Sharp } from 'sharp';
+import PQueue from 'p-queue';
+import sharp, { type OutputInfo, type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { Refusal } from '../refusal';
 import type { CleanedFile } from './cleaned-file';
@@ -12,20 +13,25 @@ const THUMBNAIL_EDGE = 100;
 // Each upload is read once, so a cache would only hold on to memory and to deleted files.
 sharp.cache(false);
 
+/** An interlaced picture is decoded whole, which for the largest takes hundreds of megabytes. */
+const interlaced = new PQueue({ concurrency: 1 });
+
 function shrink(image: Sharp, edge: number): Sharp {
   return image.resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
 }
 
 /** Decodes once, to bare upright pixels, and gives a way to start from them again and again. */
 async function decode(path: string): Promise<() => Sharp> {
-  const { width, height } = await sharp(path, { limitInputPixels: false }).metadata();
+  const { width, height, isProgressive } = await sharp(path, {
+    limitInputPixels: false,
+  }).metadata();
   if (width * height > MEDIA_LIMITS.image.pixels) throw new Refusal('too_many_pixels');
 
   // Some phones write JPEGs that raise harmless warnings.
   const upright = sharp(path, { failOn: 'error' }).autoOrient().flatten({ background: 'white' });
-  const { data, info } = await shrink(upright, PICTURE_EDGES.full)
-    .raw()
-    .toBuffer({ resolveWithObject: true });
+  const read = (): Promise<{ data: Buffer; info: OutputInfo }> =>
+    shrink(upright, PICTURE_EDGES.full).raw().toBuffer({ resolveWithObject: true });
+  const { data, info } = await (isProgressive ? interlaced.add(read) : read());
   const raw = { width: info.width, height: info.height, channels: info.channels };
   return () => sharp(data, { raw });
 }

@@ -24,6 +24,8 @@ import { containerFor } from './containers';
 /** Not `ALL_FORMATS`: that takes in playlists, which would have us read the files that they name. */
 const FORMATS = [MP4, QTFF, WEBM, MATROSKA, WAVE, OGG, FLAC, MP3, ADTS];
 const WRITE_CHUNK_BYTES = 1024 * 1024;
+/** Three hours of AAC, and far more frames than any video that is short enough. */
+const MAX_PACKETS = 500_000;
 /** A video that holds less than this share of what its header promises was cut short. */
 const WHOLE_ENOUGH = 0.9;
 
@@ -46,6 +48,14 @@ async function promisedSeconds(track: InputTrack): Promise<number> {
   return end - Math.max(0, await track.getFirstTimestamp());
 }
 
+/**
+ * Sizes the room kept for an MP4's index. The library's own estimate is too small for a screen
+ * recording that starts still, and boundless for a file whose header is wrong.
+ */
+async function countPackets(track: InputTrack): Promise<{ maximumPacketCount: number }> {
+  return { maximumPacketCount: (await track.computePacketStats(MAX_PACKETS)).packetCount };
+}
+
 /** Copies the main picture and sound as they are. Tags and other tracks may tell a place. */
 async function copyTracks(input: Input, format: OutputFormat, path: string): Promise<void> {
   const target = new FilePathTarget(path, { chunkSize: WRITE_CHUNK_BYTES });
@@ -55,6 +65,8 @@ async function copyTracks(input: Input, format: OutputFormat, path: string): Pro
       input,
       output,
       tracks: 'primary',
+      video: countPackets,
+      audio: countPackets,
       tags: {},
       copy: { mode: 'forced', shiftTolerance: Infinity },
       showWarnings: false,

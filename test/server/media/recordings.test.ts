@@ -1,4 +1,13 @@
-import { ALL_FORMATS, BufferSource, EncodedPacketSink, Input } from 'mediabunny';
+import {
+  ALL_FORMATS,
+  BufferSource,
+  BufferTarget,
+  EncodedPacketSink,
+  EncodedVideoPacketSource,
+  Input,
+  Mp4OutputFormat,
+  Output,
+} from 'mediabunny';
 import { expect, test } from 'vitest';
 import { MEDIA_LIMITS } from '@tarima/contract';
 import { download, fixture, upload } from '../../support/media';
@@ -60,6 +69,36 @@ test('a video filmed upright stays upright, and has its index first', async () =
   const served = await download(video.url);
   expect(await (await open(served).getPrimaryVideoTrack()).getDisplayHeight()).toBe(320);
   expect(served.indexOf('moov')).toBeLessThan(served.indexOf('mdat'));
+});
+
+test('a screen recording that starts still and then moves keeps every frame', async () => {
+  const sample = await open(await fixture('too-long.mp4')).getPrimaryVideoTrack();
+  const frame = await new EncodedPacketSink(sample).getFirstPacket();
+  const decoderConfig = await sample.getDecoderConfig();
+  const frames = new EncodedVideoPacketSource('avc');
+  const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });
+  output.addVideoTrack(frames);
+  await output.start();
+  let timestamp = 0;
+  for (const duration of [...Array(300).fill(1 / 4), ...Array(1280).fill(1 / 64)]) {
+    await frames.add(frame.clone({ timestamp, duration }), { decoderConfig });
+    timestamp += duration;
+  }
+  await output.finalize();
+
+  const { url, duration_s } = await upload(member, output.target.buffer);
+  const served = await open(await download(url)).getPrimaryVideoTrack();
+  expect([duration_s, (await served.computePacketStats()).packetCount]).toEqual([95, 1580]);
+});
+
+test('audio whose header claims days is kept at its true length and weight', async () => {
+  const bytes = await fixture('audio.m4a');
+  const honest = await upload(member, bytes);
+  bytes.writeUInt32BE(0xf000_0000, bytes.indexOf('mdhd') + 20);
+  expect(await upload(member, bytes)).toMatchObject({
+    duration_s: 2,
+    size_bytes: honest.size_bytes,
+  });
 });
 
 test.each([
