@@ -4,10 +4,10 @@ import { describeApi } from './document';
 
 export const openApi = defineFeature(openApiRoutes, {
   handlers: ({ settings }) => {
-    let json: string | undefined;
+    let json: Buffer | undefined;
     return {
       getOpenApi: ({ response }) => {
-        json ??= JSON.stringify(describeApi(settings));
+        json ??= Buffer.from(JSON.stringify(describeApi(settings)));
         response.type('json').set('Cache-Control', 'public, max-age=300').send(json);
       },
     };
