@@ -1,6 +1,13 @@
 import { rm } from 'node:fs/promises';
 import { build, type Metafile } from 'esbuild';
+import contract from '../../contract/package.json' with { type: 'json' };
 import { OFFLINE_EXPO, runTool } from '../../dev/tools';
+import server from '../../server/package.json' with { type: 'json' };
+
+/** These stay in node_modules. The contract is TypeScript source, so it goes into the bundle. */
+const LIBRARIES = Object.keys({ ...server.dependencies, ...contract.dependencies }).filter(
+  (name) => name !== contract.name,
+);
 
 export async function bundleServer(folder = 'dist/server'): Promise<Metafile> {
   await rm(folder, { recursive: true, force: true });
@@ -12,9 +19,7 @@ export async function bundleServer(folder = 'dist/server'): Promise<Metafile> {
     target: 'node20',
     format: 'esm',
     bundle: true,
-    // Libraries stay in node_modules. The contract is TypeScript source, so it comes along.
-    packages: 'external',
-    alias: { '@tarima/contract': './contract/src' },
+    external: LIBRARIES,
     // TypeORM knows entities and migrations by their class names.
     keepNames: true,
     sourcemap: true,
@@ -32,13 +37,4 @@ export function bundleWeb(folder = 'dist/web', flags: string[] = []): Promise<vo
     // Our commands have read .env already, and Expo would bring the phones' address back from it.
     EXPO_NO_DOTENV: '1',
   });
-}
-
-export function bundlePhone(
-  platform: 'ios' | 'android',
-  folder: string,
-  flags: string[],
-): Promise<void> {
-  const target = [`--platform=${platform}`, `--output-dir=${folder}`];
-  return runTool('expo', ['export', ...target, ...flags], OFFLINE_EXPO);
 }

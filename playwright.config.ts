@@ -1,0 +1,27 @@
+import { defineConfig } from '@playwright/test';
+import { chooseLooks } from './scripts/lib/looks';
+import { loadEnvFile } from './server/src/command';
+
+loadEnvFile();
+
+const { PICTURE_LOOKS } = process.env;
+const looks = PICTURE_LOOKS ? JSON.parse(PICTURE_LOOKS) : chooseLooks({});
+
+export default defineConfig({
+  outputDir: 'var/playwright',
+  globalSetup: './test/browser/global-setup.ts',
+  reporter: 'list',
+  forbidOnly: Boolean(process.env.CI),
+  retries: 0,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: { actionTimeout: 15_000, screenshot: 'only-on-failure' },
+  projects: [
+    { name: 'journeys', testDir: 'test/journeys' },
+    ...looks.map((look) => ({
+      name: `${look.theme}-${look.language}-${look.width}`,
+      testDir: 'test/pictures',
+      use: { world: 'sample', look, deviceScaleFactor: look.width < 1000 ? 2 : 1 },
+    })),
+  ],
+});

@@ -1,0 +1,74 @@
+import { test as base, expect } from '@playwright/test';
+import { i18n } from '../../locales/i18n';
+import { findChromium } from '../../scripts/lib/chromium';
+import { chooseLooks } from '../../scripts/lib/looks';
+import { deviceOptions } from './device';
+import { watchFaults } from './faults';
+import { inboxAt } from './inbox';
+import { peopleOf } from './people';
+import { takePicture, trackRequests } from './picture';
+import { startWorld } from './world';
+
+/** Playwright turns background networking off. With this, no page reaches another host either. */
+const LOOPBACK_ONLY = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1';
+
+export { expect };
+
+export const test = base.extend({
+  world: ['empty', { scope: 'worker', option: true }],
+  look: [chooseLooks({})[0], { option: true }],
+
+  launchOptions: ({ launchOptions }, provide) =>
+    provide({ ...launchOptions, executablePath: findChromium(), args: [LOOPBACK_ONLY] }),
+
+  server: [
+    async ({ world }, provide) => {
+      const server = await startWorld(world);
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 15 * 60_000 },
+  ],
+
+  freshWorld: [
+    async ({ world, server }, provide) => {
+      if (world === 'empty') await server.wipe();
+      await provide();
+    },
+    { auto: true },
+  ],
+
+  faults: async ({}, provide) => {
+    const faults = watchFaults();
+    await provide(faults);
+    expect(faults.unexpected(), 'errors in the browser').toEqual([]);
+  },
+  allow: ({ faults }, provide) => provide(faults.allow),
+
+  newDevice: async ({ browser, server, look, faults }, provide) => {
+    const contexts = [];
+    await provide(async (options) => {
+      const context = await browser.newContext(deviceOptions(server.url, { ...look, ...options }));
+      contexts.push(context);
+      faults.watch(context);
+      trackRequests(context);
+      return context;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+  context: async ({ newDevice }, provide) => provide(await newDevice()),
+
+  /** Opens a route of the app on a new device, and gives its page. */
+  open: ({ newDevice }, provide) =>
+    provide(async (route, options) => {
+      const page = await (await newDevice(options)).newPage();
+      await page.goto(`/app${route}`);
+      return page;
+    }),
+
+  people: ({ server }, provide) => provide(peopleOf(server)),
+  inbox: ({ server }, provide) => provide(inboxAt(server.inboxUrl)),
+  t: ({ look }, provide) => provide(i18n.getFixedT(look.language)),
+  picture: ({}, provide, { project }) =>
+    provide((page, name) => takePicture(page, `var/screens/${project.name}/${name}.png`)),
+});
