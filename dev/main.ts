@@ -6,6 +6,8 @@ import { startExpo } from './expo';
 import { freePort } from './free-port';
 import { lanAddress } from './lan-address';
 import { startLocalServer } from './local-server';
+import { TEST_LOGINS } from './sample/logins';
+import { seedOnce } from './seed';
 
 const PORTS = { server: 3000, inbox: 8025, expo: 8081 };
 
@@ -31,6 +33,11 @@ await runCommand(async () => {
     inboxPort: PORTS.inbox,
     env: { ...process.env, WEB_APP_URL: appUrl },
   });
+  const hasSample = await seedOnce(server.context, async () => {
+    console.log('Loading the sample world, which happens once…');
+    const { loadSampleWorld } = await import('./sample/world');
+    await loadSampleWorld(server.context);
+  });
 
   const expo = startExpo({ port: expoPort, apiUrl: server.url, lanHost });
   onShutdown(async () => {
@@ -46,4 +53,13 @@ await runCommand(async () => {
     ['Server', server.url],
     ['Inbox', server.inboxUrl],
   ]);
+  if (hasSample) {
+    printTable(
+      'Test logins',
+      Object.values(TEST_LOGINS).map(({ email, password, description }) => [
+        email,
+        `${password}  ${description}`,
+      ]),
+    );
+  }
 });

@@ -8,7 +8,10 @@ export function watchFaults() {
 
   return {
     watch(context) {
-      context.on('weberror', (fault) => faults.push({ text: `Uncaught ${fault.error().stack}` }));
+      context.on('weberror', (fault) => {
+        const { stack, message } = fault.error();
+        faults.push({ text: `Uncaught ${stack || message}` });
+      });
       context.on('console', (message) => {
         if (message.type() !== 'error') return;
         faults.push({ text: message.text(), url: message.location().url });

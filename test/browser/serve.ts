@@ -9,15 +9,21 @@ import { runCommand } from '../../server/src/command';
 import { migrate } from '../support/database-template';
 import { prepareTemplate, templateOf } from '../support/templates';
 
-const FILLS = { empty: migrate, sample: migrate };
-const env = { DATABASE_POOL_SIZE: '4', LOG_LEVEL: 'error' };
+const env = { DATABASE_POOL_SIZE: '6', LOG_LEVEL: 'error' };
+
+async function loadSample({ databaseUrl, mediaDir }) {
+  console.log('Loading the sample world…');
+  const { loadSampleWorld } = await import('../../dev/sample/world');
+  const server = await startLocalServer({ databaseUrl, mediaDir, env });
+  await loadSampleWorld(server.context).finally(server.stop);
+}
 
 const dismissed = Promise.race(['disconnect', 'SIGINT'].map((event) => once(process, event)));
 
 await runCommand(async () => {
   const world = process.argv[2];
   const template = templateOf(world);
-  await prepareTemplate(template, FILLS[world]);
+  await prepareTemplate(template, world === 'sample' ? loadSample : migrate);
 
   const databaseUrl = scratchDatabaseUrl();
   const mediaDir = await mkdtemp(join(tmpdir(), 'tarima-media-'));

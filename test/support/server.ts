@@ -3,7 +3,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, inject } from 'vitest';
-import { isPlace } from '@tarima/contract';
 import { createDatabase, dropDatabase, scratchDatabaseUrl } from '../../dev/databases';
 import { freePort } from '../../dev/free-port';
 import { openSession } from '../../server/src/accounts/sessions';
@@ -13,6 +12,7 @@ import { createPorts } from '../../server/src/ports';
 import { startServer } from '../../server/src/server';
 import { readSettings } from '../../server/src/settings';
 import { apiClient } from './client';
+import { profileInput } from './profile-input';
 
 /**
  * The real server on a database of its own, for one test file: `const server = await testServer()`.
@@ -72,11 +72,9 @@ export async function testServer({ env = {}, ports = {}, port: firstPort } = {})
       return { ...apiClient(url, { token }), user, token };
     },
     /** An account with one profile, made through the API: a band, unless `input` says otherwise. */
-    async member(input = {}) {
+    async member(input) {
       const account = await this.account();
-      const whereabouts = isPlace(input.type) && { city: 'Madrid', address: 'Calle Mayor 1' };
-      const body = { type: 'band', display_name: 'Los Ensayos', ...whereabouts, ...input };
-      return { ...account, profile: await account.createProfile({ body }) };
+      return { ...account, profile: await account.createProfile({ body: profileInput(input) }) };
     },
   };
 }
