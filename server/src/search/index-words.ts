@@ -12,10 +12,18 @@ const LIST_NEW_WORDS = `
   ORDER BY given
   ON CONFLICT DO NOTHING`;
 
-/** The value for a `words` column. */
-export function wordVector(texts: readonly string[], labels: readonly string[] = []): string {
-  const words = texts.flatMap((text) => withoutFillers(findableWords(text), String));
-  return [...new Set([...words, ...labels])].map(lexeme).join(' ');
+export function wordsToIndex(texts: readonly string[]): string[] {
+  return [...new Set(texts.flatMap((text) => withoutFillers(findableWords(text), String)))];
+}
+
+/** The value for a `words` column that holds these folded words and labels. */
+export function toVector(words: readonly string[]): string {
+  return Array.from(new Set(words), lexeme).join(' ');
+}
+
+/** The value for a `words` column that holds these texts. */
+export function wordVector(texts: readonly string[]): string {
+  return toVector(wordsToIndex(texts));
 }
 
 /** Adds a vector's words to the dictionary that corrects typos. Call it beside every write. */

@@ -8,11 +8,11 @@ import {
 } from '@tarima/contract';
 import type { ProfileRow } from '../../profiles/profile.entity';
 import { LAST_CHARACTER } from '../../search/corpus';
-import { wordVector } from '../../search/index-words';
+import { toVector, wordVector } from '../../search/index-words';
 import { answerLabel, scopeLabel, townLabel, UNMAPPED_LABEL } from '../labels';
 import { nameKey } from '../name-key';
 import { scopesOf, TYPE_NUMBERS } from '../scopes';
-import { searchableTexts } from './searchable-texts';
+import { profileWords } from './profile-words';
 
 /** Enough letters to put cities in order, and few enough for a cursor. */
 const CITY_ORDER_LENGTH = 60;
@@ -46,7 +46,7 @@ export function toSearchRow(profile: ProfileRow): Record<string, unknown> & { wo
     type_number: TYPE_NUMBERS[type],
     lat,
     lng,
-    words: wordVector(searchableTexts(profile), labels),
+    words: toVector([...profileWords(profile), ...labels]),
     city_key,
     city_order: Array.from(foldText(profile.city) || LAST_CHARACTER)
       .slice(0, CITY_ORDER_LENGTH)
