@@ -14,22 +14,22 @@ export class Search1799000000350 extends ForwardMigration {
 
     CREATE TABLE search_recounts (corpus text PRIMARY KEY, analysed_at timestamptz NOT NULL);
 
-    -- A word, and each way to drop one letter from it. Two words that are one slip of the finger
-    -- apart always have one of these in common.
-    CREATE FUNCTION shortenings(word text, mark text DEFAULT '') RETURNS text[]
+    -- Hashes of a word and of each way to drop one letter from it. Two words that are one slip of the
+    -- finger apart always have one of these in common.
+    CREATE FUNCTION shortenings(word text, mark text DEFAULT '') RETURNS integer[]
     LANGUAGE plpgsql IMMUTABLE STRICT AS $$
     DECLARE
-      shortened text[] := ARRAY[mark || word];
+      shortened integer[] := ARRAY[hashtext(mark || word)];
     BEGIN
       FOR letter IN 1..length(word) LOOP
-        shortened := shortened || (mark || overlay(word PLACING '' FROM letter FOR 1));
+        shortened := shortened || hashtext(mark || overlay(word PLACING '' FROM letter FOR 1));
       END LOOP;
       RETURN shortened;
     END $$;
 
     -- The shortenings of a word and of its two ends: two slips mostly leave one end with only one.
     -- Labels and numbers have none. The cost keeps the planner from working these out row by row.
-    CREATE FUNCTION typo_keys(word text) RETURNS text[]
+    CREATE FUNCTION typo_keys(word text) RETURNS integer[]
     LANGUAGE plpgsql IMMUTABLE STRICT COST 10000 SET search_path FROM CURRENT AS $$
     BEGIN
       IF word ~ '[0-9:]' THEN RETURN '{}'; END IF;
