@@ -10,11 +10,11 @@ const argumentsSchema = z.tuple([z.enum(['grant', 'revoke']), emailSchema]);
 await runCommand(async () => {
   const given = argumentsSchema.safeParse(process.argv.slice(2));
   if (!given.success) throw new SetupError('Usage: npm run admin -- grant|revoke EMAIL');
-  const { DATABASE_URL } = process.env;
-  if (!DATABASE_URL) throw new SetupError('Set DATABASE_URL in the environment or in .env.');
+  const databaseUrl = process.env.DATABASE_URL;
+  if (!databaseUrl) throw new SetupError('Set DATABASE_URL in the environment or in .env.');
 
   const [action, email] = given.data;
-  const { rows } = await withClient(DATABASE_URL, (client) =>
+  const { rows } = await withClient(databaseUrl, (client) =>
     client.query<{ email_confirmed_at: Date | null }>(
       'UPDATE users SET role = $1 WHERE email = $2 RETURNING email_confirmed_at',
       [ROLES[action], email],
