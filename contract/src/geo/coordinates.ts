@@ -74,7 +74,8 @@ export function parseCoordinates(pasted: string): Position | null {
     .replace(/[″”]|''/g, '"')
     .replace(/[\s()[\]]+/g, ' ')
     .trim();
-  if (text.length > LONGEST_PAIR) return null;
+  // "40,41" is likelier half of a pair than a pair of whole degrees.
+  if (text.length > LONGEST_PAIR || readAngle(text)) return null;
 
   // A comma may part the two numbers or be a decimal mark, so every cut is tried.
   const [reading, ...others] = Array.from(text.matchAll(/ ?[,;/] ?| /g)).flatMap(

@@ -1,6 +1,7 @@
 import { foldText, type Town } from '@tarima/contract';
 import type { Pool } from 'pg';
 import { prepared } from '../database/prepared';
+import { LAST_CHARACTER } from '../search/corpus';
 import { HOME_COUNTRY, MAGNITUDES } from './town-names';
 
 /** Stops at the first magnitudes that fill the list, so "s" costs no more than "sevil". */
@@ -8,7 +9,7 @@ function heaviestStartingWith(condition: string): string {
   return `
     SELECT n.* FROM unnest(${MAGNITUDES}) AS size, LATERAL (
       SELECT town_id, country, false AS whole, max(weight) AS weight FROM town_names
-      WHERE magnitude = size AND name > $1 AND name < $1 || chr(1114111) AND ${condition}
+      WHERE magnitude = size AND name > $1 AND name < $1 || '${LAST_CHARACTER}' AND ${condition}
       GROUP BY town_id, country ORDER BY weight DESC, town_id
     ) n LIMIT $3`;
 }
@@ -27,17 +28,30 @@ const SUGGESTIONS = `
   ) best JOIN towns t ON t.id = best.town_id
   ORDER BY at_home DESC, whole DESC, weight DESC, town_id`;
 
+const MOST_NAMESAKES = 200;
+
 interface TownQuery {
   readonly q: string;
   readonly country?: string;
   readonly limit: number;
 }
 
-/** Towns of the country first; among them whole names before beginnings, then the largest. */
+/**
+ * Towns of the country first; among them whole names before beginnings, then the largest. A region
+ * may follow the name, as in "Mieres, Girona".
+ */
 export async function suggestTowns(
   pool: Pool,
   { q, country = HOME_COUNTRY, limit }: TownQuery,
 ): Promise<Town[]> {
-  const typed = foldText(q);
-  return typed ? prepared<Town>(pool, SUGGESTIONS, [typed, country, limit]) : [];
+  const [name, region] = q.split(/[,(]/).map(foldText);
+  if (!name) return [];
+  if (!region) return prepared<Town>(pool, SUGGESTIONS, [name, country, limit]);
+
+  const namesakes = await prepared<Town>(pool, SUGGESTIONS, [name, country, MOST_NAMESAKES]);
+  return namesakes
+    .filter((town) =>
+      foldText(`${town.name} ${town.region} ${town.country}`).includes(` ${region}`),
+    )
+    .slice(0, limit);
 }

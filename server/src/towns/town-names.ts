@@ -4,14 +4,15 @@ export const HOME_COUNTRY = 'ES';
 /** SQL for the magnitudes of `town_names`, from the largest cities down. Its index starts there. */
 export const MAGNITUDES = `'{8,7,6,5,4,3}'::integer[]`;
 
-/** How many times larger a foreign town must be to outweigh its namesake at home. */
-const HOME_ADVANTAGE = 30;
+/** How many times larger a foreign town must be to outweigh a namesake in these countries. */
+const ADVANTAGE = { own: 30, home: 5 };
 
 /** SQL for the towns with a folded name, the likeliest first for someone in `country`. */
 export function townsNamedSql(name: string, country: string): string {
   return `
-    SELECT t.*, n.weight FROM town_names n JOIN towns t ON t.id = n.town_id
+    SELECT t.* FROM town_names n JOIN towns t ON t.id = n.town_id
     WHERE n.magnitude = ANY (${MAGNITUDES}) AND n.name = ${name}
-    ORDER BY n.weight::bigint * CASE n.country WHEN ${country} THEN ${HOME_ADVANTAGE} ELSE 1 END DESC,
-      t.id`;
+    ORDER BY n.weight::bigint * CASE n.country
+      WHEN ${country} THEN ${ADVANTAGE.own} WHEN '${HOME_COUNTRY}' THEN ${ADVANTAGE.home} ELSE 1
+    END DESC, t.id`;
 }
