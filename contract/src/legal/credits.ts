@@ -1,8 +1,6 @@
 import type { Language } from '../core';
 import type { LegalSection, LegalText } from './document';
 
-const APACHE = { label: 'Apache 2.0', url: 'https://www.apache.org/licenses/LICENSE-2.0' };
-
 const WORKS = [
   {
     name: 'GeoNames',
@@ -35,25 +33,7 @@ const WORKS = [
     links: [
       { label: 'fonts.google.com/icons', url: 'https://fonts.google.com/icons' },
       { label: 'pictogrammers.com', url: 'https://pictogrammers.com' },
-      APACHE,
-    ],
-  },
-  {
-    name: 'Fluent Emoji',
-    en: 'Illustrations in colour use Fluent Emoji, © Microsoft Corporation.',
-    es: 'Las ilustraciones en color usan Fluent Emoji, © Microsoft Corporation.',
-    links: [
-      { label: 'fluentui-emoji', url: 'https://github.com/microsoft/fluentui-emoji' },
-      { label: 'MIT', url: 'https://github.com/microsoft/fluentui-emoji/blob/main/LICENSE' },
-    ],
-  },
-  {
-    name: 'Game-icons.net',
-    en: 'Silhouettes of instruments are by the artists of Game-icons.net, recoloured by us.',
-    es: 'Las siluetas de instrumentos son de los artistas de Game-icons.net, con otros colores.',
-    links: [
-      { label: 'game-icons.net', url: 'https://game-icons.net' },
-      { label: 'CC BY 3.0', url: 'https://creativecommons.org/licenses/by/3.0/' },
+      { label: 'Apache 2.0', url: 'https://www.apache.org/licenses/LICENSE-2.0' },
     ],
   },
 ];
