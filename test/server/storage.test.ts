@@ -11,7 +11,7 @@ import { download, fixturePath, upload } from '../support/media';
 import { testServer } from '../support/server';
 
 /** A store in which the tests may make buckets: `http://ACCESS_KEY:SECRET@127.0.0.1:8333`. */
-const { TEST_S3_URL } = process.env;
+const TEST_S3_URL = process.env.TEST_S3_URL;
 
 async function scratchBucket() {
   const address = Object.assign(new URL(TEST_S3_URL), {
