@@ -1,5 +1,11 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { countryCode, type Town } from '@tarima/contract';
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type UseMutateFunction,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { countryCode, type Position, type Town } from '@tarima/contract';
 import { useLocales } from 'expo-localization';
 import { useMe } from '@/contexts/member';
 import { useServices } from '@/contexts/services';
@@ -21,4 +27,14 @@ export function useTownSuggestions(q: string): UseQueryResult<Town[]> {
     placeholderData: keepPreviousData,
     staleTime: Infinity,
   });
+}
+
+/** A convenience that nothing waits for, so a failure passes in silence. */
+export function useFindNearestTown(): UseMutateFunction<Town | null, Error, Position> {
+  const { api } = useServices();
+  return useMutation({
+    mutationFn: async ({ lat, lng }: Position) =>
+      (await api.getNearestTown({ query: { lat, lng } })).town,
+    meta: { quiet: true },
+  }).mutate;
 }

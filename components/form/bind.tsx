@@ -6,6 +6,7 @@ import {
   type FieldPathValue,
   type FieldValues,
 } from 'react-hook-form';
+import { faultsIn } from '@/utils/faults';
 import type { FieldProps } from './field';
 
 /** What every control takes. One that has been emptied gives null. */
@@ -33,7 +34,6 @@ export function Bind<Values extends FieldValues, Clean, Name extends FieldPath<V
 }: BindProps<Values, Clean, Name>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   const { value, onChange, ref } = field;
-  // The faults of a list's items come as a list.
-  const error = [fieldState.error].flat().find(Boolean)?.message;
+  const error = faultsIn(fieldState.error)[0]?.message;
   return children({ value, onChange, ref, error });
 }

@@ -5,6 +5,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
   type Ref,
+  type RefObject,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
@@ -20,6 +21,23 @@ export interface FieldProps {
   ref?: Ref<{ focus(): void }>;
 }
 
+/** The ref for a view that scrolls into sight when its form focuses it. */
+export function useRevealedFrame(ref: FieldProps['ref']): RefObject<View | null> {
+  const reveal = use(Reveal);
+  const frame = useRef<View>(null);
+  useImperativeHandle(ref, () => ({ focus: () => frame.current && reveal?.(frame.current) }));
+  return frame;
+}
+
+export function FieldFault({ message }: { message: string | undefined }): ReactNode {
+  if (!message) return null;
+  return (
+    <Text role="alert" aria-live="polite" variant="detail" tone="error" style={styles.note}>
+      {message}
+    </Text>
+  );
+}
+
 /** What every control of a form has around it: a label above, and its hint or fault below. */
 export function Field({
   label,
@@ -29,10 +47,7 @@ export function Field({
   ref,
   children,
 }: PropsWithChildren<FieldProps>): ReactNode {
-  const reveal = use(Reveal);
-  const frame = useRef<View>(null);
-  useImperativeHandle(ref, () => ({ focus: () => frame.current && reveal?.(frame.current) }));
-
+  const frame = useRevealedFrame(ref);
   return (
     <View ref={frame} collapsable={false} style={styles.field}>
       <View style={styles.line}>
@@ -46,11 +61,7 @@ export function Field({
         )}
       </View>
       {children}
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="detail" tone="error" style={styles.note}>
-          {error}
-        </Text>
-      ) : null}
+      <FieldFault message={error} />
       {hint && !error ? (
         <Text variant="caption" weight="regular" tone="muted" style={styles.note}>
           {hint}

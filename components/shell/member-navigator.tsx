@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { SetupGate } from '@/components/setup/setup-gate';
 import { NotLoaded, Screen, ScreenScroll, Skeleton } from '@/components/ui';
 import { MemberContext } from '@/contexts/member';
 import { useAccount } from '@/hooks/account';
@@ -30,7 +31,9 @@ export function MemberNavigator(): ReactNode {
     <MemberContext value={account.data}>
       {/* Sheets are drawn by their nearest provider, and members' sheets need to know the member. */}
       <BottomSheetModalProvider>
-        <Stack screenOptions={{ headerShown: false }} />
+        <SetupGate>
+          <Stack screenOptions={{ headerShown: false }} />
+        </SetupGate>
       </BottomSheetModalProvider>
     </MemberContext>
   );

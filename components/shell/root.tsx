@@ -17,6 +17,7 @@ import { i18n } from '@/locales/i18n';
 import type { Services } from '@/services/services';
 import { usePreferences } from '@/store/preferences';
 import { useSession } from '@/store/session';
+import { useSetups } from '@/store/setup';
 import { AccountCache } from './account-cache';
 import { SystemChrome } from './system-chrome';
 
@@ -33,7 +34,11 @@ const FONTS = {
 export function Root({ services, children }: PropsWithChildren<{ services: Services }>): ReactNode {
   const language = useLanguage();
   const [fontsLoaded, fontFailure] = useFonts(FONTS);
-  const restored = [useRestored(useSession), useRestored(usePreferences)].every(Boolean);
+  const restored = [
+    useRestored(useSession),
+    useRestored(usePreferences),
+    useRestored(useSetups),
+  ].every(Boolean);
   const ready = restored && (fontsLoaded || fontFailure !== null);
 
   useLayoutEffect(() => {

@@ -8,6 +8,7 @@ export * from './chip';
 export * from './choice-sheet';
 export * from './dialog';
 export * from './fab';
+export * from './grid';
 export * from './grouped-rows';
 export * from './icon';
 export * from './icon-button';

@@ -43,7 +43,10 @@ function valueSchema(control: Control): z.ZodType {
     case 'link':
       return linkSchema;
     case 'links':
-      return z.array(linkSchema).max(control.max).overwrite(distinct);
+      return z.preprocess(
+        withoutBlankItems,
+        z.array(linkSchema).max(control.max).overwrite(distinct),
+      );
     case 'hours':
       return openingHoursSchema.transform((hours) => (areHoursKnown(hours) ? hours : undefined));
     case 'rooms':
@@ -52,9 +55,13 @@ function valueSchema(control: Control): z.ZodType {
 }
 
 /** What an untouched or emptied control holds. */
-function isBlank(value: unknown): boolean {
+export function isBlank(value: unknown): boolean {
   if (typeof value === 'string') return value.trim() === '';
   return value === null || value === undefined || (Array.isArray(value) && value.length === 0);
+}
+
+function withoutBlankItems(list: unknown): unknown {
+  return Array.isArray(list) ? list.filter((item) => !isBlank(item)) : list;
 }
 
 function answerSchema(control: Control): z.ZodType {

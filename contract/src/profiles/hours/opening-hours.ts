@@ -19,6 +19,10 @@ export type DaySpan = z.infer<typeof daySpanSchema>;
 
 export const ALL_DAY: DaySpan = { opens: '00:00', closes: '00:00' };
 
+export function isAllDay({ opens, closes }: DaySpan): boolean {
+  return opens === ALL_DAY.opens && closes === ALL_DAY.closes;
+}
+
 /** From its first minute up to, and not including, its last. */
 export type MinuteSpan = [start: number, end: number];
 

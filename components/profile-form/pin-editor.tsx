@@ -1,0 +1,114 @@
+import { distanceKm, parseCoordinates, positionOf, type Position } from '@tarima/contract';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Bind } from '@/components/form/bind';
+import { Field } from '@/components/form/field';
+import { Chip, ChipGroup, Dialog, InputBox, Notice, type SheetProps } from '@/components/ui';
+import { useFindNearestTown } from '@/hooks/towns';
+import { useFormats } from '@/hooks/use-formats';
+import { useOverlay } from '@/hooks/use-overlay';
+import { fillIn, useEnclosingForm } from '@/hooks/use-profile-form';
+
+/** Past this, a pin is more likely a slip than the edge of the town. */
+const SUSPICIOUS_KM = 50;
+
+/** Where a profile stands on the map. Only a place's pin is kept exactly. */
+export function PinEditor({ isExact }: { isExact: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const form = useEnclosingForm();
+  const pasting = useOverlay();
+  const findNearestTown = useFindNearestTown();
+  const [lat, lng, town] = useWatch({ control: form.control, name: ['lat', 'lng', 'town'] });
+  const pin = positionOf({ lat, lng });
+  const fromTown = pin && town ? distanceKm(pin, town) : 0;
+
+  function place(position: Position): void {
+    fillIn(form, { lat: position.lat, lng: position.lng });
+    if (town) return;
+    findNearestTown(position, {
+      onSuccess(nearest) {
+        if (!nearest) return;
+        // A hamlet that was typed keeps its name, and takes only the country for its prices.
+        if (form.getValues('city')) fillIn(form, { country: nearest.country });
+        else fillIn(form, { town: nearest, town_id: nearest.id, city: nearest.name });
+      },
+    });
+  }
+
+  const privacy = t(isExact ? 'profileForm.pin.exact' : 'profileForm.pin.blurred');
+  const hint = pin ? privacy : `${t('profileForm.pin.none')} ${privacy}`;
+  return (
+    <Bind control={form.control} name="lat">
+      {({ ref, error }) => (
+        <Field ref={ref} label={t('profileForm.fields.lat')} error={error} hint={hint}>
+          {town && fromTown > SUSPICIOUS_KM && (
+            <Notice
+              icon="wrong-location"
+              message={t('profileForm.pin.far', {
+                distance: formats.distance(fromTown),
+                town: town.name,
+              })}
+            />
+          )}
+          <ChipGroup>
+            <Chip icon="content-paste" label={t('profileForm.pin.paste')} onPress={pasting.open} />
+            {pin && (
+              <Chip
+                kind="remove"
+                icon="place"
+                label={[pin.lat, pin.lng]
+                  .map((degrees) => degrees.toFixed(isExact ? 5 : 2))
+                  .join(', ')}
+                onPress={() => fillIn(form, { lat: null, lng: null })}
+              />
+            )}
+          </ChipGroup>
+          {pasting.isOpen && <PasteDialog overlay={pasting} onRead={place} />}
+        </Field>
+      )}
+    </Bind>
+  );
+}
+
+interface PasteDialogProps extends Pick<SheetProps, 'overlay'> {
+  onRead: (position: Position) => void;
+}
+
+function PasteDialog({ overlay, onRead }: PasteDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const [refused, setRefused] = useState<string | null>(null);
+  const label = t('profileForm.pin.coordinates');
+  const error = text === refused ? t('profileForm.pin.unreadable') : undefined;
+
+  function read(): void {
+    const position = parseCoordinates(text);
+    if (!position) return setRefused(text);
+    overlay.close();
+    onRead(position);
+  }
+
+  return (
+    <Dialog
+      overlay={overlay}
+      title={t('profileForm.pin.paste')}
+      confirm={{ label: t('profileForm.pin.place'), onPress: read }}
+    >
+      <Field label={label} hint={t('profileForm.pin.pasteHint')} error={error}>
+        <InputBox
+          autoFocus
+          aria-label={label}
+          placeholder="40.41678, -3.70379"
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={read}
+          invalid={Boolean(error)}
+        />
+      </Field>
+    </Dialog>
+  );
+}

@@ -1,0 +1,57 @@
+import { isPlace, type Profile } from '@tarima/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Field } from '@/components/form/field';
+import { Chip, ChipGroup } from '@/components/ui';
+import { fillIn, useEnclosingForm } from '@/hooks/use-profile-form';
+import { valuesOf } from '@/utils/profile-values';
+
+/** Offers the name, pictures and address of the member's previous profile, a tap each. */
+export function ReuseOffer({ source }: { source: Profile }): ReactNode {
+  const { t } = useTranslation();
+  const form = useEnclosingForm();
+  const { display_name, avatar_id, cover_id, pictures = [], ...where } = valuesOf(source);
+  const label = t('setup.reuse', { name: display_name });
+
+  function takePictures(): void {
+    fillIn(form, {
+      pictures: [...(form.getValues('pictures') ?? []), ...pictures],
+      ...(avatar_id && { avatar_id }),
+      ...(cover_id && { cover_id }),
+    });
+  }
+
+  function takeAddress(): void {
+    const { town, town_id, city, address, lat, lng } = where;
+    // A pin that was blurred for privacy would put a place's door in the wrong street.
+    const pinFits = isPlace(source.type) || !isPlace(form.getValues('type'));
+    const pin = pinFits ? { lat, lng } : { lat: null, lng: null };
+    fillIn(form, { town, town_id, city, ...pin, ...(address && { address }) });
+  }
+
+  return (
+    <Field label={label}>
+      <ChipGroup label={label}>
+        <Chip
+          icon="badge"
+          label={t('profileForm.fields.display_name')}
+          onPress={() => fillIn(form, { display_name })}
+        />
+        {Boolean(avatar_id ?? cover_id) && (
+          <Chip
+            icon="photo-camera"
+            label={t('profileForm.parts.pictures')}
+            onPress={takePictures}
+          />
+        )}
+        {Boolean(where.address || where.city) && (
+          <Chip
+            icon="place"
+            label={t(`profileForm.fields.${where.address ? 'address' : 'city'}`)}
+            onPress={takeAddress}
+          />
+        )}
+      </ChipGroup>
+    </Field>
+  );
+}

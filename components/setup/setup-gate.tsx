@@ -1,0 +1,13 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { onDemand } from '@/components/ui';
+import { useMe } from '@/contexts/member';
+import { useSetup } from '@/store/setup';
+
+const SetupScreen = onDemand(async () => (await import('./setup-screen')).SetupScreen);
+
+/** Holds the app back until a new member has saved a profile for every type that they chose. */
+export function SetupGate({ children }: PropsWithChildren): ReactNode {
+  const { user, profiles } = useMe();
+  const isUnderWay = useSetup(user.id, (setup) => setup.isFirst);
+  return profiles.length === 0 || isUnderWay ? <SetupScreen isFirst /> : children;
+}

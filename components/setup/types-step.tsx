@@ -1,0 +1,98 @@
+import { PERFORMER_TYPES, PLACE_TYPES, SERVICE_TYPES, type ProfileType } from '@tarima/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FormBody } from '@/components/form/form-body';
+import { FormIntro } from '@/components/form/form-intro';
+import { Mark } from '@/components/shell/mark';
+import { Button, Grid, Text, TopBar } from '@/components/ui';
+import { space } from '@/constants/layout';
+import { useMe } from '@/contexts/member';
+import { useSignOut } from '@/hooks/sign-in';
+import { useFormats } from '@/hooks/use-formats';
+import { dotted } from '@/utils/formats';
+import { TypeTile } from './type-tile';
+
+const GROUPS = [
+  { name: 'performers', types: PERFORMER_TYPES },
+  { name: 'places', types: [...PLACE_TYPES, ...SERVICE_TYPES] },
+  { name: 'audience', types: ['fan'] },
+] as const;
+
+interface TypesStepProps {
+  isFirst: boolean;
+  chosen: readonly ProfileType[];
+  onToggle: (type: ProfileType) => void;
+  onContinue: () => void;
+}
+
+export function TypesStep({ isFirst, chosen, onToggle, onContinue }: TypesStepProps): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const held = useMe().profiles.map(({ type }) => type);
+  const occasion = isFirst ? 'first' : 'more';
+
+  const footer = (
+    <>
+      <Text variant="detail" tone="muted" centered numberOfLines={1} aria-live="polite">
+        {dotted(...chosen.map(formats.type)) || t('setup.chooseOne')}
+      </Text>
+      <Button label={t('common.continue')} disabled={chosen.length === 0} onPress={onContinue} />
+    </>
+  );
+  return (
+    <>
+      {isFirst ? <SignOutBar /> : <TopBar exit="close" />}
+      <FormBody footer={footer}>
+        <FormIntro title={t(`setup.${occasion}.title`)} lead={t(`setup.${occasion}.lead`)} />
+        {GROUPS.map(({ name, types }) => (
+          <View key={name} role="group" aria-label={t(`setup.groups.${name}`)} style={styles.group}>
+            <Text variant="section" role="heading" aria-level={2} style={styles.title}>
+              {t(`setup.groups.${name}`)}
+            </Text>
+            <Grid narrowest={90}>
+              {types.map((type) => (
+                <TypeTile
+                  key={type}
+                  type={type}
+                  isChosen={chosen.includes(type)}
+                  isHeld={held.includes(type)}
+                  onPress={() => onToggle(type)}
+                />
+              ))}
+            </Grid>
+          </View>
+        ))}
+      </FormBody>
+    </>
+  );
+}
+
+function SignOutBar(): ReactNode {
+  const { t } = useTranslation();
+  const signOut = useSignOut();
+  return (
+    <View style={styles.bar}>
+      <Mark size={32} />
+      <Button
+        look="text"
+        label={t('settings.signOut')}
+        busy={signOut.isPending}
+        onPress={signOut.mutate}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: space.md + space.xs,
+    paddingRight: space.sm,
+  },
+  group: { gap: 12 },
+  title: { paddingHorizontal: space.xs },
+});

@@ -1,0 +1,26 @@
+import { isAllDay, WEEKDAYS, type DaySpan, type Weekday } from '@tarima/contract';
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from './use-formats';
+
+interface HoursWords {
+  day(day: Weekday): string;
+  /** One day's hours: "10:00–14:00, 16:30–20:00", "24 hours" or "Closed". */
+  spans(spans: readonly DaySpan[]): string;
+}
+
+export function useHoursWords(): HoursWords {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  return {
+    day(day) {
+      const name = formats.date(dayjs().day(WEEKDAYS.indexOf(day) + 1), 'dddd');
+      return name.charAt(0).toUpperCase() + name.slice(1);
+    },
+    spans(spans) {
+      if (spans.length === 0) return t('profileForm.hours.closed');
+      if (spans.every(isAllDay)) return t('profileForm.hours.allDay');
+      return spans.map(({ opens, closes }) => `${opens}–${closes}`).join(', ');
+    },
+  };
+}
