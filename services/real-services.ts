@@ -1,6 +1,7 @@
 import { createApi } from './api';
 import { createAuth } from './auth';
 import { createCrashReporter } from './crashlytics';
+import { deviceLocation } from './device-location';
 import { createMedia } from './device-media';
 import { createHttp } from './http';
 import type { Services } from './services';
@@ -12,6 +13,7 @@ export function createServices(serverUrl: string): Services {
     api,
     auth: createAuth(api),
     crashes: createCrashReporter(),
+    location: deviceLocation,
     media: createMedia(http),
   };
 }

@@ -1,6 +1,7 @@
 import type { Api } from './api';
 import type { Auth } from './auth';
 import type { CrashReporter } from './crashes';
+import type { LocationService } from './location';
 import type { MediaService } from './media';
 
 /** What the app needs of the world outside it. An entry point hands these to the root. */
@@ -8,5 +9,6 @@ export interface Services {
   readonly api: Api;
   readonly auth: Auth;
   readonly crashes: CrashReporter;
+  readonly location: LocationService;
   readonly media: MediaService;
 }

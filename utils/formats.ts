@@ -2,8 +2,10 @@ import {
   formatMoney,
   termName,
   TYPE_NAMES,
+  WEEKDAYS,
   type Language,
   type ProfileType,
+  type Weekday,
 } from '@tarima/contract';
 import dayjs, { type ConfigType } from 'dayjs';
 import 'dayjs/locale/es';
@@ -21,6 +23,8 @@ export interface Formats {
   /** A dayjs pattern, with the language's names for days and months. */
   date(moment: ConfigType, pattern?: string): string;
   time(moment: ConfigType): string;
+  /** As it stands within a sentence, which in Spanish is in lower case. */
+  weekday(day: Weekday, length?: 'short' | 'long'): string;
 }
 
 export function formatsFor(language: Language): Formats {
@@ -46,6 +50,11 @@ export function formatsFor(language: Language): Formats {
         .fromNow(),
     date: (moment, pattern = 'D MMM YYYY') => dayjs(moment).locale(language).format(pattern),
     time: (moment) => dayjs(moment).format('HH:mm'),
+    weekday: (day, length = 'long') =>
+      dayjs()
+        .day(WEEKDAYS.indexOf(day) + 1)
+        .locale(language)
+        .format(length === 'long' ? 'dddd' : 'ddd'),
   };
 }
 

@@ -4,6 +4,7 @@ import { Root } from '@/components/shell/root';
 import { beginSession, endSession } from '@/store/session';
 import { standInApi } from '../stand-ins/api';
 import { standInAuth, TOKEN } from '../stand-ins/auth';
+import { standInLocation } from '../stand-ins/location';
 import { standInMedia } from '../stand-ins/media';
 import { aProfile, aUser } from '../stand-ins/records';
 
@@ -15,6 +16,7 @@ export async function openApp(
     user = aUser(),
     profiles = [aProfile({ user_id: user.id, own: true })],
     answers,
+    whereabouts,
   } = {},
 ) {
   const store = { user, profiles };
@@ -22,6 +24,7 @@ export async function openApp(
     api: standInApi(store, answers),
     auth: standInAuth(store),
     crashes: { report: jest.fn() },
+    location: standInLocation(whereabouts),
     media: standInMedia(),
   };
 

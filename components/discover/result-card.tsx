@@ -1,0 +1,88 @@
+import { cardFacts, type ProfileCard } from '@tarima/contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { RatingLine, Text, Touchable } from '@/components/ui';
+import { radius, space } from '@/constants/layout';
+import { themedStyles } from '@/contexts/theme';
+import { useFormats } from '@/hooks/use-formats';
+import { useLanguage } from '@/hooks/use-language';
+import { dotted } from '@/utils/formats';
+import { CardPicture } from './card-picture';
+import { Distance } from './distance';
+import { OpenLine } from './open-line';
+
+export const CARD_PICTURE = 88;
+
+interface ResultCardProps {
+  profile: ProfileCard & { distance_km?: number | null };
+  /** Without it, the card is a preview. */
+  onPress?: () => void;
+  /** A round button of its own, in the top corner. */
+  action?: ReactNode;
+}
+
+/** A profile as Discover lists it. */
+export function ResultCard({ profile, onPress, action }: ResultCardProps): ReactNode {
+  const styles = useStyles();
+  const formats = useFormats();
+  const facts = dotted(...cardFacts(profile, useLanguage()));
+  const address = [profile.address, profile.city].filter(Boolean).join(', ');
+  const km = profile.distance_km ?? null;
+
+  const content = (
+    <>
+      <View style={styles.main}>
+        <CardPicture profile={profile} size="small" style={styles.picture} />
+        <View style={styles.words}>
+          <Text weight="semibold" numberOfLines={2} style={action ? styles.besideAction : null}>
+            {profile.display_name}
+          </Text>
+          <View style={styles.standing}>
+            <RatingLine profile={profile} />
+            <Text variant="detail" tone="muted" numberOfLines={1}>
+              {formats.type(profile.type)}
+            </Text>
+          </View>
+          {address ? (
+            <Text variant="detail" tone="muted" numberOfLines={2}>
+              {address}
+            </Text>
+          ) : null}
+          <OpenLine profile={profile} />
+        </View>
+      </View>
+      {(facts !== '' || km !== null) && (
+        <View style={styles.foot}>
+          <Text variant="label" numberOfLines={2} style={styles.facts}>
+            {facts}
+          </Text>
+          {km !== null && <Distance km={km} approximate={profile.approximate} />}
+        </View>
+      )}
+    </>
+  );
+  return (
+    <View role="article" aria-label={profile.display_name}>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.card}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.card}>{content}</View>
+      )}
+      <View style={styles.action}>{action}</View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { gap: 10, padding: 12, borderRadius: radius.xl, backgroundColor: colors.containerLow },
+  main: { flexDirection: 'row', gap: 12 },
+  picture: { width: CARD_PICTURE, minHeight: CARD_PICTURE, borderRadius: radius.lg },
+  words: { flex: 1, justifyContent: 'center', gap: 1 },
+  besideAction: { marginRight: space.xl },
+  standing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  foot: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: space.xs },
+  facts: { flex: 1 },
+  action: { position: 'absolute', top: 0, right: 0 },
+}));

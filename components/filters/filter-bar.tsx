@@ -1,0 +1,69 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipRow } from '@/components/ui';
+import { useLanguage } from '@/hooks/use-language';
+import { useOverlay } from '@/hooks/use-overlay';
+import { dotted } from '@/utils/formats';
+import { without } from '@/utils/params';
+import { isActive, keyOf, type Filter } from './filter';
+import { FilterSheet, type FilterSheetProps } from './filter-sheet';
+
+/**
+ * A line of chips: one for the sheet of all filters, then its children, then the filters that are
+ * set, to remove, and last the others, each of which opens by itself.
+ */
+export function FilterBar({
+  filters,
+  children,
+  ...sheet
+}: PropsWithChildren<Omit<FilterSheetProps, 'overlay'>>): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const overlay = useOverlay();
+  const [soleKey, setSoleKey] = useState<string | null>(null);
+  const { values, onChange } = sheet;
+  const offered = filters.filter(({ control }) => control);
+  const active = filters.filter((filter) => isActive(filter, values));
+  const unused = offered.filter((filter) => !isActive(filter, values));
+  const usedCount = offered.length - unused.length;
+
+  function open(sole?: Filter): void {
+    setSoleKey(sole ? keyOf(sole) : null);
+    overlay.open();
+  }
+
+  return (
+    <>
+      <ChipRow>
+        <Chip
+          icon="tune"
+          label={dotted(t('filters.title'), usedCount > 0 && String(usedCount))}
+          onPress={() => open()}
+        />
+        {children}
+        {active.map((filter) => (
+          <Chip
+            key={keyOf(filter)}
+            kind="remove"
+            label={filter.describe(values, { t, language })}
+            onPress={() => onChange(without(filter.params))}
+          />
+        ))}
+        {unused.map((filter) => (
+          <Chip
+            key={keyOf(filter)}
+            kind={filter.shortcut ? 'button' : 'menu'}
+            icon={filter.icon}
+            label={filter.label}
+            onPress={() => (filter.shortcut ? onChange(filter.shortcut) : open(filter))}
+          />
+        ))}
+      </ChipRow>
+      <FilterSheet
+        overlay={overlay}
+        filters={offered.filter((filter) => soleKey === null || keyOf(filter) === soleKey)}
+        {...sheet}
+      />
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+export * from './choice-filters';
+export * from './filter';
+export * from './filter-bar';
+export * from './range-filters';

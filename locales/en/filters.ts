@@ -1,0 +1,9 @@
+export const filters = {
+  title: 'Filters',
+  clearAll: 'Clear all',
+  show: 'Show results',
+  least: '{{label}}, at least',
+  most: '{{label}}, at most',
+  upTo: 'Up to {{to}}',
+  backwards: 'This is below the minimum',
+} as const;
