@@ -1,25 +1,26 @@
 import { rm } from 'node:fs/promises';
 import { build, type Metafile } from 'esbuild';
-import contract from '../../contract/package.json' with { type: 'json' };
 import { OFFLINE_EXPO, runTool } from '../../dev/tools';
-import server from '../../server/package.json' with { type: 'json' };
 
-/** These stay in node_modules. The contract is TypeScript source, so it goes into the bundle. */
-const LIBRARIES = Object.keys({ ...server.dependencies, ...contract.dependencies }).filter(
-  (name) => name !== contract.name,
-);
+const SERVER_ENTRIES = { main: 'server/src/main.ts', admin: 'server/src/admin-command.ts' };
 
-export async function bundleServer(folder = 'dist/server'): Promise<Metafile> {
+export async function bundleServer(
+  folder = 'dist/server',
+  entryPoints: Record<string, string> = SERVER_ENTRIES,
+): Promise<Metafile> {
   await rm(folder, { recursive: true, force: true });
   const { metafile } = await build({
-    entryPoints: { main: 'server/src/main.ts', admin: 'server/src/admin-command.ts' },
+    entryPoints,
     outdir: folder,
     tsconfig: 'server/tsconfig.json',
     platform: 'node',
-    target: 'node20',
+    target: 'node20.19',
     format: 'esm',
     bundle: true,
-    external: LIBRARIES,
+    splitting: true,
+    // Libraries stay in node_modules. The contract is TypeScript source, so it comes along.
+    packages: 'external',
+    alias: { '@tarima/contract': './contract/src' },
     // TypeORM knows entities and migrations by their class names.
     keepNames: true,
     sourcemap: true,

@@ -19,7 +19,11 @@ export const test = base.extend({
   look: [chooseLooks({})[0], { option: true }],
 
   launchOptions: ({ launchOptions }, provide) =>
-    provide({ ...launchOptions, executablePath: findChromium(), args: [LOOPBACK_ONLY] }),
+    provide({
+      ...launchOptions,
+      executablePath: findChromium(),
+      args: [LOOPBACK_ONLY, '--disable-gpu'],
+    }),
 
   server: [
     async ({ world }, provide) => {

@@ -2,6 +2,8 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { withClient } from '../../server/src/database/connect';
 
+export const SERVER_BUILD = 'var/browser-server';
+
 async function emptyTables(sql) {
   const tables = await sql(`
     SELECT oid::regclass::text AS name FROM pg_class
@@ -14,10 +16,7 @@ async function emptyTables(sql) {
  * own, because Playwright cannot compile TypeORM's decorators.
  */
 export async function startWorld(world) {
-  const child = fork(new URL('serve.ts', import.meta.url), [world], {
-    execArgv: ['--import=tsx'],
-    env: { ...process.env, TSX_TSCONFIG_PATH: 'tsconfig.node.json' },
-  });
+  const child = fork(`${SERVER_BUILD}/serve.js`, [world], { execArgv: ['--enable-source-maps'] });
   const exited = once(child, 'exit');
   const [{ url, inboxUrl, databaseUrl }] = await Promise.race([
     once(child, 'message'),

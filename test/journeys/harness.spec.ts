@@ -12,18 +12,14 @@ test.describe('the harness', () => {
     expect(await server.sql('SELECT FROM towns LIMIT 1')).toHaveLength(1);
   });
 
-  test('fails a journey on a console error', async ({ page }) => {
-    await page.evaluate(() => console.error('A fault on purpose'));
+  test('fails a journey whose page has errors (so ✘ is right here)', async ({ page, faults }) => {
+    await page.setContent('<script>console.error("Logged"); throw new Error("Thrown")</script>');
+    await expect.poll(faults.unexpected).toHaveLength(2);
     test.fail();
   });
 
-  test('fails a journey on an uncaught exception', async ({ page }) => {
-    await page.setContent('<script>throw new Error("A fault on purpose")</script>');
-    test.fail();
-  });
-
-  test('lets a refusal pass only once it is declared', async ({ open, faults, allow }) => {
-    const page = await open('/welcome');
+  test('lets a refusal pass only once it is declared', async ({ page, faults, allow }) => {
+    await page.goto('/app/email');
     await page.evaluate(() => fetch('/me'));
     allow.refusal(404, '/me');
     allow.refusal(401, '/feed');
