@@ -1,5 +1,6 @@
 import { blockRoutes } from '@tarima/contract';
-import { findSide, getThread } from '../chat/conversations';
+import { getThread } from '../chat/conversations';
+import { findSide } from '../chat/sides';
 import { defineFeature } from '../feature';
 import { ownerOf } from '../profiles/owner';
 import { block, unblock } from './block';

@@ -1,5 +1,4 @@
 import type { Conversation, Inbox, Page, PageQuery, Thread } from '@tarima/contract';
-import type { EntityManager } from 'typeorm';
 import { canReachSql, hasBlockedSql } from '../access/people';
 import type { Context } from '../context';
 import { readTimeCursor, rowsToRead, toPage } from '../database/paging';
@@ -7,54 +6,42 @@ import { prepared } from '../database/prepared';
 import { found } from '../refusal';
 import { appearanceJson } from './appearance';
 import { messageJson, presentConversation, type ConversationColumns } from './present';
-import { SideRow } from './side.entity';
+import { isSideSql } from './sides';
 import { loadTopics } from './topics';
 
 /** Past so many unread conversations, the total counts no further. */
 const COUNTED_CONVERSATIONS = 500;
 
-const OWN_CONVERSATIONS = `
+const CONVERSATIONS = `
   SELECT side.conversation_id AS id, side.user_id, side.peer_id, side.unread_count, side.active_at,
     side.about_type, side.about_id,
     ${appearanceJson('side.user_id', 'side.profile_id')} AS own_profile,
     ${appearanceJson('side.peer_id', 'side.peer_profile_id')} AS peer_profile,
     (SELECT status = 'deleted' FROM users WHERE id = side.peer_id) AS peer_deleted,
-    coalesce((SELECT read_seq FROM conversation_sides
-      WHERE conversation_id = side.conversation_id AND user_id = side.peer_id), 0) AS peer_read_seq,
+    coalesce((SELECT read_seq FROM conversation_sides theirs
+      WHERE ${isSideSql('theirs', 'side.peer_id', 'side.conversation_id')}), 0) AS peer_read_seq,
     (SELECT ${messageJson('message')} FROM messages message
       WHERE message.conversation_id = side.conversation_id
       ORDER BY message.seq DESC LIMIT 1) AS last_message,
     CASE WHEN ${hasBlockedSql('$1', 'side.peer_id')} THEN side.user_id
       WHEN ${hasBlockedSql('side.peer_id', '$1')} THEN side.peer_id END AS blocked_by,
     ${canReachSql('$1', 'side.peer_id')} AS can_send
-  FROM conversation_sides side
-  WHERE side.user_id = $1`;
+  FROM conversation_sides side`;
 
-// The subquery hides the number of ids from the planner, which then keeps its plan.
-const CONVERSATIONS_BY_ID = `${OWN_CONVERSATIONS}
-  AND side.conversation_id = ANY((SELECT $2::uuid[])::uuid[])`;
+const CONVERSATIONS_BY_ID = `${CONVERSATIONS} WHERE ${isSideSql('side', '$1', 'ANY($2)')}`;
 
-const LATEST_CONVERSATIONS = `${OWN_CONVERSATIONS}
-  AND (side.active_at, side.conversation_id) < ($2, $3)
+const LATEST_CONVERSATIONS = `${CONVERSATIONS}
+  WHERE side.user_id = $1 AND (side.active_at, side.conversation_id) < ($2, $3)
   ORDER BY side.active_at DESC, side.conversation_id DESC`;
 
 const INBOX = `
   SELECT coalesce(sum(unread_count), 0)::integer AS unread_count,
-    (SELECT side.active_at
-      FROM conversation_sides side JOIN conversations ON conversations.id = side.conversation_id
-      WHERE side.user_id = $1 AND side.active_at IS NOT NULL AND conversations.last_seq > 0
+    (SELECT side.active_at FROM conversation_sides side
+      WHERE side.user_id = $1 AND side.active_at IS NOT NULL
+        AND (SELECT last_seq > 0 FROM conversations WHERE id = side.conversation_id)
       ORDER BY side.active_at DESC LIMIT 1) AS last_message_at
   FROM (SELECT unread_count FROM conversation_sides
     WHERE user_id = $1 AND unread_count > 0 LIMIT ${COUNTED_CONVERSATIONS}) unread`;
-
-/** To anyone but its two users, a conversation does not exist. */
-export async function findSide(
-  db: EntityManager,
-  user_id: string,
-  conversation_id: string,
-): Promise<SideRow> {
-  return found(await db.findOneBy(SideRow, { conversation_id, user_id }));
-}
 
 export async function loadConversations(
   { pool, settings }: Context,

@@ -4,6 +4,7 @@ import { readCursor, rowsToRead, toPage } from '../database/paging';
 import { prepared } from '../database/prepared';
 import { found } from '../refusal';
 import { messageJson, presentPreview, type MessageColumns } from './present';
+import { isSideSql } from './sides';
 import { loadTopics } from './topics';
 
 const OLDER = 'seq < $3 ORDER BY seq DESC';
@@ -16,7 +17,7 @@ function pageSql(range: string, limit: number): string {
     SELECT array_to_json(ARRAY(
       SELECT ${messageJson('message')} FROM messages message
       WHERE message.conversation_id = $2 AND ${range} LIMIT ${rowsToRead(limit)})) AS messages
-    FROM conversation_sides WHERE user_id = $1 AND conversation_id = $2`;
+    FROM conversation_sides side WHERE ${isSideSql('side', '$1', '$2')}`;
 }
 
 export async function presentMessages(

@@ -7,9 +7,9 @@ import { userRoom } from '../live/live';
 import { withdrawMessageNotifications } from '../notifications/withdraw';
 import { found } from '../refusal';
 import { ConversationRow } from './conversation.entity';
-import { findSide } from './conversations';
 import { MessageRow } from './message.entity';
 import { SideRow } from './side.entity';
+import { findSide } from './sides';
 
 /** A socket stays open through a suspension, so the reader's standing is checked here. */
 async function lockConversation(

@@ -4,9 +4,9 @@ import { violates } from '../database/failures';
 import { prepared } from '../database/prepared';
 import { userRoom } from '../live/live';
 import { found, Refusal } from '../refusal';
-import { findSide } from './conversations';
 import { presentMessages } from './history';
 import { messageJson, type MessageColumns } from './present';
+import { findSide } from './sides';
 import { storeMessage, type StoredMessage } from './store-message';
 
 const SENT_BEFORE = `SELECT ${messageJson('message')} AS message FROM messages message

@@ -7,6 +7,7 @@ import { claimMedia } from '../media/claim';
 import { raiseNotificationSql } from '../notifications/notify';
 import { Refusal } from '../refusal';
 import { messageJson, type MessageColumns } from './present';
+import { isSideSql } from './sides';
 
 export interface StoredMessage {
   readonly message: MessageColumns;
@@ -20,7 +21,7 @@ const STORE = `
   WITH turn AS (
     UPDATE conversations SET last_seq = last_seq + 1
     FROM conversation_sides side
-    WHERE conversations.id = $1 AND side.conversation_id = $1 AND side.user_id = $2
+    WHERE conversations.id = $1 AND ${isSideSql('side', '$2', '$1')}
       AND ${canReachSql('$2', 'side.peer_id')}
     RETURNING last_seq AS seq, clock_timestamp() AS sent_at,
       side.peer_id, side.profile_id, side.peer_profile_id, side.about_type, side.about_id
@@ -30,13 +31,13 @@ const STORE = `
     SELECT $1, $2, $3, $4, $5, seq, about_type, about_id, sent_at FROM turn
     RETURNING *
   ), own_side AS (
-    UPDATE conversation_sides SET active_at = turn.sent_at, about_type = NULL, about_id = NULL
-    FROM turn WHERE conversation_id = $1 AND user_id = $2
+    UPDATE conversation_sides side SET active_at = turn.sent_at, about_type = NULL, about_id = NULL
+    FROM turn WHERE ${isSideSql('side', '$2', '$1')}
   ), peer_side AS (
-    UPDATE conversation_sides SET active_at = turn.sent_at, unread_count = unread_count + 1,
+    UPDATE conversation_sides side SET active_at = turn.sent_at, unread_count = unread_count + 1,
       unannounced_since = CASE unread_count WHEN 0 THEN turn.sent_at ELSE unannounced_since END,
       profile_id = turn.peer_profile_id, peer_profile_id = turn.profile_id
-    FROM turn WHERE conversation_id = $1 AND user_id = turn.peer_id
+    FROM turn WHERE ${isSideSql('side', 'turn.peer_id', '$1')}
   ), notification AS (${raiseNotificationSql('message', 'SELECT peer_id, $1 FROM turn')})
   SELECT ${messageJson('message')} AS message, turn.peer_id,
     (SELECT id FROM notification) AS notification_id

@@ -28,9 +28,9 @@ interface OpenLive {
   closeLive(): Promise<void>;
 }
 
-function admitSocket(pool: Pool, socket: LiveSocket): Promise<Caller> {
+function tokenOf(socket: LiveSocket): string | undefined {
   const token: unknown = socket.handshake.auth.token;
-  return admit(pool, 'member', { token: typeof token === 'string' ? token : undefined });
+  return typeof token === 'string' ? token : undefined;
 }
 
 export async function openLive({ settings, pool, limits, log }: LiveParts): Promise<OpenLive> {
@@ -43,7 +43,7 @@ export async function openLive({ settings, pool, limits, log }: LiveParts): Prom
 
   live.use(async (socket, next) => {
     try {
-      socket.data = await admitSocket(pool, socket);
+      socket.data = await admit(pool, 'member', { token: tokenOf(socket) });
       await limits.spend('socket_connection', socket.data.user_id);
       await relay.listening();
       next();

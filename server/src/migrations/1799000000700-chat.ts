@@ -53,6 +53,10 @@ export class Chat1799000000700 extends ForwardMigration {
     CREATE TRIGGER count_media_uses AFTER INSERT OR DELETE OR UPDATE OF image_id ON messages
       FOR EACH ROW EXECUTE FUNCTION count_media_uses('image_id');
 
+    -- One plan serves everybody. Made for the average few rows, it would sort all of a busy member's.
+    ALTER TABLE conversation_sides ALTER user_id SET (n_distinct = -0.01);
+    ALTER TABLE messages ALTER conversation_id SET (n_distinct = -0.01);
+
     -- The peer keeps the conversation. It goes once both accounts are deleted.
     CREATE FUNCTION leave_conversations() RETURNS trigger LANGUAGE plpgsql AS $$
     BEGIN

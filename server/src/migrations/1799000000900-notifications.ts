@@ -41,6 +41,10 @@ export class Notifications1799000000900 extends ForwardMigration {
     CREATE INDEX ON notification_actors (profile_id, recipient_id, ref_id);
     CREATE INDEX ON notification_actors (comment_id) WHERE comment_id IS NOT NULL;
 
+    -- Plans as if every list had a hundred rows, so that a long one is walked in order, not sorted.
+    ALTER TABLE notifications ALTER user_id SET (n_distinct = -0.01);
+    ALTER TABLE notification_actors ALTER notification_id SET (n_distinct = -0.01);
+
     CREATE FUNCTION count_notification_actors() RETURNS trigger LANGUAGE plpgsql AS $$
     BEGIN
       IF TG_OP = 'INSERT' THEN

@@ -5,6 +5,7 @@ import {
   type PageQuery,
 } from '@tarima/contract';
 import { isActiveSql } from '../access/people';
+import { isSideSql } from '../chat/sides';
 import type { Context } from '../context';
 import { readTimeCursor, rowsToRead, toPage } from '../database/paging';
 import { prepared } from '../database/prepared';
@@ -18,7 +19,7 @@ const VISIBLE_ACTS = `notification_actors act JOIN profiles actor ON actor.id = 
 // A block withdraws notifications for good. A suspension only hides them, so it is checked here.
 const OWN_NOTIFICATIONS = `notifications notice WHERE notice.user_id = $1 AND CASE
   WHEN notice.kind = 'message' THEN (SELECT ${isActiveSql('side.peer_id')}
-    FROM conversation_sides side WHERE side.conversation_id = notice.ref_id AND side.user_id = $1)
+    FROM conversation_sides side WHERE ${isSideSql('side', '$1', 'notice.ref_id')})
   WHEN notice.actor_count > 0 THEN (SELECT true FROM ${VISIBLE_ACTS} LIMIT 1)
   ELSE true END`;
 
