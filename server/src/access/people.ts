@@ -13,10 +13,10 @@ export function noBlockSql(one: string, other: string): string {
   return `(NOT ${hasBlockedSql(one, other)} AND NOT ${hasBlockedSql(other, one)})`;
 }
 
-/** Neither suspended nor deleted. */
+/** Neither suspended nor deleted. As an EXISTS, it could be planned as a hash of all users. */
 export function isActiveSql(user: string): string {
-  return `EXISTS (SELECT 1 FROM users standing
-    WHERE standing.id = ${user} AND standing.status = 'active')`;
+  return `((SELECT standing.status = 'active' FROM users standing
+    WHERE standing.id = ${user}) IS TRUE)`;
 }
 
 /** `actor` may message, follow, rate, answer or notify `other`. */

@@ -34,8 +34,9 @@ export class Foundation1799000000000 extends ForwardMigration {
       PRIMARY KEY (user_id, key_hash)
     );
 
-    -- In the shape that rate-limiter-flexible reads and writes.
-    CREATE TABLE rate_limits (
+    -- In the shape that rate-limiter-flexible reads and writes. Unlogged, so that counting a call
+    -- never waits for the disk: a crash of the database only starts the counts again.
+    CREATE UNLOGGED TABLE rate_limits (
       key varchar(255) PRIMARY KEY,
       points integer NOT NULL DEFAULT 0,
       expire bigint
