@@ -14,6 +14,8 @@ export interface Palette {
   readonly muted: string;
   /** Borders and handles, never text. */
   readonly outline: string;
+  /** On the map that is drawn without streets. */
+  readonly sea: string;
   readonly like: string;
   readonly star: string;
   readonly success: string;
@@ -59,6 +61,7 @@ export const THEMES = {
       text: '#e3e2e6',
       muted: '#c4c6d0',
       outline: '#8e9099',
+      sea: '#03101d',
       ...darkSignals,
       ...onPictures,
     },
@@ -78,6 +81,7 @@ export const THEMES = {
       text: '#e6e1e5',
       muted: '#c9c5ca',
       outline: '#938f94',
+      sea: '#0a1016',
       ...darkSignals,
       ...onPictures,
     },
@@ -97,6 +101,7 @@ export const THEMES = {
       text: '#1d1b16',
       muted: '#4a4739',
       outline: '#7c7767',
+      sea: '#dbe8ec',
       like: '#b3261e',
       star: '#8a5a00',
       success: '#1b6b3a',

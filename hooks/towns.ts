@@ -5,7 +5,7 @@ import {
   type UseMutateFunction,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { countryCode, type Position, type Town } from '@tarima/contract';
+import { countryCode, type Bounds, type MapTown, type Position, type Town } from '@tarima/contract';
 import { useLocales } from 'expo-localization';
 import { useMe } from '@/contexts/member';
 import { useServices } from '@/contexts/services';
@@ -37,4 +37,15 @@ export function useFindNearestTown(): UseMutateFunction<Town | null, Error, Posi
       (await api.getNearestTown({ query: { lat, lng } })).town,
     meta: { quiet: true },
   }).mutate;
+}
+
+export function useLargestTowns(bounds: Bounds): UseQueryResult<MapTown[]> {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: ['towns', 'largest', bounds],
+    queryFn: async ({ signal }) =>
+      (await api.listLargestTowns({ query: { bounds }, signal })).items,
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+  });
 }

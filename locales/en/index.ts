@@ -4,6 +4,7 @@ export * from './errors';
 export * from './feed';
 export * from './filters';
 export * from './location';
+export * from './map';
 export * from './open-line';
 export * from './profile-form';
 export * from './settings';

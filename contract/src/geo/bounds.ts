@@ -25,7 +25,7 @@ export function boundsAt({ lat, lng }: Position): Bounds {
   return [lng, lat, lng, lat];
 }
 
-function wrapLongitude(lng: number): number {
+export function wrapLongitude(lng: number): number {
   return Math.abs(lng) <= 180 ? lng : lng - 360 * Math.round(lng / 360);
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { declareRoutes, pageOf, PAGE_SIZE, queryNumber } from '../core';
-import { latitude, longitude } from '../geo';
-import { cityName, countryCode, townId, townSchema } from './town';
+import { latitude, longitude, queryBounds } from '../geo';
+import { cityName, countryCode, mapTownSchema, townId, townSchema } from './town';
 
 const USUAL_SUGGESTIONS = 10;
 
@@ -25,6 +25,14 @@ export const townRoutes = declareRoutes({
     summary: 'The town that a position lies in or near, if any',
     query: z.object({ lat: queryNumber(latitude), lng: queryNumber(longitude) }),
     output: z.object({ town: townSchema.nullable() }),
+  },
+  listLargestTowns: {
+    method: 'GET',
+    path: '/towns/largest',
+    access: 'member',
+    summary: 'The towns to name on a map of `bounds`, the largest first',
+    query: z.object({ bounds: queryBounds }),
+    output: z.object({ items: z.array(mapTownSchema) }),
   },
   getTown: {
     method: 'GET',

@@ -28,3 +28,10 @@ export const townSchema = z
   })
   .meta({ id: 'Town' });
 export type Town = z.infer<typeof townSchema>;
+
+export const MAX_MAP_TOWNS = 50;
+
+export const mapTownSchema = townSchema
+  .pick({ id: true, name: true, lat: true, lng: true })
+  .extend({ population: z.int() });
+export type MapTown = z.infer<typeof mapTownSchema>;

@@ -1,6 +1,7 @@
 import { townRoutes } from '@tarima/contract';
 import { defineFeature } from '../feature';
 import { found } from '../refusal';
+import { largestTowns } from './largest-towns';
 import { nearestTown } from './nearest-town';
 import { presentTown } from './present';
 import { suggestTowns } from './suggest-towns';
@@ -17,6 +18,7 @@ export const towns = defineFeature(townRoutes, {
       const town = await nearestTown(db, query);
       return { town: town && presentTown(town) };
     },
+    listLargestTowns: async ({ query }) => ({ items: await largestTowns(db, query.bounds) }),
     getTown: async ({ params }) => presentTown(found(await db.findOneBy(TownRow, params))),
   }),
 });

@@ -1,0 +1,62 @@
+import { wrapBounds } from '@tarima/contract';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useLatest } from '@/hooks/use-latest';
+import {
+  cameraFraming,
+  edgesOf,
+  isInSight,
+  isShowing,
+  type Camera,
+  type MapView,
+  type Size,
+} from '@/utils/map-view';
+import type { MapProps, SurfaceHandle } from './map-props';
+
+interface MapCamera {
+  view: MapView;
+  surface: RefObject<SurfaceHandle | null>;
+  onRest: (camera: Camera) => void;
+}
+
+/** Fits the frame, keeps the pin or the chosen marker in sight, and reports the member's moves. */
+export function useCamera(
+  { frame, covered, pin, chosen, onMove }: MapProps,
+  size: Size,
+  pinZoom: number,
+): MapCamera {
+  const room = { ...size, ...covered };
+  const [camera, setCamera] = useState(() =>
+    pin && !frame ? cameraFraming([pin.position], room, pinZoom) : cameraFraming(frame ?? [], room),
+  );
+  const view = { ...camera, ...size };
+  const surface = useRef<SurfaceHandle>(null);
+  /** Where the map was last sent, until the member moves it. */
+  const sentTo = useRef<Camera | null>(camera);
+  const focus = pin?.position ?? chosen;
+
+  function send(target: Camera): void {
+    sentTo.current = target;
+    if (!isShowing(view, target)) surface.current?.moveTo(target);
+  }
+
+  const fitFrame = useLatest(() => {
+    if (frame?.length) send(cameraFraming(frame, room));
+  });
+  const frameKey = frame?.map(({ lat, lng }) => `${lat},${lng}`).join(' ');
+  useEffect(() => fitFrame.current(), [fitFrame, frameKey]);
+
+  const followFocus = useLatest(() => {
+    if (focus && !isInSight(view, focus, covered)) send(cameraFraming([focus], room, view.zoom));
+  });
+  useEffect(() => followFocus.current(), [followFocus, focus?.lat, focus?.lng]);
+
+  function onRest(rested: Camera): void {
+    setCamera(rested);
+    const shown = { ...rested, ...size };
+    if (sentTo.current && isShowing(shown, sentTo.current)) return;
+    sentTo.current = null;
+    onMove?.(wrapBounds(edgesOf(shown)));
+  }
+
+  return { view, surface, onRest };
+}
