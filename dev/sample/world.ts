@@ -1,16 +1,33 @@
 import type { Context } from '../../server/src/context';
 import { castPersonas } from './cast/cast';
+import { loadChats } from './load/chats';
 import { loadFollows } from './load/follows';
+import { backdateHistory } from './load/history';
+import { named } from './load/loader';
 import { loadMembers } from './load/members';
+import { loadReviewQueue, publish } from './load/posts';
 import { loadRatings } from './load/ratings';
+import { loadReactions } from './load/reactions';
+import { loadShortlist } from './load/shortlist';
 import { createUploader } from './load/uploads';
 import { TEST_LOGINS, type TestLogin } from './logins';
+import { draftTimeline } from './posts/timeline';
 
-/** Fills an empty database through the server's own services, and gives the logins to try it with. */
+/** Fills an empty database through the server's own services, and gives the logins to try it. */
 export async function loadSampleWorld(context: Context): Promise<TestLogin[]> {
   const loader = { ...context, upload: createUploader(context) };
   const members = await loadMembers(loader, castPersonas());
-  await loadRatings(loader, members);
-  await loadFollows(loader, members, members.slice(0, 40));
+  const admin = named(members, 'Gonzalo Miralles');
+  const drafts = draftTimeline(members);
+  const localAuthors = drafts.map(({ author }) => author).filter(({ city }) => city === 'Madrid');
+
+  await loadFollows(loader, members, localAuthors);
+  // Posts mostly wait for their pictures, and ratings for the database.
+  const [posts] = await Promise.all([publish(loader, drafts, admin), loadRatings(loader, members)]);
+  await loadReactions(loader, posts, members);
+  await loadReviewQueue(loader, members, admin);
+  await loadChats(loader, members, posts);
+  await loadShortlist(loader, members);
+  await backdateHistory(loader);
   return Object.values(TEST_LOGINS);
 }
