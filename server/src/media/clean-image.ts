@@ -1,10 +1,11 @@
 import { stat } from 'node:fs/promises';
-import { MEDIA_LIMITS, PICTURE_EDGES, PICTURE_SIZES } from '@tarima/contract';
+import { MEDIA_LIMITS, PICTURE_EDGES, PICTURE_SIZES, type PictureSize } from '@tarima/contract';
 import PQueue from 'p-queue';
 import sharp, { type OutputInfo, type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { Refusal } from '../refusal';
 import type { CleanedFile } from './cleaned-file';
+import { dominantColor } from './dominant-color';
 
 const JPEG_QUALITY = 82;
 /** The most that ThumbHash takes. */
@@ -41,26 +42,29 @@ async function placeholderOf(image: Sharp): Promise<{ thumbhash: string; color: 
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
-  const { dominant } = await sharp(data, { raw: info }).stats();
   return {
     thumbhash: Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64'),
-    color: `#${Buffer.from([dominant.r, dominant.g, dominant.b]).toString('hex')}`,
+    color: dominantColor(data),
   };
 }
 
 export async function cleanImage(original: string): Promise<CleanedFile> {
   const pixels = await decode(original);
-  const sizes = PICTURE_SIZES.map((size) => ({ size, path: `${original}.${size}` }));
+  const { width, height } = await pixels().metadata();
+  const longEdge = Math.max(width, height);
+  const pathAt = (edge: number): string => `${original}.${edge}`;
+  // A small picture is the same in several sizes, and is encoded once for them.
+  const edgeOf = (size: PictureSize): number => Math.min(PICTURE_EDGES[size], longEdge);
+  const edges = new Set(PICTURE_SIZES.map(edgeOf));
   const [placeholder] = await Promise.all([
     placeholderOf(pixels()),
-    ...sizes.map(({ size, path }) =>
-      shrink(pixels(), PICTURE_EDGES[size]).jpeg({ quality: JPEG_QUALITY }).toFile(path),
+    ...[...edges].map((edge) =>
+      shrink(pixels(), edge).jpeg({ quality: JPEG_QUALITY }).toFile(pathAt(edge)),
     ),
   ]);
-  const { width, height } = await pixels().metadata();
-  const { size: size_bytes } = await stat(`${original}.full`);
+  const { size: size_bytes } = await stat(pathAt(longEdge));
   return {
     facts: { type: 'image', content_type: 'image/jpeg', size_bytes, width, height, ...placeholder },
-    sizes,
+    sizes: PICTURE_SIZES.map((size) => ({ size, path: pathAt(edgeOf(size)) })),
   };
 }
