@@ -1,4 +1,5 @@
 import {
+  BRASS,
   CEDAR,
   CHARCOAL,
   INK,
@@ -40,6 +41,7 @@ import {
   at,
   disc,
   faint,
+  glow,
   group,
   line,
   mirrored,
@@ -50,6 +52,7 @@ import {
   shade,
   type Svg,
 } from '../../../scripts/artwork/svg';
+import { silhouette } from './logos';
 
 export const backline: Style = (palette, random) =>
   group(
@@ -142,4 +145,15 @@ export const violinRack: Style = (palette, random) =>
     repeat(4, (i) =>
       at(155 + i * 230, 760, violin(mix('#7e3418', '#e3ab62', random.next())), 0.98),
     ),
+  );
+
+export const brassWall: Style = (palette, random) =>
+  group(
+    wall('slats', palette, random),
+    floor(840, palette),
+    rect(40, 170, 920, 630, palette.night, 18),
+    glow(500, 480, 330, palette.deep),
+    ...random
+      .some(['saxophone', 'trumpet', 'tuba', 'french-horn', 'trombone', 'clarinet'])
+      .map((name, i) => at(200 + (i % 3) * 300, i < 3 ? 330 : 640, silhouette(name, BRASS), 0.52)),
   );

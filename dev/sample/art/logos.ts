@@ -99,11 +99,11 @@ export function monogram(name: string): Style {
 }
 
 export function wordmark(name: string): Style {
-  return ({ night, mid, bright, accent, light }, random) => {
+  return ({ night, mid, bright, light }, random) => {
     const words = (face: 'black' | 'slanted', colour: string): Svg =>
       headline(0, 0, name.toUpperCase(), { face, colour, size: 230, width: 780, align: 'centre' });
     return random.pick([
-      ground(accent) + at(500, 500, words('slanted', night), 1, -8),
+      ground(bright) + at(500, 500, words('slanted', night), 1, -8),
       group(
         ground(night),
         repeat(2, (i) => rect(110, 150 + i * 670, 780, 30, bright)),

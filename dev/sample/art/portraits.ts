@@ -100,7 +100,8 @@ function clothes({ night, deep, light }: Palette, random: Random): Svg {
 function bust(look: Look, palette: Palette, random: Random): Svg {
   const skin = random.pick(SKINS);
   const shadow = mix(skin, '#7a2e22', 0.3);
-  const hair = random.pick(HAIR_COLOURS);
+  // The lighter hair colours would melt into the darker skins.
+  const hair = random.pick(HAIR_COLOURS.slice(0, SKINS.length - SKINS.indexOf(skin)));
   const [back, front] = random.pick(HAIRCUTS[look])(hair);
   const beard = shape(
     'M-150 10C-156 270 156 270 150 10C130 90 90 84 50 74H-50C-90 84-130 90-150 10Z',

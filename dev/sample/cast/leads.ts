@@ -47,7 +47,6 @@ export const LEADS: Role[] = [
     ...lucia,
     type: 'teacher',
     name: 'Guitarra con Lucía',
-    serial: 0,
     bio: 'Clases de guitarra para tocar las canciones que te gustan desde el primer día. Ocho años enseñando a peques, a mayores y a gente que jura que no tiene oído.',
   },
   {

@@ -83,7 +83,7 @@ export const DIRECTORIES: Record<Town, Directory> = {
     training_centre: 'Escuela Doce Tiempos',
     luthier: 'Guitarras Hermanos Cazalla',
     sound_lighting: 'Farolillo Producciones',
-    band: 'Califato Chico, Sombra y Búcaro, Cuarenta Grados',
+    band: 'Velador Eléctrico, Sombra y Búcaro, Cuarenta Grados',
     duo: 'Canela y Clavo',
     dj: 'Rocío Subgrave',
     orchestra: 'Camerata del Arenal',

@@ -15,7 +15,15 @@ import {
 } from '../../../scripts/artwork/scenes/stages';
 import { controlRoom, djBooth, workshop } from '../../../scripts/artwork/scenes/workplaces';
 import { nth } from '../../../scripts/lib/random';
-import { backline, gearShelves, loft, lounge, violinRack, vocalBooth } from '../art/corners';
+import {
+  backline,
+  brassWall,
+  gearShelves,
+  loft,
+  lounge,
+  violinRack,
+  vocalBooth,
+} from '../art/corners';
 import { emblem, monogram, wordmark } from '../art/logos';
 import { portrait } from '../art/portraits';
 import { SLEEVES } from '../art/sleeves';
@@ -30,7 +38,7 @@ const SCENES: Record<ProfileType, Style[]> = {
   studio: [controlRoom, vocalBooth, loft, lounge],
   shop: [guitarWall, gearShelves, backline],
   training_centre: [classroom, practiceDesk, loft],
-  luthier: [workshop, violinRack, guitarWall],
+  luthier: [workshop, guitarWall],
   sound_lighting: [emptyStage, clubStage],
   teacher: [practiceDesk, classroom, lounge],
   musician: SLEEVES,
@@ -40,6 +48,15 @@ const SCENES: Record<ProfileType, Style[]> = {
   orchestra: [theatreStage],
   charanga: [townSquare],
   fan: [festival, ...SLEEVES],
+};
+
+/** For shops and luthiers that do not deal in guitars. */
+const SPECIALIST_SCENES: Record<string, Style[]> = {
+  violin: [violinRack, workshop],
+  piano: [classroom, practiceDesk],
+  drums: [rehearsalRoom, loft],
+  saxophone: [brassWall],
+  synthesizer: [gearShelves, controlRoom],
 };
 
 const INSTRUMENT_EMBLEMS: Record<string, string> = {
@@ -64,7 +81,7 @@ function avatarStyles({ type, name, serial, rank, instrument }: Persona): Style[
     training_centre: [emblem('grand-piano'), initial, emblem('metronome'), sleeve],
     luthier: [trade],
     sound_lighting: [initial, emblem('settings-knobs'), lettered],
-    teacher: [face],
+    teacher: [trade, face, face, face, face, face, face],
     musician: [face],
     band: [lettered, sleeve, sleeve],
     duo: [portrait('woman', lookOf(serial))],
@@ -76,11 +93,17 @@ function avatarStyles({ type, name, serial, rank, instrument }: Persona): Style[
   return styles[type];
 }
 
+function sceneStyles(persona: Persona): Style[] {
+  const { type, instrument } = persona;
+  if (type === 'shop' || type === 'luthier') return SPECIALIST_SCENES[instrument] ?? SCENES[type];
+  const isSeated = type === 'venue' && ['theatre', 'hall'].includes(venueKind(persona));
+  return isSeated ? [theatreStage, emptyStage] : SCENES[type];
+}
+
 /** What a profile has to show, its cover first. Neighbours of one type start at different scenes. */
 export function scenesOf(persona: Persona): SampleFile[] {
-  const { type, rank } = persona;
-  const isSeated = type === 'venue' && ['theatre', 'hall'].includes(venueKind(persona));
-  const styles = isSeated ? [theatreStage, emptyStage] : SCENES[type];
+  const { rank } = persona;
+  const styles = sceneStyles(persona);
   return styles.map((_, index) => stockPicture(nth(styles, rank + index), rank));
 }
 

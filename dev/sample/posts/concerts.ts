@@ -2,6 +2,7 @@ import 'dayjs/locale/es.js';
 import {
   thisWeekend,
   toInstant,
+  tonight,
   toWallClock,
   type ProfileType,
   type WallClock,
@@ -33,7 +34,7 @@ const ANNOUNCEMENTS: InBothLanguages = {
 
 /** Of every five acts, one plays tonight, one this weekend, and three in the months to come. */
 function startOf(turn: number, timeZone: string): WallClock {
-  const today = dayjs(toWallClock(new Date(), timeZone).date);
+  const today = dayjs(tonight().from);
   const saturday = dayjs(thisWeekend().from).add(1, 'day');
   const day = [saturday, today][turn % 5] ?? today.add(3 + ((turn * turn) % 130), 'day');
   const planned = {

@@ -256,16 +256,6 @@ export const STOCK: Record<string, Item[]> = {
       NEW,
     ],
   ],
-  'Percusión El Repique': [
-    [
-      'kit',
-      RED,
-      70,
-      'Batería completa para conciertos',
-      'Con platos y alfombra. La llevamos y la montamos.',
-      { rent_period: 'day' },
-    ],
-  ],
   'Bi Ahots': [
     ['accordion', RED, 1100, 'Acordeón de 80 bajos', 'Fuelle estanco y correas nuevas.'],
   ],
