@@ -11,4 +11,7 @@ export const COLUMN_WIDTH = { readable: 680, wide: 1120 } as const;
 /** Below this width, the largest type steps down a size. */
 export const SMALL_PHONE_WIDTH = 360;
 
+/** Under whatever floats over a list or a map. */
+export const FLOATING_SHADOW = '0 4px 14px #00000059';
+
 export const SPRING = { damping: 18, stiffness: 320, mass: 0.7 } as const;

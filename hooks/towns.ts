@@ -1,5 +1,6 @@
 import {
   keepPreviousData,
+  skipToken,
   useMutation,
   useQuery,
   type UseMutateFunction,
@@ -27,6 +28,17 @@ export function useTownSuggestions(q: string): UseQueryResult<Town[]> {
     placeholderData: keepPreviousData,
     staleTime: Infinity,
   });
+}
+
+/** The name of a town that a route holds by its id, or an ellipsis until it is known. */
+export function useTownName(id: number | undefined): string {
+  const { api } = useServices();
+  const town = useQuery({
+    queryKey: ['towns', 'one', id],
+    queryFn: id === undefined ? skipToken : ({ signal }) => api.getTown({ params: { id }, signal }),
+    staleTime: Infinity,
+  });
+  return town.data?.name ?? '…';
 }
 
 /** A convenience that nothing waits for, so a failure passes in silence. */

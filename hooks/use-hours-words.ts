@@ -1,5 +1,4 @@
-import { isAllDay, WEEKDAYS, type DaySpan, type Weekday } from '@tarima/contract';
-import dayjs from 'dayjs';
+import { isAllDay, type DaySpan, type Weekday } from '@tarima/contract';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from './use-formats';
 
@@ -14,7 +13,7 @@ export function useHoursWords(): HoursWords {
   const formats = useFormats();
   return {
     day(day) {
-      const name = formats.date(dayjs().day(WEEKDAYS.indexOf(day) + 1), 'dddd');
+      const name = formats.weekday(day);
       return name.charAt(0).toUpperCase() + name.slice(1);
     },
     spans(spans) {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { radius, space } from '@/constants/layout';
+import { FLOATING_SHADOW, radius, space } from '@/constants/layout';
 import type { Action } from './button';
 import { IconButton } from './icon-button';
 
@@ -21,6 +21,6 @@ const styles = StyleSheet.create({
     width: SIZE,
     height: SIZE,
     borderRadius: radius.lg,
-    boxShadow: '0 4px 14px #00000059',
+    boxShadow: FLOATING_SHADOW,
   },
 });

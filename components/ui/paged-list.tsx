@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,6 +21,8 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'rend
   skeleton?: ReactNode;
   /** Room after the last item. */
   clearance?: number;
+  /** What is listed, such as a search. When it changes, the list returns to its top. */
+  subject?: string;
 }
 
 // New items at the top should come into view, not be scrolled past.
@@ -34,6 +36,7 @@ export function PagedList<Item extends { id: string }>({
   empty,
   skeleton,
   clearance = space.md,
+  subject,
   ...list
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
@@ -43,6 +46,9 @@ export function PagedList<Item extends { id: string }>({
   const [pulled, setPulled] = useState(false);
   const scroller = useRef<FlashListRef<Item>>(null);
   useScrollToTop(scroller);
+  useEffect(() => {
+    if (subject !== undefined) scroller.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [subject]);
 
   async function refresh(): Promise<void> {
     setPulled(true);
