@@ -1,0 +1,74 @@
+import { isPlace, PROFILE_TYPES, TYPE_NAMES } from '@tarima/contract';
+import { expect, test } from '../browser';
+import {
+  addPictures, answerDetails, box, button, chooseTown, chooseTypes, expectDetails, group, leaveSheetBy, unfold,
+} from '../browser/profile-form';
+import { canvas } from '../support/media';
+import { fullDetails } from '../support/profile-details';
+
+const NAME = 'Señal Ácida';
+const BIO = 'Loud since 2009 🎸';
+const ADDRESS = 'Calle Ledesma 4';
+
+const contactSwitch = (page) => page.getByRole('switch', { name: 'Contact in the app' });
+const addressSwitch = (page) => page.getByRole('switch', { name: 'Show my address' });
+
+async function answerCommonFields(page, type) {
+  const photo = await canvas().jpeg().toBuffer();
+  await box(page, 'Name').fill(NAME);
+  await chooseTown(page, 'Bilbao');
+
+  await unfold(page, 'Pictures');
+  await addPictures(page, 'Profile picture', photo);
+  await addPictures(page, 'Cover', photo);
+  if (isPlace(type)) await addPictures(page, 'Gallery', photo, photo);
+
+  await unfold(page, 'About');
+  await box(page, 'Bio').fill(BIO);
+  await button(group(page, 'Tags'), 'More').click();
+  await page.getByRole('searchbox').fill('BATERIA, txalaparta rock');
+  await leaveSheetBy(page, 'Done');
+
+  await unfold(page, 'Location');
+  await button(page, 'Paste coordinates').click();
+  await box(page, 'Coordinates or map link').fill('43,26271 -2,92528');
+  await leaveSheetBy(page, 'Place the pin');
+  await box(page, 'Address').fill(ADDRESS);
+  if (!isPlace(type)) await addressSwitch(page).click();
+}
+
+async function expectCommonFields(page, type) {
+  for (const part of ['Pictures', 'About', 'Location']) await unfold(page, part);
+  await expect(box(page, 'Name')).toHaveValue(NAME);
+  await expect(box(page, 'Bio')).toHaveValue(BIO);
+  await expect(box(page, 'Address')).toHaveValue(ADDRESS);
+  await expect(group(page, 'Tags').getByRole('checkbox', { checked: true })).toContainText(['Drums', 'txalaparta rock']);
+
+  const ofItsKind = isPlace(type) ? ['Photo 2', 'Remove 43.26271, -2.92528'] : ['Remove 43.26, -2.93'];
+  for (const name of ['City: Bilbao', 'Change: Profile picture', 'Change: Cover', ...ofItsKind]) {
+    await expect(button(page, name)).toBeVisible();
+  }
+  if (!isPlace(type)) await expect(addressSwitch(page)).toBeChecked();
+}
+
+for (const type of PROFILE_TYPES) {
+  test(`every field of the ${type} form shows on the profile and comes back in the editor`, async ({ people, open }) => {
+    const details = fullDetails(type);
+    const owner = await people.account();
+    const page = await open('/', { as: owner, reducedMotion: 'reduce' });
+    await chooseTypes(page, TYPE_NAMES[type][0]);
+    await answerCommonFields(page, type);
+    await answerDetails(page, type, details);
+    await contactSwitch(page).click();
+    await button(page, 'Finish').click();
+    await expect(page.getByRole('tab', { name: 'Feed' })).toBeVisible();
+
+    const [profile] = (await owner.getMe()).profiles;
+    expect(profile.details).toEqual(details);
+
+    await page.goto(`/app/profile/${profile.id}/edit`);
+    await expectCommonFields(page, type);
+    await expectDetails(page, type, details);
+    await expect(contactSwitch(page)).not.toBeChecked();
+  });
+}
