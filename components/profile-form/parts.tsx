@@ -71,7 +71,7 @@ export function useParts(type: ProfileType, uploads: ProfileUploads): Part[] {
       title: t('profileForm.parts.location'),
       icon: 'place',
       fields: common('lat', !place && 'address'),
-      content: place ? <PinEditor isExact /> : <PrivateLocation />,
+      content: <Location type={type} />,
     },
     ...fromTable,
   ];
@@ -105,11 +105,12 @@ function About(): ReactNode {
   );
 }
 
-function PrivateLocation(): ReactNode {
+function Location({ type }: { type: ProfileType }): ReactNode {
   const { t } = useTranslation();
+  if (isPlace(type)) return <PinEditor type={type} />;
   return (
     <>
-      <PinEditor isExact={false} />
+      <PinEditor type={type} />
       <AddressField />
       <SwitchField
         name="show_address"

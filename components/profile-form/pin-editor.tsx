@@ -1,10 +1,18 @@
-import { distanceKm, parseCoordinates, positionOf, type Position } from '@tarima/contract';
+import {
+  distanceKm,
+  isPlace,
+  parseCoordinates,
+  positionOf,
+  type Position,
+  type ProfileType,
+} from '@tarima/contract';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Bind } from '@/components/form/bind';
 import { Field } from '@/components/form/field';
 import { Chip, ChipGroup, Dialog, InputBox, Notice, type SheetProps } from '@/components/ui';
+import { useLocate } from '@/hooks/location';
 import { useFindNearestTown } from '@/hooks/towns';
 import { useFormats } from '@/hooks/use-formats';
 import { useOverlay } from '@/hooks/use-overlay';
@@ -14,10 +22,11 @@ import { fillIn, useEnclosingForm } from '@/hooks/use-profile-form';
 const SUSPICIOUS_KM = 50;
 
 /** Where a profile stands on the map. Only a place's pin is kept exactly. */
-export function PinEditor({ isExact }: { isExact: boolean }): ReactNode {
+export function PinEditor({ type }: { type: ProfileType }): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
   const form = useEnclosingForm();
+  const isExact = isPlace(type);
   const pasting = useOverlay();
   const findNearestTown = useFindNearestTown();
   const [lat, lng, town] = useWatch({ control: form.control, name: ['lat', 'lng', 'town'] });
@@ -37,6 +46,7 @@ export function PinEditor({ isExact }: { isExact: boolean }): ReactNode {
     });
   }
 
+  const { locate, isLocating } = useLocate(place);
   const privacy = t(isExact ? 'profileForm.pin.exact' : 'profileForm.pin.blurred');
   const hint = pin ? privacy : `${t('profileForm.pin.none')} ${privacy}`;
   return (
@@ -53,6 +63,12 @@ export function PinEditor({ isExact }: { isExact: boolean }): ReactNode {
             />
           )}
           <ChipGroup>
+            <Chip
+              icon="my-location"
+              label={t('profileForm.pin.locate')}
+              disabled={isLocating}
+              onPress={locate}
+            />
             <Chip icon="content-paste" label={t('profileForm.pin.paste')} onPress={pasting.open} />
             {pin && (
               <Chip

@@ -10,6 +10,7 @@ import { submitWith } from '@/hooks/use-checked-form';
 import type { ProfileForm, ProfileUploads } from '@/hooks/use-profile-form';
 import { useSoughtFields } from '@/hooks/use-sought-fields';
 import { failureText } from '@/services/failure-text';
+import { CardPreview } from './card-preview';
 import { essentialFields, Essentials } from './essentials';
 import { FoldedParts } from './folded-parts';
 import { useParts } from './parts';
@@ -70,6 +71,7 @@ export function ProfileFormBody({
       <SoughtFields value={sought}>
         <FormBody footer={footer}>
           {children}
+          <CardPreview saved={saved} />
           <Essentials type={type} />
           <FoldedParts parts={parts} />
         </FormBody>

@@ -3,7 +3,7 @@ import { onDemand } from '@/components/ui';
 import { useMe } from '@/contexts/member';
 import { useSetup } from '@/store/setup';
 
-const SetupScreen = onDemand(async () => (await import('./setup-screen')).SetupScreen);
+const SetupScreen = onDemand(async () => (await import('./screens')).SetupScreen);
 
 /** Holds the app back until a new member has saved a profile for every type that they chose. */
 export function SetupGate({ children }: PropsWithChildren): ReactNode {

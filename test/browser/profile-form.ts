@@ -4,7 +4,13 @@ import { expect } from '@playwright/test';
 // Works a profile's form as a member does, in English.
 
 const named = (role) => (scope, name) => scope.getByRole(role, { name, exact: true });
-export const [button, box, group, tick, radio] = ['button', 'textbox', 'group', 'checkbox', 'radio'].map(named);
+export const [button, box, group, tick, radio] = [
+  'button',
+  'textbox',
+  'group',
+  'checkbox',
+  'radio',
+].map(named);
 
 export const preview = (page) => group(page, 'Your card in Discover');
 
@@ -36,7 +42,11 @@ export async function addPictures(page, slot, ...buffers) {
   await button(page, `Add: ${slot}`).click();
   const chooser = page.waitForEvent('filechooser');
   await leaveSheetBy(page, 'Choose from library');
-  const files = buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer }));
+  const files = buffers.map((buffer, index) => ({
+    name: `${index}.jpg`,
+    mimeType: 'image/jpeg',
+    buffer,
+  }));
   await (await chooser).setFiles(files);
 }
 
@@ -100,7 +110,8 @@ const CONTROLS = {
       await button(scope, 'Add a room').click();
       await eachField('answer', scope, ROOM_FIELDS, room);
     },
-    check: async ({ scope }, [room]) => eachField('check', await unfold(scope, room.name), ROOM_FIELDS, room),
+    check: async ({ scope }, [room]) =>
+      eachField('check', await unfold(scope, room.name), ROOM_FIELDS, room),
   },
 };
 

@@ -1,6 +1,17 @@
 import sharp from 'sharp';
 import { expect, test as base } from '../browser';
-import { addPictures, box, button, chooseTown, group, leaveSheetBy, preview, radio, tick, unfold } from '../browser/profile-form';
+import {
+  addPictures,
+  box,
+  button,
+  chooseTown,
+  group,
+  leaveSheetBy,
+  preview,
+  radio,
+  tick,
+  unfold,
+} from '../browser/profile-form';
 import { canvas, download } from '../support/media';
 
 const SOL = { lat: 40.41678, lng: -3.70379 };
@@ -21,9 +32,15 @@ const test = base.extend({
     }),
 });
 
-test('a fault unfolds its part and comes into view, whether the form or the server finds it', async ({ edit, allow }) => {
+test('a fault unfolds its part and comes into view, whether the form or the server finds it', async ({
+  edit,
+  allow,
+}) => {
   allow.refusal(422, '/profiles');
-  const { page, save } = await edit({ type: 'rehearsal_space', details: { rooms: [{ name: 'Azul' }] } }, 'phone');
+  const { page, save } = await edit(
+    { type: 'rehearsal_space', details: { rooms: [{ name: 'Azul' }] } },
+    'phone',
+  );
   await expect(box(page, 'Phone')).toBeInViewport();
   await box(page, 'Phone').fill('944 12 34');
   await button(page, 'Contact and links').click();
@@ -40,7 +57,10 @@ test('a fault unfolds its part and comes into view, whether the form or the serv
   await button(page, 'Save').click();
   await expect(page.getByText('Enter a phone number such as')).toBeInViewport();
   await box(page, 'Phone').fill('944 12 34 56');
-  expect((await save()).details).toEqual({ rooms: [{ name: 'Azul', price_hour: '12.00' }], phone: '+34 944 12 34 56' });
+  expect((await save()).details).toEqual({
+    rooms: [{ name: 'Azul', price_hour: '12.00' }],
+    phone: '+34 944 12 34 56',
+  });
 });
 
 test('leaving asks first, but only after a change', async ({ edit }) => {
@@ -58,7 +78,13 @@ test('leaving asks first, but only after a change', async ({ edit }) => {
 });
 
 test('answers can be taken back', async ({ edit }) => {
-  const details = { capacity: 200, venue_kind: 'bar', curfew: '23:00', house_pa: true, backline: true };
+  const details = {
+    capacity: 200,
+    venue_kind: 'bar',
+    curfew: '23:00',
+    house_pa: true,
+    backline: true,
+  };
   const { page, save } = await edit({ type: 'venue', details }, 'capacity');
   await button(page, 'Increase: Capacity').click();
   await expect(preview(page)).toContainText('210 people');
@@ -72,13 +98,21 @@ test('answers can be taken back', async ({ edit }) => {
 });
 
 test('rooms are duplicated, removed and added without mixing their answers', async ({ edit }) => {
-  const rooms = [{ name: 'Azul', area: 20 }, { name: 'Roja', people: 5 }, { name: 'Gris', gear: ['pa'] }];
+  const rooms = [
+    { name: 'Azul', area: 20 },
+    { name: 'Roja', people: 5 },
+    { name: 'Gris', gear: ['pa'] },
+  ];
   const { page, save } = await edit({ type: 'rehearsal_space', details: { rooms } }, 'rooms');
   await button(await unfold(page, 'Azul'), 'Remove').click();
   await leaveSheetBy(page, 'Remove');
   await button(page, 'Add a room').click();
   await button(await unfold(page, 'Roja'), 'Duplicate').click();
-  expect((await save()).details.rooms).toEqual([...rooms.slice(1), { name: 'Room 3' }, { name: 'Room 4', people: 5 }]);
+  expect((await save()).details.rooms).toEqual([
+    ...rooms.slice(1),
+    { name: 'Room 3' },
+    { name: 'Room 4', people: 5 },
+  ]);
 });
 
 test('split hours are copied to other days, and an overlap is pointed out', async ({ edit }) => {
@@ -94,7 +128,10 @@ test('split hours are copied to other days, and an overlap is pointed out', asyn
   await tick(page, 'Wednesday').click();
   await leaveSheetBy(page, 'Done');
 
-  const day = [{ opens: '10:00', closes: '14:00' }, { opens: '16:30', closes: '20:00' }];
+  const day = [
+    { opens: '10:00', closes: '14:00' },
+    { opens: '16:30', closes: '20:00' },
+  ];
   expect((await save()).details.hours).toEqual({ mon: day, tue: day, wed: [], thu: day, fri: day });
 });
 
@@ -108,7 +145,16 @@ test('picking another town clears the pin', async ({ edit }) => {
   expect(await save()).toMatchObject({ city: 'Bilbao', approximate: true });
 });
 
-test('photos leave the device upright, within 2048 px, not enlarged and with no black ground', async ({ edit }) => {
+test('"Use my location" fills in the town, and a home is kept to a kilometre', async ({ edit }) => {
+  const { page, save } = await edit({ type: 'musician' }, 'lat', { position: SOL });
+  await button(page, 'Use my location').click();
+  await expect(button(page, 'City: Madrid')).toBeVisible();
+  expect(await save()).toMatchObject({ city: 'Madrid', lat: 40.42, lng: -3.7 });
+});
+
+test('photos leave the device upright, within 2048 px, not enlarged and with no black ground', async ({
+  edit,
+}) => {
   const { page, save } = await edit({}, 'avatar_id');
   const sideways = canvas({ width: 3000, height: 1500 }).withMetadata({ orientation: 6 }).jpeg();
   const transparent = canvas({ width: 300, height: 200, background: '#00000000' }).png();
@@ -125,8 +171,16 @@ test('photos leave the device upright, within 2048 px, not enlarged and with no 
     await expect(button(page, `Change: ${slot}`)).toBeVisible();
     return sharp(Buffer.from(bytes)).metadata();
   }
-  expect(await sentAs('Cover', sideways)).toMatchObject({ format: 'jpeg', width: 1024, height: 2048 });
-  expect(await sentAs('Profile picture', transparent)).toMatchObject({ format: 'jpeg', width: 300, height: 200 });
+  expect(await sentAs('Cover', sideways)).toMatchObject({
+    format: 'jpeg',
+    width: 1024,
+    height: 2048,
+  });
+  expect(await sentAs('Profile picture', transparent)).toMatchObject({
+    format: 'jpeg',
+    width: 300,
+    height: 200,
+  });
 
   const { avatar, cover } = await save();
   expect(cover).toMatchObject({ width: 1024, height: 2048 });
@@ -134,7 +188,10 @@ test('photos leave the device upright, within 2048 px, not enlarged and with no 
   expect(channels[0].min).toBeGreaterThan(250);
 });
 
-test('a failed upload holds the save back until it is retried, and a non-picture is refused', async ({ edit, allow }) => {
+test('a failed upload holds the save back until it is retried, and a non-picture is refused', async ({
+  edit,
+  allow,
+}) => {
   allow.offline();
   const { page, save } = await edit({ type: 'venue' }, 'photo_ids');
   const photos = await Promise.all([100, 200].map((width) => canvas({ width }).jpeg().toBuffer()));

@@ -1,7 +1,16 @@
 import { isPlace, PROFILE_TYPES, TYPE_NAMES } from '@tarima/contract';
 import { expect, test } from '../browser';
 import {
-  addPictures, answerDetails, box, button, chooseTown, chooseTypes, expectDetails, group, leaveSheetBy, unfold,
+  addPictures,
+  answerDetails,
+  box,
+  button,
+  chooseTown,
+  chooseTypes,
+  expectDetails,
+  group,
+  leaveSheetBy,
+  unfold,
 } from '../browser/profile-form';
 import { canvas } from '../support/media';
 import { fullDetails } from '../support/profile-details';
@@ -42,9 +51,14 @@ async function expectCommonFields(page, type) {
   await expect(box(page, 'Name')).toHaveValue(NAME);
   await expect(box(page, 'Bio')).toHaveValue(BIO);
   await expect(box(page, 'Address')).toHaveValue(ADDRESS);
-  await expect(group(page, 'Tags').getByRole('checkbox', { checked: true })).toContainText(['Drums', 'txalaparta rock']);
+  await expect(group(page, 'Tags').getByRole('checkbox', { checked: true })).toContainText([
+    'Drums',
+    'txalaparta rock',
+  ]);
 
-  const ofItsKind = isPlace(type) ? ['Photo 2', 'Remove 43.26271, -2.92528'] : ['Remove 43.26, -2.93'];
+  const ofItsKind = isPlace(type)
+    ? ['Photo 2', 'Remove 43.26271, -2.92528']
+    : ['Remove 43.26, -2.93'];
   for (const name of ['City: Bilbao', 'Change: Profile picture', 'Change: Cover', ...ofItsKind]) {
     await expect(button(page, name)).toBeVisible();
   }
@@ -52,7 +66,10 @@ async function expectCommonFields(page, type) {
 }
 
 for (const type of PROFILE_TYPES) {
-  test(`every field of the ${type} form shows on the profile and comes back in the editor`, async ({ people, open }) => {
+  test(`every field of the ${type} form shows on the profile and comes back in the editor`, async ({
+    people,
+    open,
+  }) => {
     const details = fullDetails(type);
     const owner = await people.account();
     const page = await open('/', { as: owner, reducedMotion: 'reduce' });

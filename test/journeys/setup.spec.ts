@@ -1,5 +1,15 @@
 import { expect, test } from '../browser';
-import { addPictures, box, button, chooseTown, chooseTypes, group, preview, tick, unfold } from '../browser/profile-form';
+import {
+  addPictures,
+  box,
+  button,
+  chooseTown,
+  chooseTypes,
+  group,
+  preview,
+  tick,
+  unfold,
+} from '../browser/profile-form';
 import { canvas } from '../support/media';
 
 const EMPTY_FEED = 'Follow profiles or publish your first post';
@@ -18,7 +28,10 @@ async function enterByEmail(page, tab, email, password) {
   await box(page, 'Password').press('Enter');
 }
 
-test('acceptance check 1: a new member sets up a band and a DJ, and lands on an empty feed', async ({ open, server }) => {
+test('acceptance check 1: a new member sets up a band and a DJ, and lands on an empty feed', async ({
+  open,
+  server,
+}) => {
   const page = await open('/');
   await enterByEmail(page, 'Sign up', 'ane@example.org', 'four on the floor');
   await chooseTypes(page, 'Band', 'DJ');
@@ -33,7 +46,10 @@ test('acceptance check 1: a new member sets up a band and a DJ, and lands on an 
   ]);
 });
 
-test('acceptance check 2: Continue is disabled while no type is chosen', async ({ open, people }) => {
+test('acceptance check 2: Continue is disabled while no type is chosen', async ({
+  open,
+  people,
+}) => {
   const page = await open('/', { as: await people.account() });
   await expect(page.getByRole('checkbox')).toHaveCount(15);
   await expect(button(page, 'Continue')).toBeDisabled();
@@ -88,7 +104,12 @@ test('an unfinished setup waits for its own account alone', async ({ open, peopl
   await expect(box(page, 'Name')).toHaveValue('Las Mareas');
 });
 
-test('a failed save keeps everything, and one whose answer was lost makes no duplicate', async ({ open, people, server, allow }) => {
+test('a failed save keeps everything, and one whose answer was lost makes no duplicate', async ({
+  open,
+  people,
+  server,
+  allow,
+}) => {
   allow.offline();
   const page = await open('/', { as: await people.account() });
   await chooseTypes(page, 'Band');
@@ -108,7 +129,10 @@ test('a failed save keeps everything, and one whose answer was lost makes no dup
   expect(await server.sql(ALL_PROFILES)).toEqual([{ type: 'band', display_name: 'Las Mareas' }]);
 });
 
-test('the next form offers the name, pictures and address of the one before', async ({ open, people }) => {
+test('the next form offers the name, pictures and address of the one before', async ({
+  open,
+  people,
+}) => {
   const owner = await people.account();
   const page = await open('/', { as: owner });
   await chooseTypes(page, 'Concert venue', 'Recording studio');
@@ -126,7 +150,13 @@ test('the next form offers the name, pictures and address of the one before', as
   await expect(page.getByText(EMPTY_FEED)).toBeVisible();
 
   const [{ display_name, town_id, address, cover }, studio] = (await owner.getMe()).profiles;
-  expect(studio).toMatchObject({ type: 'studio', display_name, town_id, address, cover: { id: cover.id } });
+  expect(studio).toMatchObject({
+    type: 'studio',
+    display_name,
+    town_id,
+    address,
+    cover: { id: cover.id },
+  });
 });
 
 test('a member adds a type, but not one that they have', async ({ open, people }) => {

@@ -17,7 +17,10 @@ test('profile setup', async ({ open, people, picture, t, look }) => {
   await button(page, t('profileForm.fields.city')).click();
   await page.getByRole('searchbox').fill('Mier');
   await picture(page, 'setup-town');
-  await page.getByRole('button', { name: /^Mieres/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Mieres/ })
+    .first()
+    .click();
   await picture(page, 'setup-band');
 
   await button(page, t('setup.next')).click();
@@ -38,7 +41,8 @@ test('profile editor', async ({ open, people, picture, t, look }) => {
     await picture(page, `editor-${part}`);
   }
 
-  const section = (wanted) => unfold(page, termName(SECTIONS.find(({ key }) => key === wanted).label, look.language));
+  const section = (wanted) =>
+    unfold(page, termName(SECTIONS.find(({ key }) => key === wanted).label, look.language));
   const rooms = await section('rooms');
   await unfold(rooms, details.rooms[0].name);
   await toTop(rooms);

@@ -1,5 +1,3 @@
 import { onDemand } from '@/components/ui';
 
-export default onDemand(
-  async () => (await import('@/components/setup/add-types-screen')).AddTypesScreen,
-);
+export default onDemand(async () => (await import('@/components/setup/screens')).AddTypesScreen);

@@ -1,5 +1,3 @@
 import { onDemand } from '@/components/ui';
 
-export default onDemand(
-  async () => (await import('@/components/profile-form/edit-profile-screen')).EditProfileScreen,
-);
+export default onDemand(async () => (await import('@/components/setup/screens')).EditProfileScreen);
