@@ -8,4 +8,7 @@ export interface Tab {
   readonly icon: IconName;
 }
 
-export const TABS: readonly Tab[] = [{ route: 'index', label: 'tabs.feed', icon: 'home' }];
+export const TABS: readonly Tab[] = [
+  { route: 'index', label: 'tabs.feed', icon: 'home' },
+  { route: 'discover', label: 'tabs.discover', icon: 'explore' },
+];

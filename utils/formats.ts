@@ -1,4 +1,5 @@
 import {
+  COUNT_LIMIT,
   formatMoney,
   termName,
   TYPE_NAMES,
@@ -61,4 +62,9 @@ export function formatsFor(language: Language): Formats {
 /** The muted line under a title: whichever parts there are, joined by dots. */
 export function dotted(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' • ');
+}
+
+/** A number of results, or "100+" past the point where the server stops counting. */
+export function shortCount(count: number): string {
+  return count > COUNT_LIMIT ? `${COUNT_LIMIT}+` : String(count);
 }

@@ -1,7 +1,8 @@
-import { cardFacts, type ProfileCard } from '@tarima/contract';
+import { cardFacts, isPlace, type ProfileCard } from '@tarima/contract';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { RatingLine, Text, Touchable } from '@/components/ui';
+import { RatingLine, Tag, Text, Touchable } from '@/components/ui';
 import { radius, space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
 import { useFormats } from '@/hooks/use-formats';
@@ -11,7 +12,7 @@ import { CardPicture } from './card-picture';
 import { Distance } from './distance';
 import { OpenLine } from './open-line';
 
-export const CARD_PICTURE = 88;
+const CARD_PICTURE = 88;
 
 interface ResultCardProps {
   profile: ProfileCard & { distance_km?: number | null };
@@ -23,11 +24,13 @@ interface ResultCardProps {
 
 /** A profile as Discover lists it. */
 export function ResultCard({ profile, onPress, action }: ResultCardProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const formats = useFormats();
   const facts = dotted(...cardFacts(profile, useLanguage()));
   const address = [profile.address, profile.city].filter(Boolean).join(', ');
   const km = profile.distance_km ?? null;
+  const isUnmapped = onPress !== undefined && isPlace(profile.type) && profile.lat === null;
 
   const content = (
     <>
@@ -51,12 +54,13 @@ export function ResultCard({ profile, onPress, action }: ResultCardProps): React
           <OpenLine profile={profile} />
         </View>
       </View>
-      {(facts !== '' || km !== null) && (
+      {(facts !== '' || km !== null || isUnmapped) && (
         <View style={styles.foot}>
           <Text variant="label" numberOfLines={2} style={styles.facts}>
             {facts}
           </Text>
           {km !== null && <Distance km={km} approximate={profile.approximate} />}
+          {isUnmapped && <Tag icon="wrong-location" label={t('discover.notOnMap')} />}
         </View>
       )}
     </>

@@ -6,6 +6,7 @@ import { TYPE_ICONS } from '@/constants/icons';
 import { radius, space, TOUCH_TARGET } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
 import { translucent } from '@/utils/colors';
+import { shortCount } from '@/utils/formats';
 
 // Every drawing has a fixed size on the map, so its text does not follow the system's.
 
@@ -15,9 +16,6 @@ export const PIN_SIZE = {
   height: PIN.head + PIN.stem + PIN.foot,
   anchor: PIN.head + PIN.stem + PIN.foot / 2,
 };
-
-const shortCount = (count: number): string =>
-  count > COUNT_LIMIT ? `${COUNT_LIMIT}+` : `${count}`;
 
 export function PinDrawing({ type }: { type: ProfileType }): ReactNode {
   const styles = useStyles();

@@ -48,7 +48,7 @@ export function useCamera(
   const followFocus = useLatest(() => {
     if (focus && !isInSight(view, focus, covered)) send(cameraFraming([focus], room, view.zoom));
   });
-  useEffect(() => followFocus.current(), [followFocus, focus?.lat, focus?.lng]);
+  useEffect(() => followFocus.current(), [followFocus, focus?.lat, focus?.lng, covered?.bottom]);
 
   function onRest(rested: Camera): void {
     setCamera(rested);

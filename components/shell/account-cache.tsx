@@ -2,6 +2,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { dropOfflineCopy, offlineCopyOf } from '@/services/offline-copy';
 import { createQueryClient } from '@/services/query-client';
+import { forgetSearches } from '@/store/recent-searches';
 import { useSession } from '@/store/session';
 
 /** Each sign-in gets a cache of its own, so the next person on this phone sees nothing of it. */
@@ -12,7 +13,10 @@ export function AccountCache({ children }: PropsWithChildren): ReactNode {
     [userId],
   );
   useEffect(() => {
-    if (!userId) void dropOfflineCopy();
+    if (!userId) {
+      void dropOfflineCopy();
+      forgetSearches();
+    }
     return () => cache.client.clear();
   }, [cache, userId]);
 

@@ -1,5 +1,6 @@
 export * from './common';
 export * from './controls';
+export * from './discover';
 export * from './errors';
 export * from './feed';
 export * from './filters';
@@ -7,6 +8,7 @@ export * from './location';
 export * from './map';
 export * from './open-line';
 export * from './profile-form';
+export * from './saved';
 export * from './settings';
 export * from './setup';
 export * from './sign-in';

@@ -1,0 +1,49 @@
+import type { SearchResult } from '@tarima/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Bone, Skeleton } from '@/components/ui';
+import { radius, space } from '@/constants/layout';
+import { ResultCard } from './result-card';
+import { SaveButton } from './save-button';
+
+export function openResult({ id }: SearchResult, onOpen?: () => void): void {
+  Keyboard.dismiss();
+  onOpen?.();
+  router.push(`/profile/${id}`);
+}
+
+interface FoundCardProps {
+  result: SearchResult;
+  onOpen?: () => void;
+  offersUndo?: boolean;
+}
+
+/** A result card in a list: it opens its profile, and can be saved. */
+export function FoundCard({ result, onOpen, offersUndo }: FoundCardProps): ReactNode {
+  return (
+    <View style={styles.slot}>
+      <ResultCard
+        profile={result}
+        onPress={() => openResult(result, onOpen)}
+        action={<SaveButton profile={result} offersUndo={offersUndo} />}
+      />
+    </View>
+  );
+}
+
+export function CardsSkeleton({ cards = 4 }: { cards?: number }): ReactNode {
+  return (
+    <Skeleton>
+      {Array.from({ length: cards }, (_, index) => (
+        <View key={index} style={styles.slot}>
+          <Bone height={142} borderRadius={radius.xl} />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { paddingHorizontal: space.md, paddingVertical: space.xs },
+});

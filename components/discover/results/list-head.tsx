@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Notice, Text } from '@/components/ui';
+import { space } from '@/constants/layout';
+import { NearChip } from '../near-chip';
+import { LocationBanner } from './location-banner';
+import { NamedResults } from './named-results';
+import { counted, type Findings } from './use-findings';
+
+/** How the search was read, how many it found and in what order. */
+export function ListHead({ findings }: { findings: Findings }): ReactNode {
+  const { t } = useTranslation();
+  const { firstPage, count, device, understood, change, remember } = findings;
+  if (!firstPage) return null;
+
+  const { order, city, corrected } = firstPage;
+  return (
+    <View style={styles.head}>
+      {corrected !== null && (
+        <Notice icon="spellcheck" message={t('discover.corrected', { text: corrected })} />
+      )}
+      <NamedResults page={firstPage} onOpen={remember} />
+      {count !== 0 && (
+        <View style={styles.summary}>
+          <View role="status" aria-live="polite" style={styles.words}>
+            <Text weight="semibold">
+              {count === undefined ? '…' : t('discover.results', counted(count))}
+            </Text>
+            <Text variant="caption" weight="regular" tone="muted">
+              {t(`discover.order.${order}`, { city: city ?? '' })}
+            </Text>
+          </View>
+          <View style={styles.near}>
+            <NearChip near={understood.near} device={device} onChange={change} />
+          </View>
+        </View>
+      )}
+      {count !== 0 && order !== 'distance' && <LocationBanner device={device} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.xs },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flex: 1, paddingLeft: space.xs },
+  near: { maxWidth: '58%' },
+});

@@ -1,0 +1,43 @@
+import type { ProfileSummary } from '@tarima/contract';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import { IconButton } from '@/components/ui';
+import { useIsSaved, useSetSaved } from '@/hooks/saved-places';
+
+interface SaveButtonProps extends Pick<ComponentProps<typeof IconButton>, 'look'> {
+  profile: Pick<ProfileSummary, 'id' | 'display_name'>;
+  /** For a list from which the profile vanishes, and this button with it. */
+  offersUndo?: boolean;
+}
+
+export function SaveButton({ profile, look, offersUndo = false }: SaveButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { id, display_name: name } = profile;
+  const isSaved = useIsSaved(id);
+  const setSaved = useSetSaved();
+
+  function toggle(): void {
+    setSaved({ id, saved: !isSaved });
+    if (!isSaved || !offersUndo) return;
+    const toastId = toast(t('saved.removed', { name }), {
+      action: {
+        label: t('saved.undo'),
+        onClick() {
+          toast.dismiss(toastId);
+          setSaved({ id, saved: true });
+        },
+      },
+    });
+  }
+
+  return (
+    <IconButton
+      look={look}
+      icon={isSaved ? 'bookmark' : 'bookmark-border'}
+      tone={isSaved && !look ? 'primary' : undefined}
+      label={t(isSaved ? 'saved.remove' : 'saved.add', { name })}
+      onPress={toggle}
+    />
+  );
+}
