@@ -1,16 +1,20 @@
 import { accountRoutes } from './accounts';
 import { blockRoutes } from './blocks';
 import { chatRoutes } from './chat';
+import { consoleRoutes } from './console';
 import { healthRoutes } from './core';
 import { discoverRoutes } from './discover';
+import { leavingRoutes } from './leaving';
 import { mediaRoutes } from './media';
 import { notificationRoutes } from './notifications';
 import { openApiRoutes, pageRoutes } from './pages';
 import { feedRoutes, postRoutes } from './posts';
 import { followRoutes, profileRoutes, ratingRoutes } from './profiles';
 import { reactionRoutes } from './reactions';
+import { reportRoutes } from './reports';
 import { reviewRoutes } from './review';
 import { metaRoutes, socialRoutes } from './social';
+import { supportRoutes } from './support';
 import { suspensionRoutes } from './suspension';
 import { townRoutes } from './towns';
 import { concertRoutes, lessonRoutes, marketplaceRoutes } from './trade';
@@ -40,6 +44,10 @@ export const routes = {
   ...blockRoutes,
   ...notificationRoutes,
   ...suspensionRoutes,
+  ...consoleRoutes,
+  ...leavingRoutes,
+  ...reportRoutes,
+  ...supportRoutes,
 };
 
 export type Routes = typeof routes;

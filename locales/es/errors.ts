@@ -91,7 +91,7 @@ export const failures: Translated<typeof en.failures> = {
   own_profile: 'No puedes seguir ni valorar tus propios perfiles',
   cannot_reach: 'No puedes seguir ni valorar a este usuario',
   shortlist_full: 'Tu lista de guardados está llena. Quita alguno primero',
-  last_profile: 'Necesitas al menos un perfil',
+  last_profile: 'Una cuenta necesita al menos un perfil',
 
   // Posts
   already_decided: 'Esta publicación ya se ha revisado',
@@ -103,5 +103,6 @@ export const failures: Translated<typeof en.failures> = {
   cannot_message: 'No puedes escribir a este usuario',
 
   // Moderation
+  report_closed: 'Estas denuncias ya se han atendido',
   ticket_closed: 'Esta consulta está cerrada',
 };

@@ -1,4 +1,5 @@
 import { accounts } from './accounts/routes';
+import { adminConsole } from './admin/routes';
 import { blocks } from './blocks/routes';
 import { chat } from './chat/routes';
 import { concerts } from './concerts/routes';
@@ -7,6 +8,7 @@ import type { Feature } from './feature';
 import { feed } from './feed/routes';
 import { follows } from './follows/routes';
 import { health } from './health/routes';
+import { leaving } from './leaving/routes';
 import { lessons } from './lessons/routes';
 import { marketplace } from './marketplace/routes';
 import { media } from './media/routes';
@@ -17,13 +19,14 @@ import { posts } from './posts/routes';
 import { profiles } from './profiles/routes';
 import { ratings } from './ratings/routes';
 import { reactions } from './reactions/routes';
+import { reports } from './reports/routes';
 import { reviewQueue } from './review/routes';
 import { metaCallbacks } from './social/meta-routes';
 import { social } from './social/routes';
+import { support } from './support/routes';
 import { suspension } from './suspension/routes';
 import { towns } from './towns/routes';
 
-// prettier-ignore
 export const features: readonly Feature[] = [
   health,
   accounts,
@@ -48,4 +51,8 @@ export const features: readonly Feature[] = [
   chat,
   suspension,
   discover,
+  adminConsole,
+  leaving,
+  reports,
+  support,
 ];

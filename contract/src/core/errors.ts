@@ -52,7 +52,7 @@ export const refusals = {
   type_taken: [409, 'You already have a profile of this type'],
   own_profile: [403, "You can't follow or rate your own profiles"],
   cannot_reach: [403, "You can't follow or rate this user"],
-  last_profile: [409, 'You need at least one profile'],
+  last_profile: [409, 'An account needs at least one profile'],
 
   // Discover
   shortlist_full: [409, 'Your saved places are full. Remove one to save another'],
@@ -67,6 +67,7 @@ export const refusals = {
   cannot_message: [403, "You can't message this user"],
 
   // Moderation
+  report_closed: [409, 'These reports have already been dealt with'],
   ticket_closed: [409, 'This ticket is closed'],
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 

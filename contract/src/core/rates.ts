@@ -8,6 +8,7 @@ export const rates = {
   social_sign_in: { calls: 600, seconds: 15 * MINUTE },
   provider_callback: { calls: 600, seconds: MINUTE },
   account_write: { calls: 120, seconds: HOUR },
+  account_export: { calls: 10, seconds: HOUR },
   email_change: { calls: 10, seconds: 24 * HOUR },
   // Counted for each e-mail address: guesses from one source, and from all sources together.
   password_guess: { calls: 10, seconds: 15 * MINUTE },
@@ -32,6 +33,7 @@ export const rates = {
   block: { calls: 300, seconds: HOUR },
 
   report: { calls: 100, seconds: HOUR },
+  ticket: { calls: 20, seconds: HOUR },
 } as const satisfies Record<string, { calls: number; seconds: number }>;
 
 export type RateName = keyof typeof rates;

@@ -6,6 +6,8 @@ export const PRESET_REASONS = [
   'off_topic',
   'spam',
   'offensive',
+  'harassment',
+  'child_safety',
   'copyright',
   'personal_data',
   'misleading',

@@ -3,6 +3,9 @@ import { Check, Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { CreatedAt, Instant } from '../database/columns';
 
 @Entity('users')
+@Index(['created_at', 'id'])
+@Index('users_suspended', ['created_at', 'id'], { where: `status = 'suspended'` })
+@Index('users_email_start', { synchronize: false })
 @Check('users_role_known', `role IN ('member', 'admin')`)
 @Check('users_status_known', `status IN ('active', 'suspended', 'deleted')`)
 export class UserRow {

@@ -13,7 +13,7 @@ export class Notifications1799000000900 extends ForwardMigration {
       post_id uuid REFERENCES posts ON DELETE CASCADE,
       profile_id uuid REFERENCES profiles ON DELETE CASCADE,
       conversation_id uuid REFERENCES conversations ON DELETE CASCADE,
-      ticket_id uuid,
+      ticket_id uuid REFERENCES support_tickets ON DELETE CASCADE,
       actor_count integer NOT NULL DEFAULT 0,
       read boolean NOT NULL DEFAULT false,
       created_at timestamptz(3) NOT NULL DEFAULT now(),

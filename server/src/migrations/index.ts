@@ -12,10 +12,10 @@ import { Reactions1799000000620 } from './1799000000620-reactions';
 import { Trade1799000000630 } from './1799000000630-trade';
 import { AdminActions1799000000640 } from './1799000000640-admin-actions';
 import { Chat1799000000700 } from './1799000000700-chat';
+import { Moderation1799000000800 } from './1799000000800-moderation';
 import { Notifications1799000000900 } from './1799000000900-notifications';
 
 // TypeORM runs these in the order of the timestamps in their names.
-// prettier-ignore
 export const migrations = [
   Foundation1799000000000,
   Accounts1799000000100,
@@ -31,5 +31,6 @@ export const migrations = [
   Trade1799000000630,
   AdminActions1799000000640,
   Chat1799000000700,
+  Moderation1799000000800,
   Notifications1799000000900,
 ];

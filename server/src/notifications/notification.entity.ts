@@ -5,6 +5,7 @@ import { ConversationRow } from '../chat/conversation.entity';
 import { CreatedAt, oneOf } from '../database/columns';
 import { PostRow } from '../posts/post.entity';
 import { ProfileRow } from '../profiles/profile.entity';
+import { TicketRow } from '../support/ticket.entity';
 
 /**
  * One line of a member's list. While it is unread, more of the same kind about the same subject
@@ -50,6 +51,7 @@ export class NotificationRow {
 
   @Index({ where: 'ticket_id IS NOT NULL' })
   @Column('uuid', { nullable: true })
+  @ForeignKey(() => TicketRow, { onDelete: 'CASCADE' })
   ticket_id!: string | null;
 
   /** Kept by a trigger, which also deletes a notification that loses its last actor. */

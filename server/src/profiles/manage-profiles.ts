@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { CheckedProfile, ProfileChanges } from '@tarima/contract';
-import type { EntityManager } from 'typeorm';
+import { Not, type EntityManager } from 'typeorm';
 import { UserRow } from '../accounts/user.entity';
+import { lockUser } from '../accounts/users';
 import type { Context } from '../context';
 import { transaction } from '../database/transaction';
 import { RatingRow } from '../ratings/rating.entity';
@@ -55,12 +56,21 @@ export function deleteProfile(
 ): Promise<void> {
   return transaction(db, async (tx) => {
     await lockMember(tx, userId);
-    const { other_profiles } = await loadProfileToChange(tx, settings, userId, id);
-    const [oldestOther] = other_profiles;
-    if (!oldestOther) throw new Refusal('last_profile');
-
-    // Ratings belong to the member, so they outlive the profile that signed them.
-    await tx.update(RatingRow, { rater_profile_id: id }, { rater_profile_id: oldestOther.id });
-    await tx.delete(ProfileRow, { id });
+    await loadProfileToChange(tx, settings, userId, id);
+    await dropProfile(tx, userId, id);
   });
+}
+
+/** Removes a profile with its posts, by its owner's wish or an admin's, unless it is the last. */
+export async function dropProfile(tx: EntityManager, userId: string, id: string): Promise<void> {
+  await lockUser(tx, { id: userId });
+  const oldestOther = await tx.findOne(ProfileRow, {
+    where: { user_id: userId, id: Not(id) },
+    order: { created_at: 'ASC' },
+  });
+  if (!oldestOther) throw new Refusal('last_profile');
+
+  // Ratings belong to the member, so they outlive the profile that signed them.
+  await tx.update(RatingRow, { rater_profile_id: id }, { rater_profile_id: oldestOther.id });
+  await tx.delete(ProfileRow, { id });
 }

@@ -1,0 +1,11 @@
+import { consoleRoutes } from '@tarima/contract';
+import { defineFeature } from '../feature';
+import { listMembers } from './members';
+import { summariseConsole } from './summary';
+
+export const adminConsole = defineFeature(consoleRoutes, {
+  handlers: (context) => ({
+    getConsoleSummary: () => summariseConsole(context.db),
+    listMembers: ({ query }) => listMembers(context, query),
+  }),
+});
