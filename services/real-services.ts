@@ -5,6 +5,7 @@ import { deviceLocation } from './device-location';
 import { createMedia } from './device-media';
 import { createHttp } from './http';
 import type { Services } from './services';
+import { createSharing } from './share-sheet';
 
 export function createServices(serverUrl: string): Services {
   const http = createHttp(serverUrl);
@@ -15,5 +16,6 @@ export function createServices(serverUrl: string): Services {
     crashes: createCrashReporter(),
     location: deviceLocation,
     media: createMedia(http),
+    sharing: createSharing(serverUrl),
   };
 }

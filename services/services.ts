@@ -3,6 +3,7 @@ import type { Auth } from './auth';
 import type { CrashReporter } from './crashes';
 import type { LocationService } from './location';
 import type { MediaService } from './media';
+import type { Sharing } from './sharing';
 
 /** What the app needs of the world outside it. An entry point hands these to the root. */
 export interface Services {
@@ -11,4 +12,5 @@ export interface Services {
   readonly crashes: CrashReporter;
   readonly location: LocationService;
   readonly media: MediaService;
+  readonly sharing: Sharing;
 }

@@ -21,6 +21,7 @@ export * from './on-demand';
 export * from './paged-list';
 export * from './photo';
 export * from './progress-bar';
+export * from './pull-to-refresh';
 export * from './rating-line';
 export * from './row';
 export * from './screen';

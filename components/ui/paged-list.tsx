@@ -1,15 +1,15 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/layout';
-import { useTheme } from '@/contexts/theme';
 import { itemsOf, type Pages } from '@/utils/pages';
 import { Button } from './button';
 import { NotLoaded } from './loaded';
+import { usePullToRefresh } from './pull-to-refresh';
 import { Spinner } from './spinner';
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
@@ -40,21 +40,14 @@ export function PagedList<Item extends { id: string }>({
   ...list
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const items = useMemo(() => itemsOf(query.data), [query.data]);
-  const [pulled, setPulled] = useState(false);
+  const refreshControl = usePullToRefresh(query.refetch);
   const scroller = useRef<FlashListRef<Item>>(null);
   useScrollToTop(scroller);
   useEffect(() => {
     if (subject !== undefined) scroller.current?.scrollToOffset({ offset: 0, animated: false });
   }, [subject]);
-
-  async function refresh(): Promise<void> {
-    setPulled(true);
-    await query.refetch();
-    setPulled(false);
-  }
 
   function loadMore(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
@@ -80,15 +73,7 @@ export function PagedList<Item extends { id: string }>({
       }
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
-      refreshControl={
-        <RefreshControl
-          refreshing={pulled && query.isFetching}
-          onRefresh={refresh}
-          tintColor={colors.primary}
-          colors={[colors.onPrimary]}
-          progressBackgroundColor={colors.primary}
-        />
-      }
+      refreshControl={refreshControl}
       maintainVisibleContentPosition={NO_ANCHORING}
       keyboardShouldPersistTaps="handled"
       {...list}

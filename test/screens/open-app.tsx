@@ -26,6 +26,7 @@ export async function openApp(
     crashes: { report: jest.fn() },
     location: standInLocation(whereabouts),
     media: standInMedia(),
+    sharing: { share: jest.fn(async () => 'offered') },
   };
 
   await AsyncStorage.clear();

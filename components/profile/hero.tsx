@@ -1,0 +1,121 @@
+import { tagName } from '@tarima/contract';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Artwork, Avatar, IconButton, RatingLine, Text } from '@/components/ui';
+import { TYPE_ICONS } from '@/constants/icons';
+import { radius, SMALL_PHONE_WIDTH, space } from '@/constants/layout';
+import type { TextVariant } from '@/constants/typography';
+import { useTheme } from '@/contexts/theme';
+import { useFormats } from '@/hooks/use-formats';
+import { useLanguage } from '@/hooks/use-language';
+import { fadeInto } from '@/utils/colors';
+import { dotted } from '@/utils/formats';
+import { coverOf } from './cover';
+import type { ProfileProps } from './profile-props';
+import { useMainActions } from './use-main-actions';
+
+/** How far below the status bar the words begin. The cover has melted away by then. */
+export const NAME_DEPTH = 280;
+export const TAGS_OVER_NAME = 4;
+const UNDER_WORDS = 56;
+const AVATAR_SIZE = 72;
+
+function nameVariant({ length }: string, width: number): TextVariant {
+  const longestInDisplay = width < SMALL_PHONE_WIDTH ? 10 : 24;
+  if (length <= longestInDisplay) return 'display';
+  return length <= 40 ? 'headline' : 'title';
+}
+
+export function Hero({ profile }: ProfileProps): ReactNode {
+  const formats = useFormats();
+  const language = useLanguage();
+  const { dark } = useTheme();
+  const { width } = useWindowDimensions();
+  const depth = useSafeAreaInsets().top + NAME_DEPTH;
+  const [primary] = useMainActions(profile);
+  const { picture, tint } = coverOf(profile);
+  const { id, type, display_name: name } = profile;
+  const tags = profile.tags.slice(0, TAGS_OVER_NAME).map((tag) => tagName(tag, language));
+
+  return (
+    <View>
+      <View
+        style={[styles.hero, { paddingTop: depth, backgroundColor: tint }, !dark && styles.banner]}
+      >
+        <View style={[styles.cover, { height: depth + UNDER_WORDS }]}>
+          <Artwork
+            picture={picture}
+            size="medium"
+            seed={id}
+            icon={TYPE_ICONS[type]}
+            iconSize={104}
+            style={StyleSheet.absoluteFill}
+          />
+          <LinearGradient colors={fadeInto(tint)} style={styles.melt} />
+        </View>
+        {profile.avatar && (
+          <View style={styles.avatar}>
+            <Avatar profile={profile} size={AVATAR_SIZE} />
+          </View>
+        )}
+        {tags.length > 0 && (
+          <Text variant="label" tone="onArtwork">
+            {dotted(...tags)}
+          </Text>
+        )}
+        <View style={styles.foot}>
+          <View style={styles.words}>
+            <Text variant={nameVariant(name, width)} weight="bold" tone="onArtwork" role="heading">
+              {name}
+            </Text>
+            <View style={styles.line}>
+              <Text variant="detail" tone="onArtwork" style={styles.kind}>
+                {dotted(formats.type(type), profile.city)}
+              </Text>
+              <RatingLine profile={profile} tone="onArtwork" />
+            </View>
+          </View>
+          {primary && (
+            <IconButton look={dark ? 'filled' : 'tonal'} style={styles.primary} {...primary} />
+          )}
+        </View>
+      </View>
+      {dark && (
+        <LinearGradient
+          colors={fadeInto(tint)}
+          start={[0, 1]}
+          end={[0, 0]}
+          style={styles.afterglow}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { paddingHorizontal: space.md, paddingBottom: space.xs },
+  // A deep colour fading into a light page turns muddy, so there it ends with an edge.
+  banner: {
+    marginBottom: space.sm,
+    paddingBottom: space.lg,
+    borderBottomLeftRadius: radius.xxl,
+    borderBottomRightRadius: radius.xxl,
+  },
+  cover: { position: 'absolute', top: 0, left: 0, right: 0, justifyContent: 'flex-end' },
+  melt: { height: 190, marginBottom: -1 },
+  afterglow: { height: 240, marginBottom: -240, pointerEvents: 'none' },
+  avatar: {
+    alignSelf: 'flex-start',
+    marginTop: -AVATAR_SIZE - 12,
+    marginBottom: 12,
+    borderRadius: AVATAR_SIZE / 4,
+    boxShadow: '0 0 0 2px #ffffff40, 0 6px 20px #00000066',
+  },
+  foot: { flexDirection: 'row', alignItems: 'flex-end', gap: 12 },
+  words: { flex: 1, gap: space.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  kind: { flexShrink: 1 },
+  primary: { width: 60, height: 60, borderRadius: 20 },
+});

@@ -1,0 +1,40 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Screen, ScreenScroll, usePullToRefresh } from '@/components/ui';
+import { profileKeys } from '@/hooks/profiles';
+import { Hero, NAME_DEPTH } from './hero';
+import { ProfileBar } from './profile-bar';
+import type { ProfileProps } from './profile-props';
+
+/** The cover over the scrolling sections, and the bar that takes over the name as it leaves. */
+export function ProfileFrame({ profile, children }: PropsWithChildren<ProfileProps>): ReactNode {
+  const client = useQueryClient();
+  const isFocused = useIsFocused();
+  const [isPastName, setPastName] = useState(false);
+  const refreshControl = usePullToRefresh(() =>
+    client.refetchQueries({ queryKey: profileKeys.about(profile.id), type: 'active' }),
+  );
+
+  return (
+    <Screen bleed>
+      {isFocused && <StatusBar style="light" />}
+      <ProfileBar profile={profile} solid={isPastName} />
+      <ScreenScroll
+        refreshControl={refreshControl}
+        onScroll={({ nativeEvent }) => setPastName(nativeEvent.contentOffset.y > NAME_DEPTH)}
+        scrollEventThrottle={32}
+        contentContainerStyle={styles.edgeToEdge}
+      >
+        <Hero profile={profile} />
+        {children}
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  edgeToEdge: { gap: 0, paddingTop: 0, paddingHorizontal: 0 },
+});

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import { Dialog, MenuSheet, type MenuAction } from '@/components/ui';
+import { useDeleteProfile } from '@/hooks/profiles';
+import { useOverlay, type Overlay } from '@/hooks/use-overlay';
+import type { ProfileProps } from './profile-props';
+import { useOwnActions } from './use-own-actions';
+
+interface ProfileMenuProps extends ProfileProps {
+  overlay: Overlay;
+  share: MenuAction;
+}
+
+export function ProfileMenu(props: ProfileMenuProps): ReactNode {
+  return props.profile.own ? <OwnersMenu {...props} /> : <VisitorsMenu {...props} />;
+}
+
+function VisitorsMenu({ profile, overlay, share }: ProfileMenuProps): ReactNode {
+  return <MenuSheet overlay={overlay} title={profile.display_name} actions={[share]} />;
+}
+
+function OwnersMenu({ profile, overlay, share }: ProfileMenuProps): ReactNode {
+  const { t } = useTranslation();
+  const { edit, addType } = useOwnActions(profile);
+  const confirmation = useOverlay();
+  const name = profile.display_name;
+  const [remaining] = profile.other_profiles;
+  const removal = useDeleteProfile(profile.id, () => {
+    confirmation.close();
+    toast.success(t('profile.removed', { name }));
+    if (remaining) router.replace(`/profile/${remaining.id}`);
+  });
+
+  const remove: MenuAction = {
+    icon: 'delete-outline',
+    label: t('profile.remove'),
+    destructive: true,
+    onPress: confirmation.open,
+  };
+  return (
+    <>
+      <MenuSheet
+        overlay={overlay}
+        title={name}
+        actions={[edit, share, addType, remaining !== undefined && remove]}
+      />
+      <Dialog
+        overlay={confirmation}
+        title={t('profile.removeTitle', { name })}
+        message={t('profile.removeHint')}
+        confirm={{ label: t('common.remove'), busy: removal.isPending, onPress: removal.mutate }}
+        destructive
+      />
+    </>
+  );
+}

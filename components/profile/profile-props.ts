@@ -1,0 +1,5 @@
+import type { Profile } from '@tarima/contract';
+
+export interface ProfileProps {
+  profile: Profile;
+}

@@ -1,0 +1,28 @@
+import { dialString, type Profile } from '@tarima/contract';
+import { useTranslation } from 'react-i18next';
+import type { Action } from '@/components/ui';
+import { openLink } from '@/services/open-link';
+import { useOwnActions } from './use-own-actions';
+
+export function call(phone: string): void {
+  openLink(`tel:${dialString(phone)}`);
+}
+
+/** The first is the square button beside the name. The others stand beside Follow. */
+export function useMainActions(profile: Profile): Required<Action>[] {
+  const { t } = useTranslation();
+  const { edit } = useOwnActions(profile);
+  if (profile.own) return [edit];
+
+  const { phone, website } = profile.details;
+  const actions: Required<Action>[] = [];
+  if (phone) actions.push({ icon: 'call', label: t('profile.call'), onPress: () => call(phone) });
+  if (website) {
+    actions.push({
+      icon: 'language',
+      label: t('profile.website'),
+      onPress: () => openLink(website),
+    });
+  }
+  return actions;
+}

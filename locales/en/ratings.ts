@@ -1,0 +1,18 @@
+export const ratings = {
+  title: 'Ratings',
+  count_one: '{{total}} rating',
+  count_other: '{{total}} ratings',
+  stars_one: '{{stars}} star',
+  stars_other: '{{stars}} stars',
+  none: 'No ratings yet',
+  noneHint: 'Have you played, worked or dealt with them? Say how it went.',
+  noneOwnHint: 'Share your profile with people you have worked with, so they can rate it.',
+  rate: 'Rate',
+  rateNamed: 'Rate {{name}}',
+  yours: 'Your rating',
+  text: 'How was it? (optional)',
+  shownAs: 'Members will see this under the name {{name}}.',
+  edit: 'Edit your rating',
+  remove: 'Remove your rating',
+  removeTitle: 'Remove your rating?',
+} as const;

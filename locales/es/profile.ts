@@ -1,0 +1,50 @@
+import type * as en from '../en';
+import type { Translated } from '../translated';
+
+export const profile: Translated<typeof en.profile> = {
+  edit: 'Editar perfil',
+  view: 'Ver perfil',
+  addType: 'Añadir un tipo de perfil',
+  actAs: 'Cambiar a este perfil',
+  actingAs: 'Publica, reacciona y sigue como',
+  remove: 'Eliminar este perfil',
+  removeTitle: '¿Eliminar {{name}}?',
+  removeHint:
+    'Se borrarán también sus publicaciones, comentarios, seguidores y valoraciones, y no se puede deshacer. Tus otros perfiles se quedan.',
+  removed: 'Se ha eliminado {{name}}',
+  missing: 'Añade: {{field}}',
+  missingHint: 'Ayuda a que te encuentren en Descubrir',
+  follow: 'Seguir',
+  following: 'Siguiendo',
+  followers: 'Seguidores',
+  counts: {
+    followers_one: 'seguidor',
+    followers_other: 'seguidores',
+    following_one: 'seguido',
+    following_other: 'seguidos',
+  },
+  empty: {
+    followers: 'Aún no hay seguidores',
+    followersHint: 'Quien siga este perfil verá sus publicaciones en su inicio y aparecerá aquí.',
+    following: 'Aún no sigue a nadie',
+    followingHint:
+      'Aquí aparecen los grupos, los sitios y las personas a los que sigue este perfil.',
+  },
+  call: 'Llamar',
+  website: 'Sitio web',
+  others: 'Del mismo miembro',
+  ownOthers: 'Tus otros perfiles',
+  rooms: 'Salas y precios',
+  allRooms: 'Ver las {{total}} salas',
+  hours: 'Horario',
+  today: '{{day}} (hoy)',
+  alsoByAppointment: 'También con cita previa',
+  onlyByAppointment: 'Solo con cita previa',
+  localTime: 'Hora local: allí son las {{time}}',
+  where: 'Dónde',
+  map: 'Mapa de dónde está {{name}}',
+  openInMaps: 'Abrir en mapas',
+  approximate: 'El mapa muestra el centro de la localidad',
+  privateAddress: 'Solo tú ves esta dirección',
+  contact: 'Contacto y enlaces',
+};

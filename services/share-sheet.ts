@@ -1,0 +1,15 @@
+import { Platform, Share } from 'react-native';
+import type { Sharing } from './sharing';
+
+export function createSharing(serverUrl: string): Sharing {
+  return {
+    async share({ title, path }) {
+      const url = new URL(path, serverUrl).href;
+      // expo-sharing takes only files, and Android's sheet takes a link only as a message.
+      await Share.share(Platform.OS === 'ios' ? { url } : { title, message: url }, {
+        subject: title,
+      });
+      return 'offered';
+    },
+  };
+}

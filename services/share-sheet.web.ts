@@ -1,0 +1,19 @@
+import type { Sharing } from './sharing';
+
+function ignoreDismissal(error: unknown): void {
+  if (!(error instanceof DOMException && error.name === 'AbortError')) throw error;
+}
+
+export function createSharing(serverUrl: string): Sharing {
+  return {
+    async share({ title, path }) {
+      const url = new URL(path, serverUrl).href;
+      if (typeof navigator.share === 'function') {
+        await navigator.share({ title, url }).catch(ignoreDismissal);
+        return 'offered';
+      }
+      await navigator.clipboard.writeText(url);
+      return 'copied';
+    },
+  };
+}
