@@ -7,7 +7,7 @@ import { named } from './load/loader';
 import { loadMembers } from './load/members';
 import { loadReviewQueue, publish } from './load/posts';
 import { loadRatings } from './load/ratings';
-import { loadReactions } from './load/reactions';
+import { loadReactions, loadReposts } from './load/reactions';
 import { loadShortlist } from './load/shortlist';
 import { createUploader } from './load/uploads';
 import { TEST_LOGINS, type TestLogin } from './logins';
@@ -25,6 +25,7 @@ export async function loadSampleWorld(context: Context): Promise<TestLogin[]> {
   // Posts mostly wait for their pictures, and ratings for the database.
   const [posts] = await Promise.all([publish(loader, drafts, admin), loadRatings(loader, members)]);
   await loadReactions(loader, posts, members);
+  await loadReposts(loader, posts, members);
   await loadReviewQueue(loader, members, admin);
   await loadChats(loader, members, posts);
   await loadShortlist(loader, members);

@@ -48,7 +48,7 @@ export function at(x: number, y: number, drawing: Svg, scale = 1, turn = 0): Svg
   return `<g transform="translate(${x} ${y}) rotate(${turn}) scale(${scale})">${drawing}</g>`;
 }
 
-export function flipped(drawing: Svg): Svg {
+function flipped(drawing: Svg): Svg {
   return `<g transform="scale(-1 1)">${drawing}</g>`;
 }
 

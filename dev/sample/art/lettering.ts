@@ -14,7 +14,7 @@ const FACES = {
   plain: openInter('600SemiBold'),
 };
 
-export interface Lettering {
+interface Lettering {
   face: keyof typeof FACES;
   colour: string;
   /** The height of a capital, which shrinks until the words fit the width. */

@@ -3,7 +3,7 @@ import { at, framed, ground, group, rect, type Svg } from '../../../scripts/artw
 import { headline, write } from './lettering';
 
 /** What a poster says. */
-export interface Bill {
+interface Bill {
   act: string;
   day: string;
   time: string;

@@ -2,7 +2,7 @@ import type { PostKind } from '@tarima/contract';
 import { rehearsalRoom } from '../../../scripts/artwork/scenes/rooms';
 import { stockPicture, type SampleFile } from '../files';
 
-export interface Conversation {
+interface Conversation {
   readonly from: string;
   readonly to: string;
   /** The kind of the recipient's post that it is about. */
