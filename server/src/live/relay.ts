@@ -6,7 +6,7 @@ import { createPool } from '../database/connect';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
 
-export interface Relay {
+interface Relay {
   /** Resolves once this server hears what any server sends. */
   listening(): Promise<void>;
   /** Call it after the Socket.IO server has closed. */
