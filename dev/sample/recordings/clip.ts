@@ -1,9 +1,9 @@
 import { copyFile } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
 import { clubStage } from '../../../scripts/artwork/scenes/stages';
 import { picture, type SampleFile } from '../files';
 
-export const CLIP_PATH = fileURLToPath(new URL('clip.mp4', import.meta.url));
+/** From the project's root, because the browser tests run this file from a bundle elsewhere. */
+export const CLIP_PATH = 'dev/sample/recordings/clip.mp4';
 
 export const CLIP: SampleFile = { key: 'clip', write: (path) => copyFile(CLIP_PATH, path) };
 
