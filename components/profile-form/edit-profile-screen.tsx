@@ -6,17 +6,33 @@ import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { LeaveGuard } from '@/components/form/leave-guard';
 import { NotFoundScreen } from '@/components/shell/not-found-screen';
-import { Screen, TopBar } from '@/components/ui';
-import { useMe } from '@/contexts/member';
+import { NotLoaded, Screen, TopBar } from '@/components/ui';
 import { useSaveProfile } from '@/hooks/own-profiles';
+import { useProfile } from '@/hooks/profiles';
 import { useProfileForm } from '@/hooks/use-profile-form';
 import { differ, valuesOf } from '@/utils/profile-values';
 import { ProfileFormBody } from './profile-form-body';
 
 export function EditProfileScreen(): ReactNode {
   const { id, field } = useLocalSearchParams<{ id: string; field?: string }>();
-  const profile = useMe().profiles.find((own) => own.id === id);
-  return profile ? <Editor key={id} profile={profile} opensAt={field} /> : <NotFoundScreen />;
+  const query = useProfile(id);
+  // The form starts once, from a fresh read: an old copy would undo edits made on another device.
+  const [profile, setProfile] = useState<Profile>();
+  if (query.data && query.data.id !== profile?.id && !query.isFetching) setProfile(query.data);
+
+  if (!profile) {
+    return (
+      <Screen>
+        <TopBar exit="close" />
+        <NotLoaded query={query} />
+      </Screen>
+    );
+  }
+  return profile.own ? (
+    <Editor key={profile.id} profile={profile} opensAt={field} />
+  ) : (
+    <NotFoundScreen />
+  );
 }
 
 function Editor({ profile, opensAt }: { profile: Profile; opensAt?: string }): ReactNode {

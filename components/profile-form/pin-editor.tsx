@@ -1,22 +1,19 @@
-import {
-  distanceKm,
-  isPlace,
-  parseCoordinates,
-  positionOf,
-  type Position,
-  type ProfileType,
-} from '@tarima/contract';
-import { useState, type ReactNode } from 'react';
+import { distanceKm, isPlace, positionOf, type Position, type ProfileType } from '@tarima/contract';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Bind } from '@/components/form/bind';
 import { Field } from '@/components/form/field';
-import { Chip, ChipGroup, Dialog, InputBox, Notice, type SheetProps } from '@/components/ui';
+import { HAS_MAP, TarimaMap } from '@/components/map';
+import { Chip, ChipGroup, Notice } from '@/components/ui';
+import { radius } from '@/constants/layout';
 import { useLocate } from '@/hooks/location';
 import { useFindNearestTown } from '@/hooks/towns';
 import { useFormats } from '@/hooks/use-formats';
 import { useOverlay } from '@/hooks/use-overlay';
 import { fillIn, useEnclosingForm } from '@/hooks/use-profile-form';
+import { PasteDialog } from './paste-dialog';
 
 /** Past this, a pin is more likely a slip than the edge of the town. */
 const SUSPICIOUS_KM = 50;
@@ -47,12 +44,25 @@ export function PinEditor({ type }: { type: ProfileType }): ReactNode {
   }
 
   const { locate, isLocating } = useLocate(place);
-  const privacy = t(isExact ? 'profileForm.pin.exact' : 'profileForm.pin.blurred');
-  const hint = pin ? privacy : `${t('profileForm.pin.none')} ${privacy}`;
+  const position = pin ?? town;
+  const hint = [
+    !pin && t('profileForm.pin.none'),
+    position && HAS_MAP && t('profileForm.pin.move'),
+    t(isExact ? 'profileForm.pin.exact' : 'profileForm.pin.blurred'),
+  ]
+    .filter(Boolean)
+    .join(' ');
   return (
     <Bind control={form.control} name="lat">
       {({ ref, error }) => (
         <Field ref={ref} label={t('profileForm.fields.lat')} error={error} hint={hint}>
+          {position && (
+            <TarimaMap
+              label={t('profileForm.pin.map')}
+              pin={{ position, type, onMove: place }}
+              style={styles.map}
+            />
+          )}
           {town && fromTown > SUSPICIOUS_KM && (
             <Notice
               icon="wrong-location"
@@ -88,43 +98,6 @@ export function PinEditor({ type }: { type: ProfileType }): ReactNode {
   );
 }
 
-interface PasteDialogProps extends Pick<SheetProps, 'overlay'> {
-  onRead: (position: Position) => void;
-}
-
-function PasteDialog({ overlay, onRead }: PasteDialogProps): ReactNode {
-  const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const [refused, setRefused] = useState<string | null>(null);
-  const label = t('profileForm.pin.coordinates');
-  const error = text === refused ? t('profileForm.pin.unreadable') : undefined;
-
-  function read(): void {
-    const position = parseCoordinates(text);
-    if (!position) return setRefused(text);
-    overlay.close();
-    onRead(position);
-  }
-
-  return (
-    <Dialog
-      overlay={overlay}
-      title={t('profileForm.pin.paste')}
-      confirm={{ label: t('profileForm.pin.place'), onPress: read }}
-    >
-      <Field label={label} hint={t('profileForm.pin.pasteHint')} error={error}>
-        <InputBox
-          autoFocus
-          aria-label={label}
-          placeholder="40.41678, -3.70379"
-          autoCapitalize="none"
-          autoCorrect={false}
-          value={text}
-          onChangeText={setText}
-          onSubmitEditing={read}
-          invalid={Boolean(error)}
-        />
-      </Field>
-    </Dialog>
-  );
-}
+const styles = StyleSheet.create({
+  map: { height: 260, borderRadius: radius.lg },
+});

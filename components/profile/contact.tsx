@@ -23,14 +23,12 @@ export function Contact({ profile }: ProfileProps): ReactNode {
       return { icon, title: answer.value, detail: label, onPress: () => call(answer.value) };
     }
     if (answer.kind !== 'link' && answer.kind !== 'links') return [];
-    return [answer.value]
-      .flat()
-      .map((link) => ({
-        icon,
-        title: linkHost(link),
-        detail: pathOf(link) || label,
-        onPress: () => openLink(link),
-      }));
+    return [answer.value].flat().map((link) => ({
+      icon,
+      title: linkHost(link),
+      detail: pathOf(link) || label,
+      onPress: () => openLink(link),
+    }));
   });
   if (ways.length === 0) return null;
 

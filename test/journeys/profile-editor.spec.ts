@@ -152,6 +152,17 @@ test('"Use my location" fills in the town, and a home is kept to a kilometre', a
   expect(await save()).toMatchObject({ city: 'Madrid', lat: 40.42, lng: -3.7 });
 });
 
+test('a tap on the map moves the pin off the centre of the town', async ({ edit }) => {
+  const { page, save } = await edit({ type: 'luthier' }, 'lat');
+  await page.locator('.leaflet-container').click({ position: { x: 80, y: 60 } });
+  await expect(page.getByRole('button', { name: /^Remove 40\./ })).toBeVisible();
+
+  const { approximate, lat, lng, town } = await save();
+  expect(approximate).toBe(false);
+  expect(lat).toBeGreaterThan(town.lat);
+  expect(lng).toBeLessThan(town.lng);
+});
+
 test('photos leave the device upright, within 2048 px, not enlarged and with no black ground', async ({
   edit,
 }) => {

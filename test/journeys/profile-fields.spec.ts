@@ -1,4 +1,4 @@
-import { isPlace, PROFILE_TYPES, TYPE_NAMES } from '@tarima/contract';
+import { factsOf, isPlace, PROFILE_TYPES, TYPE_NAMES } from '@tarima/contract';
 import { expect, test } from '../browser';
 import {
   addPictures,
@@ -65,6 +65,28 @@ async function expectCommonFields(page, type) {
   if (!isPlace(type)) await expect(addressSwitch(page)).toBeChecked();
 }
 
+/** What a profile shows of the answers that are not plain facts. */
+const SHOWN_AS = {
+  rooms: ['Sala Ñ', '5 m² • 5 people', '€12.50/h', '€12.50/month', 'Guitar amp'],
+  hours: ['20:00–02:00', 'by appointment'],
+  phone: ['+34 944 12 34 56'],
+  website: [/example\.org\s*band/],
+  links: [/example\.org\s*a\b/, /example\.org\s*b\b/],
+};
+
+async function expectShown(page, profile) {
+  const answers = [
+    ...[NAME, BIO, ADDRESS, 'Bilbao', 'Drums', 'txalaparta rock'],
+    ...factsOf(profile, 'en').map(({ label, text }) => label[0] + text),
+    ...Object.keys(profile.details).flatMap((key) => SHOWN_AS[key] ?? []),
+  ];
+  for (const words of answers)
+    await expect(page.locator('body')).toContainText(words, { ignoreCase: true });
+  for (const { id } of [profile.avatar, profile.cover, ...profile.photos]) {
+    await expect(page.locator(`img[src*="${id}"]`).first()).toBeVisible();
+  }
+}
+
 for (const type of PROFILE_TYPES) {
   test(`every field of the ${type} form shows on the profile and comes back in the editor`, async ({
     people,
@@ -83,7 +105,10 @@ for (const type of PROFILE_TYPES) {
     const [profile] = (await owner.getMe()).profiles;
     expect(profile.details).toEqual(details);
 
-    await page.goto(`/app/profile/${profile.id}/edit`);
+    await page.goto(`/app/profile/${profile.id}`);
+    await expectShown(page, profile);
+
+    await button(page, 'Edit profile').first().click();
     await expectCommonFields(page, type);
     await expectDetails(page, type, details);
     await expect(contactSwitch(page)).not.toBeChecked();
