@@ -32,23 +32,26 @@ export const CHORD = `globe_point($globe, s.lat, s.lng) <-> ${START}`;
 
 const POINTS_IN_AREA = `
   search_points p
-  WHERE spot <@ (SELECT cube_enlarge(globe_point($globe, $area_lat, $area_lng), $area_reach, 3))
-    AND ${inBounds('p')}`;
+  WHERE spot <@ (SELECT cube_enlarge(globe_point($globe, $area_lat, $area_lng), $area_reach, 3))`;
 
-/** Rows of `chord`, `lat` and `lng` in that order, read from the index only as they are needed. */
+/**
+ * Rows of `chord`, `lat` and `lng`, in that order. The limit is never reached: it makes the planner
+ * sort equally distant points as they come from the index, instead of reading them all first.
+ */
 export function pointsOutwards(condition = 'true'): string {
   return `
     SELECT * FROM (
-      SELECT spot <-> ${START} AS chord, lat, lng FROM ${POINTS_IN_AREA} ORDER BY chord OFFSET 0
-    ) nearest
-    WHERE ${condition} ORDER BY chord, lat, lng`;
+      SELECT * FROM (
+        SELECT spot <-> ${START} AS chord, lat, lng FROM ${POINTS_IN_AREA} ORDER BY chord OFFSET 0
+      ) nearest ORDER BY chord, lat, lng LIMIT (SELECT NULL::bigint)
+    ) p WHERE ${condition} AND ${inBounds('p')}`;
 }
 
 /** Ways to gather candidates in no order: from the index of words, or of points. */
 export const CANDIDATES = {
   words: '(SELECT * FROM profile_search WHERE words @@ $rarest::tsquery) s',
   area: `
-    (SELECT lat, lng FROM ${POINTS_IN_AREA}) p,
+    (SELECT lat, lng FROM ${POINTS_IN_AREA} AND ${inBounds('p')}) p,
     LATERAL (SELECT * FROM profile_search s WHERE lat = p.lat AND lng = p.lng AND ${IN_SCOPE} OFFSET 0) s`,
 };
 
