@@ -1,10 +1,10 @@
 import { distanceKm, positionOf, type Position, type SearchResult } from '@tarima/contract';
-import { cardJson, presentCard, type CardColumns } from '../profiles/cards';
+import { presentCard, type CardColumns } from '../profiles/cards';
 import type { Settings } from '../settings';
 
 /** SQL for the card of the profile whose id is in `idColumn`. */
 export function cardOf(idColumn: string): string {
-  return `(SELECT ${cardJson('profile')} FROM profiles profile WHERE profile.id = ${idColumn})`;
+  return `(SELECT card FROM profile_search WHERE profile_id = ${idColumn})`;
 }
 
 export function presentResults(

@@ -3,6 +3,7 @@ import { defineFeature } from '../feature';
 import { recountJob } from '../search/recount-words';
 import { findMarkers } from './finding/find-markers';
 import { countProfiles } from './finding/find-profiles';
+import { reindexProfiles } from './indexing/index-profile';
 import { sweepPoints } from './indexing/points';
 import { PROFILES } from './labels';
 import { presentResults } from './present';
@@ -14,7 +15,7 @@ import { listShelves } from './shelves';
 
 export const discover = defineFeature(discoverRoutes, {
   entities: [SavedPlaceRow],
-  jobs: [recountJob(PROFILES), sweepPoints],
+  jobs: [recountJob(PROFILES), sweepPoints, reindexProfiles],
   handlers: (context) => {
     const { db, pool, settings } = context;
     return {

@@ -25,7 +25,8 @@ export class Discover1799000000500 extends ForwardMigration {
       name_words tsvector NOT NULL,
       time_zone text,
       open_minutes int4multirange NOT NULL,
-      answers jsonb NOT NULL
+      answers jsonb NOT NULL,
+      card json NOT NULL
     ) WITH (toast_tuple_target = 8160);
     CREATE INDEX profile_search_words_idx ON profile_search USING gin (words) WITH (fastupdate = off);
     CREATE INDEX profile_search_name_idx ON profile_search (name_key) WHERE NOT hidden;
@@ -41,7 +42,8 @@ export class Discover1799000000500 extends ForwardMigration {
     CREATE FUNCTION index_standing() RETURNS trigger LANGUAGE plpgsql AS $$
     BEGIN
       UPDATE profile_search
-      SET hidden = NEW.hidden, rating_avg = NEW.rating_avg, rating_count = NEW.rating_count
+      SET hidden = NEW.hidden, rating_avg = NEW.rating_avg, rating_count = NEW.rating_count,
+        card = card::jsonb || jsonb_build_object('rating_avg', NEW.rating_avg, 'rating_count', NEW.rating_count)
       WHERE profile_id = NEW.id;
       RETURN NULL;
     END $$;
@@ -57,15 +59,17 @@ export class Discover1799000000500 extends ForwardMigration {
       sin(radians(lat))
     ]);
 
-    -- Each point that has profiles, once for each globe that they are on.
+    -- Each point that has profiles, once for each globe that they are on, with every label that
+    -- any of them has had. The index steps over points where no filter could be passed.
     CREATE TABLE search_points (
       lat double precision NOT NULL,
       lng double precision NOT NULL,
       globe integer NOT NULL,
       spot cube NOT NULL GENERATED ALWAYS AS (globe_point(globe, lat, lng)) STORED,
+      labels tsvector NOT NULL,
       PRIMARY KEY (globe, lat, lng)
     );
-    CREATE INDEX ON search_points USING gist (spot) INCLUDE (lat, lng);
+    CREATE INDEX ON search_points USING gist (spot, labels) INCLUDE (lat, lng);
 
     CREATE TABLE saved_places (
       user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -43,7 +43,13 @@ export function holdsTyped(typed: TypedWord, dictionary: Dictionary): Condition 
   const whole = holdsAnyForm(typed.word, dictionary);
   if (typed.mistyped) return anyOf([whole, holds(typed.mistyped, dictionary)]);
   if (!typed.unfinished) return whole;
-  return anyOf([whole, { tsquery: `${lexeme(typed.word)}:*`, rows: dictionary.completions }]);
+  const started = (form: string): boolean => form.startsWith(typed.word);
+  const shorterForms = wordForms(typed.word).filter((form) => !started(form));
+  const { tsquery, rows } = holds(typed.word, dictionary);
+  return anyOf([
+    { tsquery: `${tsquery}:*`, rows: rows + dictionary.completions },
+    ...shorterForms.map((form) => holds(form, dictionary)),
+  ]);
 }
 
 function holdsPhrase({ words, meaning }: Phrase<string[][]>, dictionary: Dictionary): Condition {

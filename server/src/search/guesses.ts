@@ -1,6 +1,6 @@
 import type { Dictionary } from './dictionary';
 import { MUSIC_WORDS } from './music-words';
-import { slipsByLength } from './slips';
+import { isWithinSlips } from './slips';
 import { isFiller, type TypedWord } from './typed-words';
 
 const TWO_SLIPS_FROM_LENGTH = 8;
@@ -13,24 +13,18 @@ type Uses = Dictionary['uses'];
 /** People drop a letter more often than they add one: "guitara" is guitarra before it is guitar. */
 const LONGEST_FIRST = MUSIC_WORDS.toSorted((a, b) => b.length - a.length);
 
-function isWithin(slips: number, typed: string, word: string): boolean {
-  if (Math.abs(typed.length - word.length) > slips) return false;
-  return (slipsByLength(typed, word).at(-1) ?? Infinity) <= slips;
-}
-
-/** Music words that start much as the typed one does, then members' words from the most used down. */
-function candidatesFor(typed: string, uses: Uses): string[] {
-  const [first, second] = typed;
-  const music = LONGEST_FIRST.filter(
-    ([a, b]) => a === first || a === second || b === first || b === second,
+/** Music words come first, then members' words from the most used down. */
+function likeliest(uses: Uses, fits: (word: string) => boolean): string | undefined {
+  const usesOf = (word: string): number => uses.get(word) ?? 0;
+  return (
+    LONGEST_FIRST.find(fits) ??
+    [...uses.keys()].filter(fits).sort((a, b) => usesOf(b) - usesOf(a))[0]
   );
-  const byUse = [...uses].sort(([, a], [, b]) => b - a).map(([word]) => word);
-  return [...music, ...byUse];
 }
 
 /** One slip away. */
 export function nearWord({ word: typed }: TypedWord, uses: Uses): string | undefined {
-  return candidatesFor(typed, uses).find((word) => isWithin(1, typed, word));
+  return likeliest(uses, (word) => isWithinSlips(1, typed, word));
 }
 
 /** Two slips away from a long word, or one from the start of a word that is still being typed. */
@@ -39,10 +33,11 @@ export function distantWord(
   uses: Uses,
 ): string | undefined {
   const mayBeStart = unfinished && typed.length >= UNFINISHED_SLIP_FROM_LENGTH;
-  return candidatesFor(typed, uses).find(
+  return likeliest(
+    uses,
     (word) =>
-      (typed.length >= TWO_SLIPS_FROM_LENGTH && isWithin(2, typed, word)) ||
-      (mayBeStart && Math.min(...slipsByLength(typed, word)) <= 1),
+      (typed.length >= TWO_SLIPS_FROM_LENGTH && isWithinSlips(2, typed, word)) ||
+      (mayBeStart && isWithinSlips(1, typed, word, 'start')),
   );
 }
 

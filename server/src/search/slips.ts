@@ -1,26 +1,26 @@
-/**
- * How many slips of the finger (a letter added, dropped, changed, or swapped with the next) turn
- * each beginning of `word` into `typed`. The last entry is for the whole word.
- */
-export function slipsByLength(typed: string, word: string): number[] {
-  const at = (row: number[], length: number): number => row[length] ?? Infinity;
-  let twoBack: number[] = [];
-  let previous = Array.from({ length: word.length + 1 }, (_, length) => length);
+/** How many letters of the typed word and of the meant one each kind of slip takes up. */
+// prettier-ignore
+const SLIPS = [[1, 0], [0, 1], [1, 1]] as const;
+const WITH_SWAP = [...SLIPS, [2, 2]] as const;
 
-  for (let i = 0; i < typed.length; i += 1) {
-    const row = [i + 1];
-    for (let j = 0; j < word.length; j += 1) {
-      const swapped = i > 0 && j > 0 && typed[i] === word[j - 1] && typed[i - 1] === word[j];
-      row.push(
-        Math.min(
-          at(previous, j) + (typed[i] === word[j] ? 0 : 1),
-          at(previous, j + 1) + 1,
-          at(row, j) + 1,
-          swapped ? at(twoBack, j - 1) + 1 : Infinity,
-        ),
-      );
-    }
-    [twoBack, previous] = [previous, row];
-  }
-  return previous;
+/**
+ * Whether so many slips of the finger (a letter added, dropped, changed, or swapped with the next)
+ * can turn `word`, or else just its `start`, into `typed`.
+ */
+export function isWithinSlips(
+  slips: number,
+  typed: string,
+  word: string,
+  part: 'whole' | 'start' = 'whole',
+): boolean {
+  if (part === 'whole' && Math.abs(typed.length - word.length) > slips) return false;
+  let at = 0;
+  while (at < typed.length && typed[at] === word[at]) at += 1;
+  if (at === typed.length) return true;
+  if (slips === 0) return false;
+
+  const swapped = typed[at] === word[at + 1] && typed[at + 1] === word[at];
+  return (swapped ? WITH_SWAP : SLIPS).some(([ofTyped, ofWord]) =>
+    isWithinSlips(slips - 1, typed.slice(at + ofTyped), word.slice(at + ofWord), part),
+  );
 }

@@ -9,7 +9,7 @@ import { cardOf } from '../present';
 import type { Reading } from '../reading/read-search';
 import { numbersOf } from '../scopes';
 import { CHORD, IN_SCOPE } from './fragments';
-import type { Values } from './run-plan';
+import type { Values } from './statements';
 
 const OFFERED = 3;
 const SHORTEST_PART = 3;

@@ -2,13 +2,13 @@ import { COUNT_LIMIT, id, type Page, type PageQuery } from '@tarima/contract';
 import type { Pool, QueryResultRow } from 'pg';
 import { z } from 'zod';
 import { readCursor, toPage } from '../../database/paging';
-import { statement } from '../../database/statement';
 import type { CardColumns } from '../../profiles/cards';
 import type { Criteria } from '../criteria';
 import { cardOf } from '../present';
-import { CANDIDATES, IN_SCOPE, MATCHES, walk } from './fragments';
+import { matches } from './fragments';
 import { orderOf, ORDERS, SORT_KEY, type OrderName } from './orders';
-import { runPlan, type Statements } from './run-plan';
+import { runPlan } from './run-plan';
+import { defineStatements, type Statements } from './statements';
 
 const sortKeySchema = z.tuple([
   z.number(),
@@ -27,20 +27,16 @@ type Hit = Record<(typeof SORT_KEY)[number], unknown> & { readonly card: CardCol
 function statementsFor<Row extends QueryResultRow>(
   select: string,
 ): Record<OrderName, Statements<Row>> {
-  function inOrder(name: OrderName): Statements<Row> {
-    const { key, steps } = ORDERS[name];
-    const gather = (candidates: string): string => `
-      SELECT *, false AS spent FROM (SELECT ${key} FROM ${candidates} WHERE (${IN_SCOPE}) IS TRUE AND ${MATCHES} OFFSET 0) found
-      WHERE (${SORT_KEY.join()}) > (${SORT_KEY.map((column) => `$after_${column}`).join()})
-      ORDER BY ${SORT_KEY.join()} LIMIT $limit`;
-    const from = (hits: string): Statements<Row>['walk'] =>
-      statement(`SELECT ${select} FROM (${hits}) hit`);
-    return {
-      walk: from(walk(steps)),
-      words: from(gather(CANDIDATES.words)),
-      area: from(gather(CANDIDATES.area)),
-    };
-  }
+  const inOrder = (name: OrderName): Statements<Row> =>
+    defineStatements({
+      select,
+      steps: ORDERS[name].steps,
+      gather: (shape, candidates) => `
+        SELECT *, false AS spent
+        FROM (SELECT ${ORDERS[name].key} FROM ${candidates} WHERE ${matches(shape)} OFFSET 0) found
+        WHERE (${SORT_KEY.join()}) > (${SORT_KEY.map((column) => `$after_${column}`).join()})
+        ORDER BY ${SORT_KEY.join()} LIMIT $limit`,
+    });
   return {
     distance: inOrder('distance'),
     city: inOrder('city'),

@@ -1,6 +1,6 @@
 import type { ResultsPage } from '@tarima/contract';
 import type { Criteria } from '../criteria';
-import { CHORD, IN_SCOPE, MATCHES, pointsOutwards } from './fragments';
+import { CHORD, IN_SCOPE, matches, pointsOutwards, type Shape } from './fragments';
 
 export type OrderName = ResultsPage['order'];
 
@@ -16,7 +16,7 @@ interface Order {
   /** The sort key of a row. */
   readonly key: string;
   /** Rows in order from the cursor on, each with its sort key and whether it `matches`. */
-  readonly steps: string;
+  readonly steps: (shape: Shape) => string;
 }
 
 /** Beyond the longest chord, which is 2. */
@@ -28,17 +28,18 @@ function sortKey({ tier = '0', lat = '0', lng = '0', city_order = `''` }): strin
 }
 
 /** The best rated first among rows that are otherwise equal. The cursor may be among them. */
-function byStanding(key: string, rows: string, hasCursor: string): string {
+function byStanding(shape: Shape, key: string, rows: string, hasCursor: string): string {
   return `(
-    SELECT ${key}, ${MATCHES} AS matches FROM profile_search s
+    SELECT ${key}, ${matches(shape)} AS matches FROM profile_search s
     WHERE ${rows} AND ${IN_SCOPE} AND (s.standing, s.profile_id) >
       (CASE WHEN ${hasCursor} THEN $after_standing::float8 ELSE '-Infinity' END, $after_profile_id)
     ORDER BY s.standing, s.profile_id LIMIT $budget
   )`;
 }
 
-function tierByStanding(tier: number, rows: string): string {
+function tierByStanding(shape: Shape, tier: number, rows: string): string {
   return byStanding(
+    shape,
     sortKey({ tier: `${tier}` }),
     `$after_tier::float8 <= ${tier} AND ${rows}`,
     `$after_tier = ${tier}`,
@@ -54,25 +55,26 @@ export const ORDERS: Readonly<Record<OrderName, Order>> = {
       lat: 'coalesce(s.lat, 0)',
       lng: 'coalesce(s.lng, 0)',
     }),
-    steps: `
-      SELECT here.* FROM (${pointsOutwards(`(chord, lat, lng) >= ${CURSOR_POINT}`)}) p,
+    steps: (shape) => `
+      SELECT here.* FROM (${pointsOutwards(shape, `(chord, lat, lng) >= ${CURSOR_POINT}`)}) p,
       LATERAL ${byStanding(
+        shape,
         sortKey({ tier: 'p.chord', lat: 'p.lat', lng: 'p.lng' }),
         's.lat = p.lat AND s.lng = p.lng',
         `(p.chord, p.lat, p.lng) = ${CURSOR_POINT}`,
       )} here
-      UNION ALL ${tierByStanding(UNMAPPED_TIER, 's.lat IS NULL AND $south IS NULL AND $circle_reach IS NULL')}`,
+      UNION ALL ${tierByStanding(shape, UNMAPPED_TIER, 's.lat IS NULL AND $anywhere')}`,
   },
   city: {
     key: sortKey({ tier: '(s.city_key <> $city_key)::integer' }),
-    steps: `
-      ${tierByStanding(0, 's.city_key = $city_key')}
-      UNION ALL ${tierByStanding(1, 's.city_key <> $city_key AND NOT $city_only')}`,
+    steps: (shape) => `
+      ${tierByStanding(shape, 0, 's.city_key = $city_key')}
+      UNION ALL ${tierByStanding(shape, 1, 's.city_key <> $city_key AND NOT $city_only')}`,
   },
   alphabetical: {
     key: sortKey({ city_order: 's.city_order' }),
-    steps: `
-      SELECT ${sortKey({ city_order: 's.city_order' })}, ${MATCHES} AS matches FROM profile_search s
+    steps: (shape) => `
+      SELECT ${sortKey({ city_order: 's.city_order' })}, ${matches(shape)} AS matches FROM profile_search s
       WHERE ${IN_SCOPE}
         AND (s.city_order, s.standing, s.profile_id) > ($after_city_order, $after_standing, $after_profile_id)
       ORDER BY s.city_order, s.standing, s.profile_id LIMIT $budget`,

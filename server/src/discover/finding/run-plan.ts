@@ -1,30 +1,20 @@
 import type { Position } from '@tarima/contract';
 import type { Pool } from 'pg';
-import type { Statement } from '../../database/statement';
 import type { Criteria } from '../criteria';
 import { answersPath } from '../reading/field-tests';
 import { numbersOf } from '../scopes';
 import { areaOf, toChord } from './area';
-import { planFor, type Plan } from './plan';
+import { planFor } from './plan';
+import type { Statements, Values } from './statements';
 
 /** Keeps points on the very edge of an area inside it, whatever the rounding. */
 const MARGIN = 1e-9;
-
-/** What the `$names` in the fragments stand for. */
-export type Values = Readonly<Record<string, unknown>>;
-
-/** One question, asked in each of the ways that a plan may choose. */
-export type Statements<Row> = Record<
-  'walk' | Plan['gatherBy'],
-  Statement<Values, Row & { spent?: boolean }>
->;
 
 function valuesOf(criteria: Criteria, from: Position | null): Values {
   const { circle, bounds, open } = criteria;
   const [west, south, east, north] = bounds ?? [];
   const area = areaOf(criteria);
   return {
-    ...numbersOf(criteria.scope),
     from_lat: from?.lat,
     from_lng: from?.lng,
     area_lat: area.centre.lat,
@@ -37,11 +27,17 @@ function valuesOf(criteria: Criteria, from: Position | null): Values {
     south,
     east,
     north,
+    anywhere: !circle && !bounds,
     min_rating: criteria.minRating,
     open_now: open === 'now',
     open_minute: open === 'now' ? null : open,
     answers: answersPath(criteria.fields, criteria.currency),
   };
+}
+
+function isMeasured({ circle, bounds, minRating, open, fields }: Criteria): boolean {
+  const comparesAnswers = fields.some(({ conditions }) => conditions.length > 0);
+  return comparesAnswers || (circle ?? bounds ?? minRating ?? open) !== undefined;
 }
 
 interface Question {
@@ -64,11 +60,18 @@ export async function runPlan<Row>(
     ? { ...question.criteria, scope: 'places' }
     : question.criteria;
 
-  const plan = planFor(criteria, limit);
-  const values = { ...valuesOf(criteria, from), ...question.values, ...plan, limit };
+  const plan = planFor(criteria, limit, from !== null);
+  const values = Object.assign(
+    valuesOf(criteria, from),
+    numbersOf(criteria.scope),
+    question.values,
+    plan,
+    { limit },
+  );
+  const shape = { measured: isMeasured(criteria), labelled: plan.labels !== null };
   if (plan.budget > 0) {
-    const rows = await statements.walk(pool, values);
+    const rows = await statements('walk', shape)(pool, values);
     if (!rows.at(-1)?.spent) return rows;
   }
-  return statements[plan.gatherBy](pool, values);
+  return statements(plan.gatherBy, shape)(pool, values);
 }

@@ -4,17 +4,26 @@ import { transaction } from '../../database/transaction';
 import { defineJob } from '../../jobs/job';
 import type { ProfileRow } from '../../profiles/profile.entity';
 import { globesOf } from '../scopes';
+import { profileLabels } from './profile-labels';
 
 const DESERTED = 'NOT EXISTS (SELECT FROM profile_search s WHERE s.lat = p.lat AND s.lng = p.lng)';
 
+const ADD_POINT = `
+  INSERT INTO search_points (lat, lng, globe, labels)
+  SELECT $1, $2, unnest($3::integer[]), array_to_tsvector($4::text[])
+  ON CONFLICT DO NOTHING`;
+
+// A crowded point soon has every label, so its writers do not queue for it.
+const ADD_LABELS = `
+  UPDATE search_points SET labels = labels || array_to_tsvector($4::text[])
+  WHERE lat = $1 AND lng = $2 AND globe = ANY ($3) AND NOT tsvector_to_array(labels) @> $4`;
+
 /** Thousands of profiles share a town's centre, so the nearest are found point by point. */
-export async function listPoint(tx: EntityManager, { type, lat, lng }: ProfileRow): Promise<void> {
-  if (lat === null) return;
-  await tx.query(
-    `INSERT INTO search_points (lat, lng, globe) SELECT $1, $2, unnest($3::integer[])
-     ON CONFLICT DO NOTHING`,
-    [lat, lng, globesOf(type)],
-  );
+export async function listPoint(tx: EntityManager, profile: ProfileRow): Promise<void> {
+  if (profile.lat === null) return;
+  const values = [profile.lat, profile.lng, globesOf(profile.type), profileLabels(profile)];
+  await tx.query(ADD_POINT, values);
+  await tx.query(ADD_LABELS, values);
 }
 
 /** Forgets the points that every profile has left. */

@@ -1,5 +1,12 @@
-import { FIELD_FILTERS, toCents, type FilterField, type Search } from '@tarima/contract';
-import { answerLabel } from '../labels';
+import {
+  FIELD_FILTERS,
+  MAX_PRICE,
+  toCents,
+  type FieldParamValue,
+  type FilterField,
+  type Search,
+} from '@tarima/contract';
+import { answerLabel, bandOf } from '../labels';
 
 /** One field filter that a search sets. */
 export interface FieldTest {
@@ -23,14 +30,20 @@ function optionsTest(field: FilterField, options: string[]): FieldTest {
 }
 
 function boundsTest(field: FilterField, search: Search): FieldTest | null {
-  const bounds = { '>=': search[`${field.key}_min`], '<=': search[`${field.key}_max`] };
-  const conditions = Object.entries(bounds)
-    .filter(([, bound]) => bound !== undefined)
-    .map(
-      ([sign, bound]) =>
-        `@.${field.key} ${sign} ${typeof bound === 'string' ? toCents(bound) : Number(bound)}`,
-    );
-  return conditions.length > 0 ? { field, labels: [], conditions } : null;
+  const [min, max] = [search[`${field.key}_min`], search[`${field.key}_max`]];
+  if (min === undefined && max === undefined) return null;
+
+  const toValue = (bound: FieldParamValue): number =>
+    field.kind === 'price' ? toCents(String(bound)) : Number(bound);
+  const least = toValue(min ?? 0);
+  const most = toValue(max ?? (field.kind === 'number' ? field.max : MAX_PRICE));
+  const first = bandOf(field, least);
+  const length = Math.max(bandOf(field, most) - first + 1, 1);
+  return {
+    field,
+    labels: [Array.from({ length }, (_, band) => answerLabel(field.key, first + band))],
+    conditions: [`@.${field.key} >= ${least}`, `@.${field.key} <= ${most}`],
+  };
 }
 
 function testOf(field: FilterField, search: Search): FieldTest | null {

@@ -13,10 +13,11 @@ import { Refusal } from '../../refusal';
 import { lookUp, NO_DICTIONARY } from '../../search/dictionary';
 import { tellingWords, typedWords } from '../../search/typed-words';
 import type { TownRow } from '../../towns/town.entity';
+import { wellKnownNames } from '../../towns/well-known-names';
 import type { Criteria } from '../criteria';
 import { PROFILES, scopeLabel } from '../labels';
 import { comparePrices, fieldTests } from './field-tests';
-import { possibleTownNames } from './mentioned-town';
+import { possibleTowns } from './mentioned-town';
 import { mentionedType } from './mentioned-type';
 import { readText, type TextReading } from './read-text';
 import { cityOf, loadSurroundings, NO_SURROUNDINGS, type Surroundings } from './surroundings';
@@ -49,7 +50,8 @@ export async function readSearch(pool: Pool, caller: Caller, search: Search): Pr
   const fields = fieldTests(search);
   const widestScope = search.type ?? (search.places_only ? 'places' : 'all');
 
-  const townNames = possibleTownNames(typed).map(({ meaning }) => meaning);
+  const towns = typed.length > 0 ? possibleTowns(typed, await wellKnownNames(pool)) : [];
+  const townNames = towns.map(({ meaning }) => meaning);
   const needsCurrency = comparePrices(fields) && !search.currency;
   const needsTowns =
     !position || townNames.length > 0 || search.near || search.town_id || needsCurrency;
@@ -60,7 +62,7 @@ export async function readSearch(pool: Pool, caller: Caller, search: Search): Pr
     typed.length > 0 ? lookUp(pool, PROFILES, tellingWords(typed), labels) : NO_DICTIONARY,
   ]);
 
-  const text = await readText(pool, typed, { search, position, surroundings, dictionary });
+  const text = await readText(pool, typed, { search, position, towns, surroundings, dictionary });
   const near = text.town?.kind === 'near' ? text.town.meaning : surroundings.near;
   const town = text.town?.kind === 'town' ? text.town.meaning : surroundings.within;
   const origin = near ?? position;

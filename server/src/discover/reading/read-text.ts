@@ -5,7 +5,7 @@ import type { Dictionary } from '../../search/dictionary';
 import { showWords, tellingWords, type TypedWord } from '../../search/typed-words';
 import { presentTown } from '../../towns/present';
 import { PROFILES } from '../labels';
-import { mentionedTown, type TownMention } from './mentioned-town';
+import { mentionedTown, type PossibleTown, type TownMention } from './mentioned-town';
 import { mentionedType } from './mentioned-type';
 import { textWithout, wordsWithout, type Mention } from './spans';
 import type { Surroundings } from './surroundings';
@@ -24,6 +24,7 @@ export interface TextReading {
 interface Setting {
   readonly search: Search;
   readonly position: Position | null;
+  readonly towns: readonly PossibleTown[];
   readonly surroundings: Surroundings;
   readonly dictionary: Dictionary;
 }
@@ -35,10 +36,7 @@ export async function readText(
   setting: Setting,
 ): Promise<TextReading> {
   const { search, position, surroundings } = setting;
-  const town = mentionedTown(typed, surroundings.namesakes, {
-    country: surroundings.country,
-    position,
-  });
+  const town = mentionedTown(setting.towns, surroundings, position);
   const uncertain = tellingWords(wordsWithout(typed, town?.words ?? []));
   const { meant, dictionary } = await correctWords(pool, PROFILES, uncertain, setting.dictionary);
 
