@@ -1,6 +1,38 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { Session, SocialOutcome, SocialProvider } from '@tarima/contract';
 import { useServices } from '@/contexts/services';
-import { endSession } from '@/store/session';
+import { beginSession, endSession } from '@/store/session';
+import { useLanguage } from './use-language';
+
+/** Gives what the server needs next, or null if the member turned back or is now signed in. */
+export function useSocialSignIn(): UseMutationResult<
+  Exclude<SocialOutcome, { outcome: 'signed_in' }> | null,
+  Error,
+  SocialProvider
+> {
+  const { api, auth } = useServices();
+  const language = useLanguage();
+  return useMutation({
+    async mutationFn(provider) {
+      const handover = await auth.visitProvider(provider);
+      const answer =
+        handover && (await api.finishSocialSignIn({ body: { ...handover, language } }));
+      if (answer?.outcome !== 'signed_in') return answer;
+      beginSession(answer);
+      return null;
+    },
+    meta: { quiet: true },
+  });
+}
+
+export function useSignUpWithoutEmail(ticket: string): UseMutationResult<Session, Error, void> {
+  const { api } = useServices();
+  const language = useLanguage();
+  return useMutation({
+    mutationFn: () => api.signUpWithoutEmail({ body: { ticket, language } }),
+    onSuccess: beginSession,
+  });
+}
 
 /** The device forgets its token even when the server cannot be told. */
 export function useSignOut(): UseMutationResult<void, Error, void> {
@@ -10,4 +42,9 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
     onSettled: endSession,
     meta: { quiet: true },
   });
+}
+
+export function useSignOutEverywhere(): UseMutationResult<void, Error, void> {
+  const { api } = useServices();
+  return useMutation({ mutationFn: () => api.signOutEverywhere(), onSuccess: endSession });
 }

@@ -40,6 +40,13 @@ export function useCheckedForm<Values extends FieldValues, Clean>(
   return useForm({ resolver: resolverOf(schema), defaultValues });
 }
 
+/** A field that is on screen has its key among the values, even while it holds nothing. */
+function hasField(values: FieldValues, path: string): boolean {
+  const cut = path.lastIndexOf('.');
+  const holder: unknown = cut < 0 ? values : get(values, path.slice(0, cut));
+  return holder instanceof Object && path.slice(cut + 1) in holder;
+}
+
 /**
  * The action of a form's main button. What the server says of a field appears at that field, and
  * any other failure in `FormFailure`. Either way the form keeps what was typed.
@@ -50,7 +57,7 @@ export function submitWith<Values extends FieldValues, Clean>(
 ): () => void {
   function showFailure(error: unknown): void {
     const problems = Object.entries(error instanceof ApiError ? error.fields : {}).filter(
-      ([path]) => get(form.getValues(), path) !== undefined,
+      ([path]) => hasField(form.getValues(), path),
     );
     problems.forEach(([path, problem], index) => {
       const fault = { type: problem.code, message: problemText(problem) };

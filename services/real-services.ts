@@ -12,7 +12,7 @@ export function createServices(serverUrl: string): Services {
   const api = createApi(http);
   return {
     api,
-    auth: createAuth(api),
+    auth: createAuth(api, serverUrl),
     crashes: createCrashReporter(),
     location: deviceLocation,
     media: createMedia(http),

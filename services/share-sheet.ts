@@ -1,3 +1,5 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import type { Sharing } from './sharing';
 
@@ -10,6 +12,12 @@ export function createSharing(serverUrl: string): Sharing {
         subject: title,
       });
       return 'offered';
+    },
+    async shareText({ name, mimeType, text }) {
+      const file = new File(Paths.cache, name);
+      file.create({ overwrite: true });
+      file.write(text);
+      await shareAsync(file.uri, { mimeType });
     },
   };
 }

@@ -4,6 +4,12 @@ function ignoreDismissal(error: unknown): void {
   if (!(error instanceof DOMException && error.name === 'AbortError')) throw error;
 }
 
+function download(content: Blob, name: string): void {
+  const href = URL.createObjectURL(content);
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  URL.revokeObjectURL(href);
+}
+
 export function createSharing(serverUrl: string): Sharing {
   return {
     async share({ title, path }) {
@@ -15,5 +21,7 @@ export function createSharing(serverUrl: string): Sharing {
       await navigator.clipboard.writeText(url);
       return 'copied';
     },
+    shareText: async ({ name, mimeType, text }) =>
+      download(new Blob([text], { type: mimeType }), name),
   };
 }

@@ -4,7 +4,15 @@ export interface Shareable {
   readonly path: `/${'post' | 'profile'}/${string}`;
 }
 
+interface TextFile {
+  readonly name: string;
+  readonly mimeType: string;
+  readonly text: string;
+}
+
 export interface Sharing {
   /** Offers the page's link in the system's sheet or, where there is none, copies it. */
   share(page: Shareable): Promise<'offered' | 'copied'>;
+  /** Offers a file in the system's sheet or, in a browser, downloads it. */
+  shareText(file: TextFile): Promise<void>;
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
+import { useReportAction } from '@/components/report/use-report-action';
 import { Dialog, MenuSheet, type MenuAction } from '@/components/ui';
 import { useDeleteProfile } from '@/hooks/profiles';
 import { useOverlay, type Overlay } from '@/hooks/use-overlay';
@@ -18,7 +19,8 @@ export function ProfileMenu(props: ProfileMenuProps): ReactNode {
 }
 
 function VisitorsMenu({ profile, overlay, share }: ProfileMenuProps): ReactNode {
-  return <MenuSheet overlay={overlay} title={profile.display_name} actions={[share]} />;
+  const report = useReportAction('profile', profile.id);
+  return <MenuSheet overlay={overlay} title={profile.display_name} actions={[share, report]} />;
 }
 
 function OwnersMenu({ profile, overlay, share }: ProfileMenuProps): ReactNode {
@@ -39,12 +41,18 @@ function OwnersMenu({ profile, overlay, share }: ProfileMenuProps): ReactNode {
     destructive: true,
     onPress: confirmation.open,
   };
+  const deleteAccount: MenuAction = {
+    icon: 'no-accounts',
+    label: t('account.deletion.title'),
+    destructive: true,
+    onPress: () => router.push('/delete-account'),
+  };
   return (
     <>
       <MenuSheet
         overlay={overlay}
         title={name}
-        actions={[edit, share, addType, remaining !== undefined && remove]}
+        actions={[edit, share, addType, remaining !== undefined && remove, deleteAccount]}
       />
       <Dialog
         overlay={confirmation}

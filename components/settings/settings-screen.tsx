@@ -1,76 +1,39 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GroupedRows, Screen, ScreenScroll, TopBar, type RowGroup } from '@/components/ui';
-import { LANGUAGE_NAMES } from '@/constants/languages';
-import { useSignOut } from '@/hooks/sign-in';
-import { useOverlay } from '@/hooks/use-overlay';
-import { usePreferences } from '@/store/preferences';
-import { LanguageSheet } from './language-sheet';
-import { ThemeSheet } from './theme-sheet';
+import { Notice, Screen, ScreenScroll, TopBar } from '@/components/ui';
+import { HELP_LINKS } from '@/constants/settings-links';
+import { useMe } from '@/contexts/member';
+import { addressToConfirm } from '@/utils/account';
+import { LeavingSettings } from './leaving-settings';
+import { LinkSettings } from './link-settings';
+import { LookSettings } from './look-settings';
+import { SignInSettings } from './sign-in-settings';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const preferences = usePreferences();
-  const signOut = useSignOut();
-  const themeSheet = useOverlay();
-  const languageSheet = useOverlay();
-
-  const groups: RowGroup[] = [
-    {
-      title: t('settings.appearance'),
-      rows: [
-        {
-          icon: 'palette',
-          title: t('settings.theme'),
-          detail: t(`settings.themes.${preferences.theme}`),
-          onPress: themeSheet.open,
-        },
-        {
-          icon: 'translate',
-          title: t('settings.language'),
-          detail: LANGUAGE_NAMES[preferences.language],
-          onPress: languageSheet.open,
-        },
-        {
-          icon: 'vibration',
-          title: t('settings.haptics'),
-          detail: t('settings.hapticsDetail'),
-          value: preferences.haptics,
-          onChange: (haptics) => usePreferences.setState({ haptics }),
-        },
-      ],
-    },
-    {
-      title: t('settings.about'),
-      rows: [
-        { icon: 'gavel', title: t('settings.terms'), onPress: () => router.push('/legal/terms') },
-        {
-          icon: 'shield',
-          title: t('settings.privacy'),
-          onPress: () => router.push('/legal/privacy'),
-        },
-        {
-          icon: 'favorite',
-          title: t('settings.credits'),
-          onPress: () => router.push('/legal/credits'),
-        },
-      ],
-    },
-    {
-      title: t('settings.session'),
-      rows: [{ icon: 'logout', title: t('settings.signOut'), onPress: signOut.mutate }],
-    },
-  ];
+  const email = addressToConfirm(useMe().user);
 
   return (
     <Screen>
       <TopBar title={t('settings.title')} />
       <ScreenScroll>
-        <GroupedRows groups={groups} />
+        {email !== null && (
+          <Notice
+            look="tonal"
+            icon="mark-email-unread"
+            message={t('account.email.reminder', { email })}
+            action={{
+              label: t('account.email.confirm'),
+              onPress: () => router.push('/settings/email'),
+            }}
+          />
+        )}
+        <LookSettings />
+        <SignInSettings />
+        <LinkSettings group={HELP_LINKS} />
+        <LeavingSettings />
       </ScreenScroll>
-      <ThemeSheet overlay={themeSheet} />
-      <LanguageSheet overlay={languageSheet} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ReportSheet } from '@/components/report/report-sheet';
 import { SetupGate } from '@/components/setup/setup-gate';
 import { NotLoaded, Screen, ScreenScroll, Skeleton } from '@/components/ui';
 import { MemberContext } from '@/contexts/member';
@@ -34,6 +35,7 @@ export function MemberNavigator(): ReactNode {
         <SetupGate>
           <Stack screenOptions={{ headerShown: false }} />
         </SetupGate>
+        <ReportSheet />
       </BottomSheetModalProvider>
     </MemberContext>
   );

@@ -24,6 +24,10 @@ export function RootNavigator(): ReactNode {
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Protected guard={signedIn}>
               <Stack.Screen name="(member)" />
+              {/* Open to a suspended account too. */}
+              <Stack.Screen name="support/index" />
+              <Stack.Screen name="support/new" />
+              <Stack.Screen name="delete-account" />
             </Stack.Protected>
             <Stack.Protected guard={!signedIn}>
               <Stack.Screen name="(guest)" />

@@ -1,23 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LeavingSettings } from '@/components/settings/leaving-settings';
+import { LinkSettings } from '@/components/settings/link-settings';
 import { BlankSlate, Screen, ScreenScroll } from '@/components/ui';
 import { SupportAddress } from '@/components/welcome/support-address';
-import { useSignOut } from '@/hooks/sign-in';
+import { HELP_LINKS } from '@/constants/settings-links';
 
 export function SuspendedScreen(): ReactNode {
   const { t } = useTranslation();
-  const signOut = useSignOut();
   return (
     <Screen>
-      <ScreenScroll centered>
+      <ScreenScroll>
         <BlankSlate
           icon="pause"
           title={t('states.suspendedTitle')}
           hint={t('states.suspendedHint')}
-          action={{ label: t('settings.signOut'), onPress: signOut.mutate }}
         >
           <SupportAddress />
         </BlankSlate>
+        <LinkSettings group={HELP_LINKS} />
+        <LeavingSettings />
       </ScreenScroll>
     </Screen>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LanguageSheet } from '@/components/settings/language-sheet';
 import { Mark } from '@/components/shell/mark';
+import { ProviderButtons } from '@/components/social/provider-buttons';
 import { Button, Icon, Screen, ScreenScroll, Text, Touchable } from '@/components/ui';
 import { LANGUAGE_NAMES } from '@/constants/languages';
 import { radius, SMALL_PHONE_WIDTH, space, TOUCH_TARGET } from '@/constants/layout';
@@ -46,6 +47,7 @@ export function WelcomeScreen(): ReactNode {
             label={t('welcome.email')}
             onPress={() => router.push('/email')}
           />
+          <ProviderButtons />
           <View style={styles.smallPrint}>
             <Consent />
             <SupportAddress />

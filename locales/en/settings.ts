@@ -11,11 +11,11 @@ export const settings = {
   language: 'Language',
   haptics: 'Haptics',
   hapticsDetail: 'A soft tap when you press something',
-  about: 'About Tarima',
+  about: 'Help and small print',
   terms: 'Terms',
   privacy: 'Privacy notice',
   credits: 'Credits',
   updatedOn: 'Last changed on {{date}}',
-  session: 'This device',
+  session: 'Sessions',
   signOut: 'Sign out',
 } as const;

@@ -14,11 +14,11 @@ export const settings: Translated<typeof en.settings> = {
   language: 'Idioma',
   haptics: 'Vibración',
   hapticsDetail: 'Un toque suave al pulsar',
-  about: 'Sobre Tarima',
+  about: 'Ayuda y letra pequeña',
   terms: 'Condiciones',
   privacy: 'Aviso de privacidad',
   credits: 'Créditos',
   updatedOn: 'Último cambio: {{date}}',
-  session: 'Este dispositivo',
+  session: 'Sesiones',
   signOut: 'Cerrar sesión',
 };

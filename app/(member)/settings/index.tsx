@@ -1,1 +1,5 @@
-export { SettingsScreen as default } from '@/components/settings/settings-screen';
+import { onDemand } from '@/components/ui';
+
+export default onDemand(
+  async () => (await import('@/components/settings/settings-screen')).SettingsScreen,
+);

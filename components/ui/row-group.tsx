@@ -19,16 +19,16 @@ export type GroupedRow =
   | (Words & { value: boolean; onChange: (value: boolean) => void })
   | (Words & { onPress: () => void; destructive?: boolean; trailing?: ReactNode });
 
-export interface RowGroup {
+interface RowGroupProps {
   title: string;
   /** A `false` stands for a row that does not apply. */
   rows: readonly (GroupedRow | false)[];
 }
 
-/** Titled cards of rows, drawn from data: the shape of Settings and screens like it. */
-export function GroupedRows({ groups }: { groups: readonly RowGroup[] }): ReactNode {
-  return groups.map(({ title, rows }) => (
-    <View key={title} style={styles.group}>
+/** A titled card of rows, drawn from data: the shape of Settings and screens like it. */
+export function RowGroup({ title, rows }: RowGroupProps): ReactNode {
+  return (
+    <View style={styles.group}>
       <Text variant="label" role="heading" aria-level={2} style={styles.title}>
         {title}
       </Text>
@@ -36,7 +36,7 @@ export function GroupedRows({ groups }: { groups: readonly RowGroup[] }): ReactN
         {rows.map((row) => row && <OneRow key={row.title} {...row} />)}
       </Card>
     </View>
-  ));
+  );
 }
 
 function OneRow({ icon, ...row }: GroupedRow): ReactNode {

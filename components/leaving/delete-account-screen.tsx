@@ -1,0 +1,98 @@
+import { routes } from '@tarima/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { toast } from 'sonner-native';
+import { FormBody } from '@/components/form/form-body';
+import { FormIntro } from '@/components/form/form-intro';
+import { PasswordField } from '@/components/form/password-field';
+import { SubmitButton } from '@/components/form/submit-button';
+import { Button, Card, Dialog, IconDisc, Row, Screen, TopBar } from '@/components/ui';
+import { useAccount } from '@/hooks/account';
+import { useDeleteAccount, useDownloadData } from '@/hooks/leaving';
+import { submitWith, useCheckedForm } from '@/hooks/use-checked-form';
+import { useOverlay } from '@/hooks/use-overlay';
+
+const CONSEQUENCES = [
+  ['content', 'photo-library'],
+  ['reactions', 'favorite-border'],
+  ['messages', 'chat-bubble-outline'],
+] as const;
+
+export function DeleteAccountScreen(): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount().data;
+  const download = useDownloadData();
+  const deleteAccount = useDeleteAccount();
+  const lastQuestion = useOverlay();
+  const form = useCheckedForm(routes.deleteAccount.body, {});
+  const { control } = form;
+  // A suspended account cannot be read, so it is asked for a password whether it has one or not.
+  const mayHavePassword =
+    typeof account !== 'object' || account.user.auth_providers.includes('email');
+
+  const submit = submitWith(form, async (proof) => {
+    await deleteAccount(proof);
+    toast.success(t('account.deletion.done'));
+  });
+
+  return (
+    <Screen>
+      <TopBar />
+      <FormBody
+        footer={
+          <SubmitButton
+            control={control}
+            look="danger"
+            label={t('account.deletion.submit')}
+            onPress={lastQuestion.open}
+          />
+        }
+      >
+        <FormIntro title={t('account.deletion.title')} lead={t('account.deletion.lead')} />
+        <Card style={styles.consequences}>
+          {CONSEQUENCES.map(([what, icon]) => (
+            <Row
+              key={what}
+              leading={<IconDisc icon={icon} look="neutral" />}
+              title={t(`account.deletion.${what}`)}
+            />
+          ))}
+        </Card>
+        <Button
+          look="outlined"
+          icon="download"
+          label={t('account.data.download')}
+          busy={download.isPending}
+          onPress={download.mutate}
+        />
+        {mayHavePassword && (
+          <PasswordField
+            control={control}
+            name="password"
+            label={t('signIn.password')}
+            autoComplete="current-password"
+            onSubmitEditing={lastQuestion.open}
+          />
+        )}
+      </FormBody>
+      <Dialog
+        overlay={lastQuestion}
+        title={t('account.deletion.sure')}
+        message={t('account.deletion.lead')}
+        confirm={{
+          label: t('common.delete'),
+          onPress() {
+            lastQuestion.close();
+            submit();
+          },
+        }}
+        destructive
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  consequences: { gap: 0, paddingHorizontal: 0 },
+});

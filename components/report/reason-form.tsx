@@ -1,0 +1,70 @@
+import {
+  PRESET_REASONS,
+  problem,
+  text,
+  VERDICT_REASON_LIMIT,
+  type PresetReason,
+} from '@tarima/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import { Bind } from '@/components/form/bind';
+import { ChoiceChips } from '@/components/form/choice-chips';
+import { SubmitButton } from '@/components/form/submit-button';
+import { TextField } from '@/components/form/text-field';
+import { space } from '@/constants/layout';
+import { submitWith, useCheckedForm } from '@/hooks/use-checked-form';
+
+const reasonSchema = z
+  .object({
+    preset: z.enum(PRESET_REASONS).nullable(),
+    words: text({ max: VERDICT_REASON_LIMIT.max }),
+  })
+  .refine(({ preset, words }) => preset ?? words, { ...problem('required'), path: ['preset'] });
+
+/** "Details are missing" suits only a post under review. */
+const CONDUCT_REASONS = PRESET_REASONS.filter((reason) => reason !== 'incomplete');
+
+export interface ReasonFormProps {
+  presets?: readonly PresetReason[];
+  hint?: string;
+  submitLabel: string;
+  onSubmit: (reason: string) => Promise<unknown>;
+}
+
+/** Asks why, inside a sheet: one of the presets, or one's own words. */
+export function ReasonForm({
+  presets = CONDUCT_REASONS,
+  hint,
+  submitLabel,
+  onSubmit,
+}: ReasonFormProps): ReactNode {
+  const { t } = useTranslation();
+  const form = useCheckedForm(reasonSchema, { preset: null, words: '' });
+  const { control } = form;
+  const submit = submitWith(form, ({ preset, words }) => onSubmit(preset ?? words));
+  const choices = presets.map((value) => ({ value, label: t(`report.reasons.${value}`) }));
+
+  return (
+    <View style={styles.form}>
+      <Bind control={control} name="preset">
+        {(field) => <ChoiceChips {...field} label={t('report.reason')} choices={choices} />}
+      </Bind>
+      <TextField
+        control={control}
+        name="words"
+        label={t('report.ownWords')}
+        hint={hint}
+        limit={VERDICT_REASON_LIMIT.max}
+        onChange={() => form.setValue('preset', null)}
+        onSubmitEditing={submit}
+      />
+      <SubmitButton control={control} look="danger" label={submitLabel} onPress={submit} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: space.md, paddingHorizontal: space.md },
+});

@@ -1,0 +1,29 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import { Sheet } from '@/components/ui';
+import { useServices } from '@/contexts/services';
+import { closeReport, useReporting } from '@/store/reporting';
+import { ReasonForm } from './reason-form';
+
+export function ReportSheet(): ReactNode {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const { isOpen, target } = useReporting();
+  useEffect(() => closeReport, []);
+  if (!target) return null;
+
+  return (
+    <Sheet overlay={{ isOpen, close: closeReport }} title={t(`report.title.${target.target_type}`)}>
+      <ReasonForm
+        hint={t(target.target_type === 'message' ? 'report.messagePrivacy' : 'report.privacy')}
+        submitLabel={t('report.send')}
+        onSubmit={async (reason) => {
+          await api.createReport({ body: { ...target, reason } });
+          closeReport();
+          toast.success(t('report.sent'));
+        }}
+      />
+    </Sheet>
+  );
+}

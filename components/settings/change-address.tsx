@@ -1,0 +1,43 @@
+import { routes } from '@tarima/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmailField } from '@/components/form/email-field';
+import { FormBody } from '@/components/form/form-body';
+import { FormIntro } from '@/components/form/form-intro';
+import { PasswordField } from '@/components/form/password-field';
+import { SubmitButton } from '@/components/form/submit-button';
+import { useMe } from '@/contexts/member';
+import { useServices } from '@/contexts/services';
+import { useShowUser } from '@/hooks/account';
+import { submitWith, useCheckedForm } from '@/hooks/use-checked-form';
+
+export function ChangeAddress({ onMailed }: { onMailed: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const hasPassword = useMe().user.auth_providers.includes('email');
+  const showUser = useShowUser();
+  const form = useCheckedForm(routes.changeEmail.body, { email: '' });
+  const { control } = form;
+  const submit = submitWith(form, async (body) => {
+    showUser(await api.changeEmail({ body }));
+    onMailed();
+  });
+
+  return (
+    <FormBody
+      footer={<SubmitButton control={control} label={t('signIn.reset.send')} onPress={submit} />}
+    >
+      <FormIntro title={t('account.email.changeTitle')} lead={t('account.email.changeLead')} />
+      <EmailField control={control} name="email" label={t('account.email.new')} />
+      {hasPassword && (
+        <PasswordField
+          control={control}
+          name="password"
+          label={t('signIn.password')}
+          autoComplete="current-password"
+          onSubmitEditing={submit}
+        />
+      )}
+    </FormBody>
+  );
+}

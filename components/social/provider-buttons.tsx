@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Notice, Text } from '@/components/ui';
+import { PROVIDERS } from '@/constants/providers';
+import { useAbout } from '@/hooks/account';
+import { useSocialSignIn } from '@/hooks/sign-in';
+import { failureText } from '@/services/failure-text';
+import { MatchingEmailDialog } from './matching-email-dialog';
+import { NoEmailDialog } from './no-email-dialog';
+
+/** A button for each provider that the server offers, and the questions that may follow. */
+export function ProviderButtons(): ReactNode {
+  const { t } = useTranslation();
+  const offered = useAbout().data?.social_providers ?? [];
+  const signIn = useSocialSignIn();
+  const question = signIn.isSuccess && {
+    provider: PROVIDERS[signIn.variables].name,
+    onClose: signIn.reset,
+  };
+
+  return (
+    <>
+      {signIn.error && (
+        <Notice look="danger" icon="error-outline" message={failureText(signIn.error)} />
+      )}
+      {offered.map((provider) => (
+        <Button
+          key={provider}
+          look="neutral"
+          icon={PROVIDERS[provider].icon}
+          label={t('social.continueWith', { provider: PROVIDERS[provider].name })}
+          busy={signIn.isPending && signIn.variables === provider}
+          disabled={signIn.isPending && signIn.variables !== provider}
+          onPress={() => signIn.mutate(provider)}
+        />
+      ))}
+      {offered.includes('instagram') && (
+        <Text variant="caption" weight="regular" tone="muted" centered>
+          {t('social.instagramNote')}
+        </Text>
+      )}
+      {question && signIn.data?.outcome === 'email_missing' && (
+        <NoEmailDialog ticket={signIn.data.ticket} {...question} />
+      )}
+      {question && signIn.data?.outcome === 'email_matches' && (
+        <MatchingEmailDialog match={signIn.data} {...question} />
+      )}
+    </>
+  );
+}

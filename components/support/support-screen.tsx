@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BlankSlate, Fab, FAB_CLEARANCE, PagedList, Screen, TopBar } from '@/components/ui';
+import { useOwnTickets } from '@/hooks/support';
+import { itemsOf } from '@/utils/pages';
+import { TicketCard } from './ticket-card';
+
+export function SupportScreen(): ReactNode {
+  const { t } = useTranslation();
+  const tickets = useOwnTickets();
+  const write = {
+    icon: 'edit',
+    label: t('support.write'),
+    onPress: () => router.push('/support/new'),
+  } as const;
+
+  return (
+    <Screen>
+      <TopBar title={t('support.title')} />
+      <PagedList
+        query={tickets}
+        renderItem={(ticket) => <TicketCard ticket={ticket} />}
+        empty={
+          <BlankSlate
+            icon="support-agent"
+            title={t('support.empty')}
+            hint={t('support.emptyHint')}
+            action={write}
+          />
+        }
+        clearance={FAB_CLEARANCE}
+      />
+      {itemsOf(tickets.data).length > 0 && <Fab {...write} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+export const report = {
+  action: 'Report',
+  title: {
+    post: 'Report this post',
+    comment: 'Report this comment',
+    profile: 'Report this profile',
+    message: 'Report this message',
+    rating: 'Report this rating',
+  },
+  privacy: 'Its author is not told who reported it.',
+  messagePrivacy: 'The team sees this message alone, not your conversation.',
+  send: 'Send report',
+  sent: 'Thank you. The team will look at it',
+  reason: 'Reason',
+  ownWords: 'Or in your own words',
+  reasons: {
+    off_topic: 'Not about music',
+    spam: 'Spam',
+    offensive: 'Offensive',
+    harassment: 'Harassment',
+    child_safety: 'Puts a child at risk',
+    copyright: "Someone else's work",
+    personal_data: 'Shows personal data',
+    misleading: 'Misleading or a scam',
+    incomplete: 'Details are missing',
+  },
+} as const;

@@ -1,0 +1,8 @@
+import { forgetSearches } from './recent-searches';
+import { dropSetup } from './setup';
+
+/** Removes what this device keeps for an account beyond sign-out, once that account is deleted. */
+export function forgetAccount(userId: string): void {
+  dropSetup(userId);
+  forgetSearches();
+}
