@@ -1,11 +1,11 @@
 import { defineConfig } from '@playwright/test';
-import { chooseLooks } from './scripts/lib/looks';
+import { chooseLooks, nameOf } from './scripts/lib/looks';
 import { loadEnvFile } from './server/src/command';
 
 loadEnvFile();
 
-const { PICTURE_LOOKS } = process.env;
-const looks = PICTURE_LOOKS ? JSON.parse(PICTURE_LOOKS) : chooseLooks({});
+// `npm run screens` passes on what it was asked for.
+const looks = process.env.PICTURE_LOOKS ? JSON.parse(process.env.PICTURE_LOOKS) : chooseLooks({});
 
 export default defineConfig({
   outputDir: 'var/playwright',
@@ -19,7 +19,7 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'test/journeys' },
     ...looks.map((look) => ({
-      name: `${look.theme}-${look.language}-${look.width}`,
+      name: nameOf(look),
       testDir: 'test/pictures',
       use: {
         world: 'sample',

@@ -12,6 +12,10 @@ type Aspect = keyof typeof CHOICES;
 /** One way in which `npm run screens` shows the app. */
 export type Look = Record<Aspect, string>;
 
+export function nameOf({ theme, language, width }: Look): string {
+  return `${theme}-${language}-${width}`;
+}
+
 /** Every combination of what was asked for. With `all`, an aspect left open takes each value. */
 export function chooseLooks(asked: Partial<Record<Aspect, string[]>> & { all?: boolean }): Look[] {
   function valuesOf(aspect: Aspect): string[] {

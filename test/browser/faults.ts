@@ -2,7 +2,7 @@ const REFUSED = /^Failed to load resource: the server responded with a status of
 const UNREACHED = /net::ERR_(INTERNET_DISCONNECTED|FAILED)|^WebSocket connection to .* failed/;
 
 /** Collects the console errors and uncaught exceptions of every page that a test opens. */
-export function watchFaults() {
+export function watchFaults(origin) {
   const faults = [];
   const allowances = [];
 
@@ -14,7 +14,7 @@ export function watchFaults() {
       });
       context.on('console', (message) => {
         if (message.type() !== 'error') return;
-        faults.push({ text: message.text(), url: message.location().url });
+        faults.push({ text: message.text(), url: message.location().url.replace(origin, '') });
       });
     },
 

@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { i18n } from '../../locales/i18n';
 import { findChromium } from '../../scripts/lib/chromium';
-import { chooseLooks } from '../../scripts/lib/looks';
+import { chooseLooks, nameOf } from '../../scripts/lib/looks';
 import { deviceOptions } from './device';
 import { watchFaults } from './faults';
 import { inboxAt } from './inbox';
@@ -42,8 +42,8 @@ export const test = base.extend({
     { auto: true },
   ],
 
-  faults: async ({}, provide) => {
-    const faults = watchFaults();
+  faults: async ({ server }, provide) => {
+    const faults = watchFaults(server.url);
     await provide(faults);
     expect(faults.unexpected(), 'errors in the browser').toEqual([]);
   },
@@ -73,6 +73,6 @@ export const test = base.extend({
   people: ({ server }, provide) => provide(peopleOf(server)),
   inbox: ({ server }, provide) => provide(inboxAt(server.inboxUrl)),
   t: ({ look }, provide) => provide(i18n.getFixedT(look.language)),
-  picture: ({}, provide, { project }) =>
-    provide((page, name) => takePicture(page, `var/screens/${project.name}/${name}.png`)),
+  picture: ({ look }, provide) =>
+    provide((page, name) => takePicture(page, `var/screens/${nameOf(look)}/${name}.png`)),
 });
