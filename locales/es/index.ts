@@ -21,5 +21,6 @@ export * from './social';
 export * from './states';
 export * from './support';
 export * from './tabs';
+export * from './trade';
 export * from './viewer';
 export * from './welcome';

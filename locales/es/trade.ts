@@ -1,0 +1,41 @@
+import type * as en from '../en';
+import type { Translated } from '../translated';
+
+export const trade: Translated<typeof en.trade> = {
+  deal: {
+    sale: 'En venta',
+    rent: 'En alquiler',
+  },
+  category: {
+    instrument: 'Instrumento',
+    accessory: 'Accesorio',
+  },
+  condition: {
+    new: 'Nuevo',
+    used: 'Usado',
+  },
+  state: {
+    available: 'Disponible',
+    reserved: 'Reservado',
+    sold: 'Vendido',
+  },
+  seller: {
+    shop: 'Tienda',
+    luthier: 'Lutier',
+    private: 'Particular',
+  },
+  mode: {
+    online: 'En línea',
+    in_person: 'Presencial',
+    both: 'En línea o presencial',
+  },
+  per: {
+    hour: '/h',
+    day: '/día',
+    week: '/semana',
+    month: '/mes',
+  },
+  city: 'Ciudad',
+  clearFilters: 'Quitar filtros',
+  noMatchHint: 'Prueba con otras palabras o con menos filtros.',
+};
