@@ -16,7 +16,6 @@ export function addPlaces(people, type, inputs) {
   );
 }
 
-export const button = (within, name) => within.getByRole('button', { name, exact: true });
 export const card = (page, name) => page.getByRole('article', { name, exact: true });
 export const searchField = (page) => page.getByRole('searchbox', { name: 'Rooms, venues, bands…' });
 export const resultMap = (page) => page.getByRole('group', { name: 'Map of results' });

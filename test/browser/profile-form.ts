@@ -1,16 +1,8 @@
 import { ROOM_FIELDS, sectionsOf } from '@tarima/contract';
 import { expect } from '@playwright/test';
+import { button, checkbox, group, radio, textbox } from './locators';
 
 // Works a profile's form as a member does, in English.
-
-const named = (role) => (scope, name) => scope.getByRole(role, { name, exact: true });
-export const [button, box, group, tick, radio] = [
-  'button',
-  'textbox',
-  'group',
-  'checkbox',
-  'radio',
-].map(named);
 
 export const preview = (page) => group(page, 'Your card in Discover');
 
@@ -28,7 +20,7 @@ export async function leaveSheetBy(page, name) {
 }
 
 export async function chooseTypes(page, ...names) {
-  for (const name of names) await tick(page, name).click();
+  for (const name of names) await checkbox(page, name).click();
   await button(page, 'Continue').click();
 }
 
@@ -51,8 +43,8 @@ export async function addPictures(page, slot, ...buffers) {
 }
 
 const typed = (write, read = write) => ({
-  answer: ({ scope, label }, value) => box(scope, label).fill(write(value)),
-  check: ({ scope, label }, value) => expect(box(scope, label)).toHaveValue(read(value)),
+  answer: ({ scope, label }, value) => textbox(scope, label).fill(write(value)),
+  check: ({ scope, label }, value) => expect(textbox(scope, label)).toHaveValue(read(value)),
 });
 
 const tapped = (control, namesOf) => {
@@ -72,7 +64,7 @@ const tapped = (control, namesOf) => {
 const CONTROLS = {
   flag: tapped(radio, (value) => [value ? 'Yes' : 'No']),
   choice: tapped(radio, (id, options) => [options[id][0]]),
-  choices: tapped(tick, (ids, options) => ids.map((id) => options[id][0])),
+  choices: tapped(checkbox, (ids, options) => ids.map((id) => options[id][0])),
   number: typed(String),
   price: typed((amount) => amount.replace('.', ','), String),
   line: typed(String),
@@ -82,11 +74,12 @@ const CONTROLS = {
   link: typed((link) => link.replace('https://', ''), String),
   links: {
     async answer({ scope }, links) {
-      for (const [index, link] of links.entries()) await box(scope, `Link ${index + 1}`).fill(link);
+      for (const [index, link] of links.entries())
+        await textbox(scope, `Link ${index + 1}`).fill(link);
     },
     async check({ scope }, links) {
       for (const [index, link] of links.entries()) {
-        await expect(box(scope, `Link ${index + 1}`)).toHaveValue(link);
+        await expect(textbox(scope, `Link ${index + 1}`)).toHaveValue(link);
       }
     },
   },
@@ -95,7 +88,7 @@ const CONTROLS = {
       const page = scope.page();
       await scope.getByRole('button', { name: /^Friday/ }).click();
       await radio(page, 'Open').click();
-      await box(page, 'Opens').fill(opens);
+      await textbox(page, 'Opens').fill(opens);
       await page.getByLabel(/^Closes/).fill(closes);
       await leaveSheetBy(page, 'Done');
       await scope.getByRole('switch', { name: 'By appointment' }).click();

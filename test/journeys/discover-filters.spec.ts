@@ -3,7 +3,6 @@ import { expect, test } from '../browser';
 import {
   addPlaces,
   BILBAO,
-  button,
   card,
   expectCards,
   expectMarkers,
@@ -11,6 +10,7 @@ import {
   searchField,
   SOL,
 } from '../browser/discover';
+import { button } from '../browser/locators';
 
 const dailyUntil = (closes) =>
   Object.fromEntries(WEEKDAYS.map((day) => [day, [{ opens: '10:00', closes }]]));

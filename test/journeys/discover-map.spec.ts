@@ -1,7 +1,6 @@
 import { expect, test } from '../browser';
 import {
   addPlaces,
-  button,
   card,
   expectCards,
   expectMarkers,
@@ -9,6 +8,7 @@ import {
   resultMap,
   SOL,
 } from '../browser/discover';
+import { button } from '../browser/locators';
 
 test('two places at one point can each be opened, and one without coordinates is listed', async ({
   people,

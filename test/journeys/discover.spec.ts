@@ -2,13 +2,13 @@ import { expect, test } from '../browser';
 import {
   addPlaces,
   BILBAO,
-  button,
   card,
   expectCards,
   northOf,
   searchField,
   SOL,
 } from '../browser/discover';
+import { button } from '../browser/locators';
 
 const BANNER = 'Enable location to see the nearest first';
 

@@ -1,17 +1,7 @@
 import sharp from 'sharp';
 import { expect, test as base } from '../browser';
-import {
-  addPictures,
-  box,
-  button,
-  chooseTown,
-  group,
-  leaveSheetBy,
-  preview,
-  radio,
-  tick,
-  unfold,
-} from '../browser/profile-form';
+import { button, checkbox, group, radio, textbox } from '../browser/locators';
+import { addPictures, chooseTown, leaveSheetBy, preview, unfold } from '../browser/profile-form';
 import { canvas, download } from '../support/media';
 
 const SOL = { lat: 40.41678, lng: -3.70379 };
@@ -41,22 +31,22 @@ test('a fault unfolds its part and comes into view, whether the form or the serv
     { type: 'rehearsal_space', details: { rooms: [{ name: 'Azul' }] } },
     'phone',
   );
-  await expect(box(page, 'Phone')).toBeInViewport();
-  await box(page, 'Phone').fill('944 12 34');
+  await expect(textbox(page, 'Phone')).toBeInViewport();
+  await textbox(page, 'Phone').fill('944 12 34');
   await button(page, 'Contact and links').click();
   await unfold(await unfold(page, 'Rooms'), 'Azul');
-  await box(page, 'Price an hour').fill('twelve');
+  await textbox(page, 'Price an hour').fill('twelve');
   await button(page, 'Rooms').click();
-  await box(page, 'Name').scrollIntoViewIfNeeded();
+  await textbox(page, 'Name').scrollIntoViewIfNeeded();
 
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText('Enter an amount such as 12.50');
   await expect(page.getByRole('alert')).toBeInViewport();
-  await box(page, 'Price an hour').fill('12');
+  await textbox(page, 'Price an hour').fill('12');
 
   await button(page, 'Save').click();
   await expect(page.getByText('Enter a phone number such as')).toBeInViewport();
-  await box(page, 'Phone').fill('944 12 34 56');
+  await textbox(page, 'Phone').fill('944 12 34 56');
   expect((await save()).details).toEqual({
     rooms: [{ name: 'Azul', price_hour: '12.00' }],
     phone: '+34 944 12 34 56',
@@ -66,15 +56,15 @@ test('a fault unfolds its part and comes into view, whether the form or the serv
 test('leaving asks first, but only after a change', async ({ edit }) => {
   const { page } = await edit({ type: 'venue' }, 'hours');
   const editor = page.url();
-  await box(page, 'Name').fill('Another name');
+  await textbox(page, 'Name').fill('Another name');
   await button(page, 'Close').click();
   await leaveSheetBy(page, 'Keep editing');
-  await expect(box(page, 'Name')).toHaveValue('Another name');
+  await expect(textbox(page, 'Name')).toHaveValue('Another name');
 
   await page.goto(editor);
   await unfold(page, 'The space');
   await button(page, 'Close').click();
-  await expect(box(page, 'Name')).toBeHidden();
+  await expect(textbox(page, 'Name')).toBeHidden();
 });
 
 test('answers can be taken back', async ({ edit }) => {
@@ -88,7 +78,7 @@ test('answers can be taken back', async ({ edit }) => {
   const { page, save } = await edit({ type: 'venue', details }, 'capacity');
   await button(page, 'Increase: Capacity').click();
   await expect(preview(page)).toContainText('210 people');
-  await box(page, 'Capacity').clear();
+  await textbox(page, 'Capacity').clear();
   await radio(page, 'Bar').click();
   await button(page, 'Clear: Curfew').click();
   await unfold(page, 'Equipment');
@@ -119,13 +109,13 @@ test('split hours are copied to other days, and an overlap is pointed out', asyn
   const { page, save } = await edit({ type: 'shop' }, 'hours');
   await page.getByRole('button', { name: /^Monday/ }).click();
   await radio(page, 'Open').click();
-  await box(page, 'Closes').fill('14:00');
+  await textbox(page, 'Closes').fill('14:00');
   await button(page, 'Add more hours').click();
-  await box(group(page, 'Hours 2'), 'Opens').fill('13:00');
+  await textbox(group(page, 'Hours 2'), 'Opens').fill('13:00');
   await expect(page.getByRole('dialog').getByRole('alert')).toHaveText('These times overlap');
-  await box(group(page, 'Hours 2'), 'Opens').fill('16:30');
+  await textbox(group(page, 'Hours 2'), 'Opens').fill('16:30');
   await button(page, 'Monday to Friday').click();
-  await tick(page, 'Wednesday').click();
+  await checkbox(page, 'Wednesday').click();
   await leaveSheetBy(page, 'Done');
 
   const day = [

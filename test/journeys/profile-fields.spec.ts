@@ -1,14 +1,12 @@
 import { factsOf, isPlace, PROFILE_TYPES, TYPE_NAMES } from '@tarima/contract';
 import { expect, test } from '../browser';
+import { button, group, textbox } from '../browser/locators';
 import {
   addPictures,
   answerDetails,
-  box,
-  button,
   chooseTown,
   chooseTypes,
   expectDetails,
-  group,
   leaveSheetBy,
   unfold,
 } from '../browser/profile-form';
@@ -24,7 +22,7 @@ const addressSwitch = (page) => page.getByRole('switch', { name: 'Show my addres
 
 async function answerCommonFields(page, type) {
   const photo = await canvas().jpeg().toBuffer();
-  await box(page, 'Name').fill(NAME);
+  await textbox(page, 'Name').fill(NAME);
   await chooseTown(page, 'Bilbao');
 
   await unfold(page, 'Pictures');
@@ -33,24 +31,24 @@ async function answerCommonFields(page, type) {
   if (isPlace(type)) await addPictures(page, 'Gallery', photo, photo);
 
   await unfold(page, 'About');
-  await box(page, 'Bio').fill(BIO);
+  await textbox(page, 'Bio').fill(BIO);
   await button(group(page, 'Tags'), 'More').click();
   await page.getByRole('searchbox').fill('BATERIA, txalaparta rock');
   await leaveSheetBy(page, 'Done');
 
   await unfold(page, 'Location');
   await button(page, 'Paste coordinates').click();
-  await box(page, 'Coordinates or map link').fill('43,26271 -2,92528');
+  await textbox(page, 'Coordinates or map link').fill('43,26271 -2,92528');
   await leaveSheetBy(page, 'Place the pin');
-  await box(page, 'Address').fill(ADDRESS);
+  await textbox(page, 'Address').fill(ADDRESS);
   if (!isPlace(type)) await addressSwitch(page).click();
 }
 
 async function expectCommonFields(page, type) {
   for (const part of ['Pictures', 'About', 'Location']) await unfold(page, part);
-  await expect(box(page, 'Name')).toHaveValue(NAME);
-  await expect(box(page, 'Bio')).toHaveValue(BIO);
-  await expect(box(page, 'Address')).toHaveValue(ADDRESS);
+  await expect(textbox(page, 'Name')).toHaveValue(NAME);
+  await expect(textbox(page, 'Bio')).toHaveValue(BIO);
+  await expect(textbox(page, 'Address')).toHaveValue(ADDRESS);
   await expect(group(page, 'Tags').getByRole('checkbox', { checked: true })).toContainText([
     'Drums',
     'txalaparta rock',

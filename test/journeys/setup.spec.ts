@@ -1,31 +1,22 @@
 import { expect, test } from '../browser';
-import {
-  addPictures,
-  box,
-  button,
-  chooseTown,
-  chooseTypes,
-  group,
-  preview,
-  tick,
-  unfold,
-} from '../browser/profile-form';
+import { button, checkbox, group, textbox } from '../browser/locators';
+import { addPictures, chooseTown, chooseTypes, preview, unfold } from '../browser/profile-form';
 import { canvas } from '../support/media';
 
 const EMPTY_FEED = 'Follow profiles or publish your first post';
 const ALL_PROFILES = 'SELECT type, display_name FROM profiles ORDER BY created_at';
 
 async function saveAs(page, name, action) {
-  await box(page, 'Name').fill(name);
+  await textbox(page, 'Name').fill(name);
   await button(page, action).click();
 }
 
 async function enterByEmail(page, tab, email, password) {
   await page.getByRole('button', { name: /e-mail/i }).click();
   await page.getByRole('radio', { name: tab }).click();
-  await box(page, 'E-mail').fill(email);
-  await box(page, 'Password').fill(password);
-  await box(page, 'Password').press('Enter');
+  await textbox(page, 'E-mail').fill(email);
+  await textbox(page, 'Password').fill(password);
+  await textbox(page, 'Password').press('Enter');
 }
 
 test('acceptance check 1: a new member sets up a band and a DJ, and lands on an empty feed', async ({
@@ -53,9 +44,9 @@ test('acceptance check 2: Continue is disabled while no type is chosen', async (
   const page = await open('/', { as: await people.account() });
   await expect(page.getByRole('checkbox')).toHaveCount(15);
   await expect(button(page, 'Continue')).toBeDisabled();
-  await tick(page, 'Fan').click();
+  await checkbox(page, 'Fan').click();
   await expect(button(page, 'Continue')).toBeEnabled();
-  await tick(page, 'Fan').click();
+  await checkbox(page, 'Fan').click();
   await expect(button(page, 'Continue')).toBeDisabled();
 });
 
@@ -64,15 +55,15 @@ test('closing the app or going back loses nothing', async ({ open, people, serve
   await chooseTypes(page, 'Band', 'DJ');
   await saveAs(page, 'Las Maeras', 'Save and continue');
   await expect(page.getByText('2 of 2')).toBeVisible();
-  await box(page, 'Name').fill('DJ Resaca');
+  await textbox(page, 'Name').fill('DJ Resaca');
   await unfold(page, 'Prices and booking');
-  await box(page, 'Fee from').fill('1.250');
+  await textbox(page, 'Fee from').fill('1.250');
   await expect(page.getByText('Read as €1,250')).toBeVisible();
 
   await page.reload();
-  await expect(box(page, 'Name')).toHaveValue('DJ Resaca');
+  await expect(textbox(page, 'Name')).toHaveValue('DJ Resaca');
   await button(page, 'Back').click();
-  await expect(box(page, 'Name')).toHaveValue('Las Maeras');
+  await expect(textbox(page, 'Name')).toHaveValue('Las Maeras');
   await saveAs(page, 'Las Mareas', 'Save and continue');
   await expect(preview(page)).toContainText('from €1,250');
   await button(page, 'Finish').click();
@@ -88,20 +79,20 @@ test('an unfinished setup waits for its own account alone', async ({ open, peopl
   const [ane, jon] = [await people.account(), await people.account()];
   const page = await open('/', { as: ane });
   await chooseTypes(page, 'Band');
-  await box(page, 'Name').fill('Las Mareas');
+  await textbox(page, 'Name').fill('Las Mareas');
   await button(page, 'Back').click();
   await button(page, 'Sign out').click();
 
   await enterByEmail(page, 'Sign in', jon.user.email, jon.password);
-  await expect(tick(page, 'Band')).not.toBeChecked();
+  await expect(checkbox(page, 'Band')).not.toBeChecked();
   await chooseTypes(page, 'Band');
-  await expect(box(page, 'Name')).toHaveValue('');
+  await expect(textbox(page, 'Name')).toHaveValue('');
   await button(page, 'Back').click();
   await button(page, 'Sign out').click();
 
   await enterByEmail(page, 'Sign in', ane.user.email, ane.password);
   await chooseTypes(page);
-  await expect(box(page, 'Name')).toHaveValue('Las Mareas');
+  await expect(textbox(page, 'Name')).toHaveValue('Las Mareas');
 });
 
 test('a failed save keeps everything, and one whose answer was lost makes no duplicate', async ({
@@ -117,7 +108,7 @@ test('a failed save keeps everything, and one whose answer was lost makes no dup
   await page.route('**/profiles', (route) => route.abort(), { times: 1 });
   await saveAs(page, 'Las Maeras', 'Finish');
   await expect(page.getByRole('alert')).toContainText('Tarima cannot be reached');
-  await expect(box(page, 'Name')).toHaveValue('Las Maeras');
+  await expect(textbox(page, 'Name')).toHaveValue('Las Maeras');
 
   await page.route('**/profiles', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await button(page, 'Retry').click();
@@ -137,7 +128,7 @@ test('the next form offers the name, pictures and address of the one before', as
   const page = await open('/', { as: owner });
   await chooseTypes(page, 'Concert venue', 'Recording studio');
   await chooseTown(page, 'Bilbao');
-  await box(page, 'Address').fill('Calle Ledesma 4');
+  await textbox(page, 'Address').fill('Calle Ledesma 4');
   await unfold(page, 'Pictures');
   await addPictures(page, 'Cover', await canvas().jpeg().toBuffer());
   await expect(button(page, 'Change: Cover')).toBeVisible();
@@ -162,7 +153,7 @@ test('the next form offers the name, pictures and address of the one before', as
 test('a member adds a type, but not one that they have', async ({ open, people }) => {
   const ane = await people.member();
   const page = await open('/profile/new', { as: ane });
-  await expect(tick(page, 'Band')).toBeDisabled();
+  await expect(checkbox(page, 'Band')).toBeDisabled();
   await chooseTypes(page, 'Private teacher');
   await saveAs(page, 'Bajo con Ane', 'Finish');
 

@@ -1,6 +1,7 @@
 import { TEST_LOGINS } from '../../dev/sample/logins';
 import { expect, test } from '../browser';
-import { button, SOL } from '../browser/discover';
+import { SOL } from '../browser/discover';
+import { button } from '../browser/locators';
 
 test('discover, near me', async ({ people, open, picture, t }) => {
   const page = await open('/discover', {

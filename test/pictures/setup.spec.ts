@@ -1,19 +1,20 @@
 import { SECTIONS, termName, TYPE_NAMES } from '@tarima/contract';
 import { TEST_LOGINS } from '../../dev/sample/logins';
 import { expect, test } from '../browser';
-import { box, button, group, tick, unfold } from '../browser/profile-form';
+import { button, checkbox, group, textbox } from '../browser/locators';
+import { unfold } from '../browser/profile-form';
 
 const toTop = (part) => part.evaluate((element) => element.scrollIntoView());
 
 test('profile setup', async ({ open, people, picture, t, look }) => {
   const page = await open('/', { as: await people.account() });
   for (const type of ['band', 'rehearsal_space']) {
-    await tick(page, termName(TYPE_NAMES[type], look.language)).click();
+    await checkbox(page, termName(TYPE_NAMES[type], look.language)).click();
   }
   await picture(page, 'setup-types');
 
   await button(page, t('common.continue')).click();
-  await box(page, t('profileForm.fields.display_name')).fill('Las Mareas');
+  await textbox(page, t('profileForm.fields.display_name')).fill('Las Mareas');
   await button(page, t('profileForm.fields.city')).click();
   await page.getByRole('searchbox').fill('Mier');
   await picture(page, 'setup-town');
