@@ -1,4 +1,6 @@
 export * from './account';
+export * from './blocks';
+export * from './chat';
 export * from './common';
 export * from './controls';
 export * from './discover';
@@ -8,6 +10,7 @@ export * from './filters';
 export * from './links';
 export * from './location';
 export * from './map';
+export * from './notifications';
 export * from './open-line';
 export * from './profile';
 export * from './profile-form';

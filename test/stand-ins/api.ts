@@ -17,6 +17,8 @@ export function standInApi(store, answers = {}) {
   const handlers = {
     getAbout: () => ({ support_email: 'help@example.org', social_providers: [], map_tiles: null }),
     getMe: () => ({ user: store.user, profiles: store.profiles }),
+    getInbox: () => ({ unread_count: 0, last_message_at: null }),
+    countUnreadNotifications: () => ({ unread_count: 0 }),
     ...answers,
   };
   const callOf = (name, route) =>

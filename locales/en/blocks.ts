@@ -1,0 +1,18 @@
+export const blocks = {
+  title: 'Blocked people',
+  detail: "They can't message or follow you",
+  block: 'Block',
+  unblock: 'Unblock',
+  unblockNamed: 'Unblock {{name}}',
+  confirmTitle: 'Block {{name}}?',
+  confirmHint:
+    "You won't be able to message, follow or rate each other, or see each other's posts, from any of your profiles. You can undo this in Settings.",
+  blocked: 'Blocked',
+  unblocked: 'Unblocked',
+  blockedByYou: 'You blocked this user',
+  since: 'Since {{date}}',
+  empty: {
+    title: "You haven't blocked anyone",
+    hint: 'To block someone, open the menu on their profile or in your chat with them.',
+  },
+} as const;

@@ -1,0 +1,70 @@
+import type * as en from '../en';
+import type { Translated } from '../translated';
+
+export const notifications: Translated<typeof en.notifications> = {
+  title: 'Notificaciones',
+  markAllRead: 'Marcar todo como leído',
+  unread: 'Sin leer',
+  periods: {
+    today: 'Hoy',
+    week: 'Últimos 7 días',
+    earlier: 'Anteriores',
+  },
+  empty: {
+    title: 'Nada nuevo',
+    hint: 'Aquí verás los me gusta, comentarios, seguidores, mensajes y la revisión de tus publicaciones.',
+  },
+  actors: {
+    two: '{{first}} y {{second}}',
+    many_one: '{{first}} y {{count}} más',
+    many_other: '{{first}} y {{count}} más',
+  },
+  kinds: {
+    like_one: 'A {{actors}} le gusta tu publicación',
+    like_other: 'A {{actors}} les gusta tu publicación',
+    comment_one: '{{actors}} ha comentado tu publicación',
+    comment_other: '{{actors}} han comentado tu publicación',
+    repost_one: '{{actors}} ha republicado tu publicación',
+    repost_other: '{{actors}} han republicado tu publicación',
+    follow_one: '{{actors}} ha empezado a seguirte',
+    follow_other: '{{actors}} han empezado a seguirte',
+    rating_one: '{{actors}} te ha valorado',
+    rating_other: '{{actors}} te han valorado',
+    message_one: '{{actors}} te ha enviado un mensaje',
+    message_other: '{{actors}} te ha enviado {{count}} mensajes',
+    post_approved: 'Tu publicación se ha aprobado',
+    post_rejected: 'Tu publicación se ha rechazado',
+    post_removed: 'Tu publicación se ha retirado',
+    ticket_answered: 'El equipo de soporte te ha respondido',
+  },
+  channels: {
+    messages: 'Mensajes',
+    activity: 'Reacciones y seguidores',
+    team: 'Del equipo de Tarima',
+  },
+  permission: {
+    offer: 'Recibe respuestas y reacciones en este dispositivo.',
+    turnOn: 'Activar',
+    blockedInBrowser: 'Permite las notificaciones de este sitio en los ajustes del navegador',
+  },
+  settings: {
+    group: 'Notificaciones y privacidad',
+    open: 'Ajustes de notificaciones',
+    detail: 'Elige de qué te avisamos',
+    emailDetail: 'Un correo si un mensaje lleva una hora sin leer',
+    emailUnconfirmed: 'Necesita un correo confirmado',
+  },
+  toggles: {
+    message: 'Mensajes nuevos',
+    unread_message_email: 'Aviso por correo',
+    like: 'Me gusta',
+    comment: 'Comentarios',
+    repost: 'Republicaciones',
+    follow: 'Nuevos seguidores',
+    rating: 'Valoraciones',
+    post_approved: 'Publicaciones aprobadas',
+    post_rejected: 'Publicaciones rechazadas',
+    post_removed: 'Publicaciones retiradas',
+    ticket_answered: 'Respuestas de soporte',
+  },
+};
