@@ -95,6 +95,22 @@ describe('a typed city', () => {
     expect((await resolve(where)).town).toMatchObject(town);
   });
 
+  test.each([
+    ['San José', 'CR'],
+    ['san josé', 'CR'],
+    ['San Jose', 'US'],
+  ])('%s prefers the town with the same accents, in %s', async (city, country) => {
+    expect((await resolve({ city, country: 'GB' })).town.country).toBe(country);
+  });
+
+  test.each([
+    ['Berlín', 'DE'],
+    ['Milán', 'IT'],
+    ['Génova', 'IT'],
+  ])('%s is the city in %s, not a small town with that exact name', async (city, country) => {
+    expect((await resolve({ city })).town.country).toBe(country);
+  });
+
   test('is not a namesake on the other side of the world from its pin', async () => {
     expect((await resolve({ city: 'Montevideo', lat: 43, lng: -8 })).town).toBeNull();
   });

@@ -29,6 +29,11 @@ export function cityKey(townId: number | null | undefined, city: string): string
   return townId ? `#${townId}` : foldText(city);
 }
 
+/** A name without accents identifies no spelling, because many people omit them when typing. */
+function hasAccents(name: string): boolean {
+  return /\p{Mark}/u.test(name.normalize('NFD'));
+}
+
 /**
  * The chosen town, else the one that the typed city names in any language, else the one at the
  * position. An unknown `town_id` is refused at `field`.
@@ -47,9 +52,10 @@ export async function resolveTown(
   const position = positionOf(where);
   if (!where.city) return position && nearestTown(db, position);
 
-  const namesakes = await db.query<TownRow[]>(townsNamedSql('$1', '$2'), [
+  const namesakes = await db.query<TownRow[]>(townsNamedSql('$1', '$2', '$3'), [
     foldText(where.city),
     where.country ?? HOME_COUNTRY,
+    hasAccents(where.city) ? where.city : null,
   ]);
   if (!position) return namesakes[0] ?? null;
   return (
