@@ -17,6 +17,26 @@ const find = (query) => allIds(fan.listConcerts, { query }, 2);
 beforeEach(() => void vi.setSystemTime('2027-01-10T12:00:00Z'));
 afterAll(() => void vi.useRealTimers());
 
+describe('the fields of a concert', () => {
+  test.each(['venue_name', 'address', 'starts_at'])('%s is required', async (field) => {
+    const expected = { [`concert.${field}`]: 'required' };
+    const concert = { starts_at: '2027-05-01T21:00', [field]: undefined };
+    expect(await problems(send(concert))).toEqual(expected);
+  });
+
+  test.each([
+    [0, { 'concert.poster_media_id': 'required' }],
+    [2, { media_ids: 'too_many' }],
+  ])('%d posters are rejected', async (length, expected) => {
+    const posters = await Promise.all(Array.from({ length }, () => upload(band)));
+    const changes = {
+      media_ids: posters.map(({ id }) => id),
+      concert: { starts_at: '2027-05-01T21:00' },
+    };
+    expect(await problems(pendingPost(band, 'concert', changes))).toEqual(expected);
+  });
+});
+
 describe("the venue's time", () => {
   test.each([
     ['Santa Cruz de Tenerife', '2027-04-03T21:00', '2027-04-03T20:00', '2027-04-03T21:00'],
@@ -69,6 +89,14 @@ test('a concert leaves the lists six hours after it starts, also when the clocks
   expect(await find({ city: 'Zamora' })).toEqual([]);
   expect(await idsOf(fan.listProfileConcerts(at(band.profile)))).not.toContain(post.id);
   expect((await fan.getPost(at(post))).id).toBe(post.id);
+});
+
+test('the six hours are elapsed time when summer time ends and an hour repeats', async () => {
+  const post = await announce({ city: 'Cuenca', starts_at: '2027-10-30T23:00' });
+  vi.setSystemTime('2027-10-31T02:59:59Z');
+  expect(await find({ city: 'Cuenca' })).toEqual([post.id]);
+  vi.setSystemTime('2027-10-31T03:00:00Z');
+  expect(await find({ city: 'Cuenca' })).toEqual([]);
 });
 
 test("concerts run by date, and a range means each venue's own days", async () => {

@@ -23,6 +23,35 @@ describe('the rules of a listing', () => {
     expect(await problems(send({ price: '1000000.01' }))).toEqual({ 'listing.price': 'too_big' });
   });
 
+  test.each(['-1', '0.001', '1,50'])('the price %s is not an amount', async (price) => {
+    expect(await problems(send({ price }))).toEqual({ 'listing.price': 'bad_amount' });
+  });
+
+  test('a title has from 3 to 80 characters', async () => {
+    const sendTitle = (length) => send({ title: '🎸'.repeat(length) });
+    expect(await problems(sendTitle(2))).toEqual({ 'listing.title': 'too_short' });
+    expect((await sendTitle(3)).status).toBe('pending');
+    expect((await sendTitle(80)).status).toBe('pending');
+    expect(await problems(sendTitle(81))).toEqual({ 'listing.title': 'too_long' });
+  });
+
+  test.each(['deal', 'category', 'title', 'condition', 'price', 'currency', 'city'])(
+    '%s is required',
+    async (field) => {
+      const expected = { [`listing.${field}`]: 'required' };
+      expect(await problems(send({ [field]: undefined }))).toEqual(expected);
+    },
+  );
+
+  test.each([
+    [{ listing: { price: '0' } }, { 'listing.price': 'too_small' }],
+    [{ listing: { price: '1000000.01' } }, { 'listing.price': 'too_big' }],
+    [{ listing: { deal: 'rent' } }, { 'listing.rent_period': 'required' }],
+    [{ media_ids: [] }, { media_ids: 'too_few' }],
+  ])('the edit %j is rejected by the same rules', async (changes, expected) => {
+    expect(await problems(seller.updatePost(at(await send(), changes)))).toEqual(expected);
+  });
+
   test('it has from one to eight pictures', async () => {
     const withPictures = async (length) => {
       const files = await Promise.all(Array.from({ length }, () => upload(seller)));
