@@ -18,6 +18,8 @@ export function connectSocket(
   });
   return new Promise((resolve, reject) => {
     socket.once('connect', () => resolve(socket)).once('connect_error', reject);
+    // A server that cannot admit a socket for the moment closes it without an error packet.
+    if (!options.reconnection) socket.io.once('close', (reason) => reject(new Error(reason)));
   });
 }
 
