@@ -1,0 +1,25 @@
+import { linkHost, type Media, type Picture, type Post } from '@tarima/contract';
+
+export type Video = Extract<Media, { type: 'video' }>;
+
+export function getPictures({ media }: Post): Picture[] {
+  return media.filter((file) => file.type === 'image');
+}
+
+/** A repost without a note has no content of its own. */
+export function isPlainRepost({ is_repost, body }: Post): boolean {
+  return is_repost && body === '';
+}
+
+/** The post that a card shows and that reactions go to: for a plain repost, its original. */
+export function getDisplayedPost(post: Post): Post {
+  return isPlainRepost(post) && post.original ? post.original : post;
+}
+
+/** One line that names the post in a tile, the player or the share sheet. May be empty. */
+export function getPostTitle({ kind, body, links, listing, offer, concert }: Post): string {
+  const [firstLine = ''] = body.split('\n');
+  const link = kind === 'link' ? links[0] : undefined;
+  if (link) return link.title || firstLine || linkHost(link.url);
+  return listing?.title ?? offer?.title ?? concert?.venue_name ?? firstLine;
+}
