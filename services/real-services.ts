@@ -4,6 +4,7 @@ import { createCrashReporter } from './crashlytics';
 import { deviceLocation } from './device-location';
 import { createMedia } from './device-media';
 import { createHttp } from './http';
+import { createPlayer } from './player';
 import type { Services } from './services';
 import { createSharing } from './share-sheet';
 
@@ -16,6 +17,9 @@ export function createServices(serverUrl: string): Services {
     crashes: createCrashReporter(),
     location: deviceLocation,
     media: createMedia(http),
+    player: createPlayer(async (listener) =>
+      (await import('./device-audio')).createAudioEngine(listener),
+    ),
     sharing: createSharing(serverUrl),
   };
 }

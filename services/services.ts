@@ -3,6 +3,7 @@ import type { Auth } from './auth';
 import type { CrashReporter } from './crashes';
 import type { LocationService } from './location';
 import type { MediaService } from './media';
+import type { Player } from './player';
 import type { Sharing } from './sharing';
 
 /** What the app needs of the world outside it. An entry point hands these to the root. */
@@ -12,5 +13,6 @@ export interface Services {
   readonly crashes: CrashReporter;
   readonly location: LocationService;
   readonly media: MediaService;
+  readonly player: Player;
   readonly sharing: Sharing;
 }

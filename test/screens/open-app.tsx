@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { renderRouter } from 'expo-router/testing-library';
 import { Root } from '@/components/shell/root';
+import { createAudioEngine } from '@/services/device-audio';
+import { createPlayer } from '@/services/player';
 import { beginSession, endSession } from '@/store/session';
 import { standInApi } from '../stand-ins/api';
 import { standInAuth, TOKEN } from '../stand-ins/auth';
@@ -26,6 +28,7 @@ export async function openApp(
     crashes: { report: jest.fn() },
     location: standInLocation(whereabouts),
     media: standInMedia(),
+    player: createPlayer(createAudioEngine),
     sharing: { share: jest.fn(async () => 'offered') },
   };
 
