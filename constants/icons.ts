@@ -1,6 +1,6 @@
 import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import type { ProfileType } from '@tarima/contract';
+import type { PostKind, ProfileType } from '@tarima/contract';
 
 /** A name from Material Icons or, for instruments and whatever else that lacks, its community set. */
 export type IconName =
@@ -22,4 +22,17 @@ export const TYPE_ICONS: Record<ProfileType, IconName> = {
   teacher: 'metronome',
   sound_lighting: 'speaker-multiple',
   fan: 'headphones',
+};
+
+export const KIND_ICONS: Record<PostKind, IconName> = {
+  photo: 'photo',
+  video: 'videocam',
+  audio: 'graphic-eq',
+  text: 'notes',
+  link: 'link',
+  playlist: 'queue-music',
+  offer: 'local-offer',
+  concert: 'confirmation-number',
+  lesson: 'school',
+  marketplace: 'storefront',
 };

@@ -12,6 +12,8 @@ export * from './location';
 export * from './map';
 export * from './notifications';
 export * from './open-line';
+export * from './player';
+export * from './posts';
 export * from './profile';
 export * from './profile-form';
 export * from './ratings';

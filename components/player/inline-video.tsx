@@ -1,0 +1,64 @@
+import type { Picture } from '@tarima/contract';
+import { useId, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Artwork, IconDisc, onDemand, Spinner, Tag, Touchable } from '@/components/ui';
+import { radius, space } from '@/constants/layout';
+import { THEMES } from '@/constants/themes';
+import { useServices } from '@/contexts/services';
+import { usePlayback } from '@/store/playback';
+import { getAspectRatio } from '@/utils/picture-rows';
+import type { Video } from '@/utils/posts';
+import { formatDuration } from '@/utils/tracks';
+
+const VideoPlayer = onDemand(
+  async () => (await import('./video-player')).VideoPlayer,
+  <Spinner tone="onArtwork" />,
+);
+
+/** A cover until it is pressed, so that a list holds at most one native player. */
+export function InlineVideo({ video, cover }: { video: Video; cover?: Picture }): ReactNode {
+  const { t } = useTranslation();
+  const { player } = useServices();
+  const viewId = useId();
+  const isActive = usePlayback(
+    (state) => state.video?.viewId === viewId && state.video.mediaId === video.id,
+  );
+  const duration = formatDuration(video.duration_s);
+
+  return (
+    <View style={[styles.frame, { aspectRatio: getAspectRatio(video, false) }]}>
+      {isActive ? (
+        <VideoPlayer url={video.url} viewId={viewId} />
+      ) : (
+        <Touchable
+          aria-label={t('player.playVideo', { duration })}
+          onPress={() => player.startVideo(video.id, viewId)}
+          style={styles.cover}
+        >
+          <Artwork
+            picture={cover}
+            size="medium"
+            seed={video.id}
+            icon="play-arrow"
+            iconSize={35}
+            style={StyleSheet.absoluteFill}
+          />
+          <IconDisc icon="play-arrow" size={64} />
+          <Tag look="onArtwork" icon="videocam" label={duration} style={styles.duration} />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.lg,
+    backgroundColor: THEMES.black.colors.background,
+  },
+  cover: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  duration: { position: 'absolute', right: space.sm, bottom: space.sm },
+});

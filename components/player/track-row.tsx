@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/ui';
+import { radius, space } from '@/constants/layout';
+import { useServices } from '@/contexts/services';
+import { themedStyles } from '@/contexts/theme';
+import { useCurrentTrack, usePlayback } from '@/store/playback';
+import { translucent } from '@/utils/colors';
+import { formatDuration, getProgress, type Track } from '@/utils/tracks';
+import { PlayButton } from './play-button';
+
+/** One track of `queue` on a post's card. It shows the player's state while it is the current one. */
+export function TrackRow({ track, queue }: { track: Track; queue: readonly Track[] }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { player } = useServices();
+  const isCurrent = useCurrentTrack()?.id === track.id;
+  const status = usePlayback((state) => (isCurrent ? state.status : 'paused'));
+  const positionSeconds = usePlayback((state) => (isCurrent ? state.positionSeconds : 0));
+  const index = queue.indexOf(track);
+
+  function handlePress(): void {
+    // After a failure the card's URL is used, since the player's may have an expired signature.
+    if (isCurrent && status !== 'failed') player.togglePlayback();
+    else player.playQueue(queue, index);
+  }
+
+  return (
+    <View role="group" aria-label={t('player.track', { number: index + 1 })} style={styles.row}>
+      <PlayButton look="filled" status={status} onPress={handlePress} />
+      <View style={styles.bar}>
+        <View style={[styles.elapsed, { flex: getProgress(track, positionSeconds) }]} />
+      </View>
+      <Text variant="label" tone="onArtwork" style={styles.time}>
+        {formatDuration(track.durationSeconds - Math.floor(positionSeconds))}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingTop: space.xs },
+  bar: {
+    flex: 1,
+    height: 4,
+    flexDirection: 'row',
+    borderRadius: radius.full,
+    backgroundColor: translucent(colors.onArtwork, 0.25),
+  },
+  elapsed: { borderRadius: radius.full, backgroundColor: colors.onArtwork },
+  time: { fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,16 @@
+export const player = {
+  title: 'Now playing',
+  open: 'Open the player: {{title}}',
+  stop: 'Stop and close the player',
+  play: 'Play',
+  pause: 'Pause',
+  playVideo: 'Play video, {{duration}}',
+  recording: 'Recording',
+  track: 'Track {{number}}',
+  position: 'Position',
+  rewind: 'Back 10 seconds',
+  forward: 'Forward 10 seconds',
+  previous: 'Previous track',
+  next: 'Next track',
+  failed: 'This could not be played',
+} as const;
