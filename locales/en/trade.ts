@@ -33,6 +33,8 @@ export const trade = {
     month: '/month',
   },
   city: 'City',
+  inCity: 'In {{city}}',
   clearFilters: 'Clear filters',
-  noMatchHint: 'Try other words, or fewer filters.',
+  unrated: 'No ratings yet',
+  message: 'Message',
 } as const;

@@ -21,7 +21,7 @@ export const trade: Translated<typeof en.trade> = {
   },
   seller: {
     shop: 'Tienda',
-    luthier: 'Lutier',
+    luthier: 'Luthier',
     private: 'Particular',
   },
   mode: {
@@ -36,6 +36,8 @@ export const trade: Translated<typeof en.trade> = {
     month: '/mes',
   },
   city: 'Ciudad',
+  inCity: 'En {{city}}',
   clearFilters: 'Quitar filtros',
-  noMatchHint: 'Prueba con otras palabras o con menos filtros.',
+  unrated: 'Aún sin valoraciones',
+  message: 'Enviar mensaje',
 };
