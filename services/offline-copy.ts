@@ -4,6 +4,7 @@ import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-cl
 import Constants from 'expo-constants';
 import { useSession } from '@/store/session';
 import { firstPages } from '@/utils/pages';
+import { omitSignedUrl } from '@/utils/signed-urls';
 
 const STORAGE_KEY = 'tarima.cache';
 const KEPT_FOR_MS = 14 * 24 * 3_600_000;
@@ -25,6 +26,7 @@ export function offlineCopyOf(
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
     persister: createAsyncStoragePersister({
       key: STORAGE_KEY,
+      serialize: (client) => JSON.stringify(client, omitSignedUrl),
       storage: {
         getItem: (key) => AsyncStorage.getItem(key),
         removeItem: (key) => AsyncStorage.removeItem(key),

@@ -1,6 +1,7 @@
 import { pictureUrl, type Picture, type PictureSize } from '@tarima/contract';
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
+import { useCachedImage } from '@/hooks/use-cached-image';
 
 interface PhotoProps extends Pick<ImageProps, 'style' | 'contentFit'> {
   picture: Picture;
@@ -12,10 +13,12 @@ interface PhotoProps extends Pick<ImageProps, 'style' | 'contentFit'> {
 
 export function Photo({ picture, size, label = '', style, ...props }: PhotoProps): ReactNode {
   const fills = props.contentFit !== 'contain';
+  // A signed URL changes, and is empty in restored data, so the cache goes by id.
+  const cacheKey = `${picture.id}/${size}`;
+  const cachedImage = useCachedImage(picture.url ? null : cacheKey);
   return (
     <Image
-      // A signed address changes, so the cache goes by id.
-      source={{ uri: pictureUrl(picture, size), cacheKey: `${picture.id}/${size}` }}
+      source={picture.url ? { uri: pictureUrl(picture, size), cacheKey } : cachedImage}
       placeholder={{ thumbhash: picture.thumbhash }}
       placeholderContentFit={props.contentFit ?? 'cover'}
       recyclingKey={picture.id}
