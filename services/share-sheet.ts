@@ -19,5 +19,10 @@ export function createSharing(serverUrl: string): Sharing {
       file.write(text);
       await shareAsync(file.uri, { mimeType });
     },
+    async shareFile({ name, mimeType, url }) {
+      const destination = new File(Paths.cache, name);
+      await File.downloadFileAsync(url, destination, { idempotent: true });
+      await shareAsync(destination.uri, { mimeType });
+    },
   };
 }

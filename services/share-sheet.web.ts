@@ -23,5 +23,11 @@ export function createSharing(serverUrl: string): Sharing {
     },
     shareText: async ({ name, mimeType, text }) =>
       download(new Blob([text], { type: mimeType }), name),
+    async shareFile({ name, url }) {
+      const response = await fetch(url);
+      if (!response.ok)
+        throw new Error(`Download of ${name} failed with status ${response.status}`);
+      download(await response.blob(), name);
+    },
   };
 }

@@ -29,7 +29,7 @@ export async function openApp(
     location: standInLocation(whereabouts),
     media: standInMedia(),
     player: createPlayer(createAudioEngine),
-    sharing: { share: jest.fn(async () => 'offered') },
+    sharing: { share: jest.fn(async () => 'offered'), shareFile: jest.fn(async () => undefined) },
   };
 
   await AsyncStorage.clear();
