@@ -7,9 +7,11 @@ interface PostOverlayState {
   name: PostOverlayName | null;
   /** Stays set while the overlay animates out. */
   post: Post | null;
+  /** Unsent repost notes, by the id of the post. */
+  noteDrafts: Record<string, string>;
 }
 
-const INITIAL_STATE: PostOverlayState = { name: null, post: null };
+const INITIAL_STATE: PostOverlayState = { name: null, post: null, noteDrafts: {} };
 
 /** Cards are recycled, so their sheets and dialogs are mounted once, outside every list. */
 export const usePostOverlay = create(() => INITIAL_STATE);
@@ -20,6 +22,10 @@ export function openPostOverlay(name: PostOverlayName, post: Post): void {
 
 export function closePostOverlay(): void {
   usePostOverlay.setState({ name: null });
+}
+
+export function saveNoteDraft(postId: string, note: string): void {
+  usePostOverlay.setState(({ noteDrafts }) => ({ noteDrafts: { ...noteDrafts, [postId]: note } }));
 }
 
 export function resetPostOverlay(): void {

@@ -1,6 +1,8 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { PlayerFrame } from '@/components/player/player-frame';
+import { PostOverlays } from '@/components/posts/overlays/post-overlays';
 import { ReportSheet } from '@/components/report/report-sheet';
 import { SetupGate } from '@/components/setup/setup-gate';
 import { NotLoaded, Screen, ScreenScroll, Skeleton } from '@/components/ui';
@@ -33,8 +35,11 @@ export function MemberNavigator(): ReactNode {
       {/* Sheets are drawn by their nearest provider, and members' sheets need to know the member. */}
       <BottomSheetModalProvider>
         <SetupGate>
-          <Stack screenOptions={{ headerShown: false }} />
+          <PlayerFrame>
+            <Stack screenOptions={{ headerShown: false }} />
+          </PlayerFrame>
         </SetupGate>
+        <PostOverlays />
         <ReportSheet />
       </BottomSheetModalProvider>
     </MemberContext>

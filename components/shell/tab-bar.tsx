@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DockedPlayer } from '@/components/player/docked-player';
 import { COLUMN_WIDTH } from '@/constants/layout';
 import { TABS } from '@/constants/tabs';
 import { themedStyles } from '@/contexts/theme';
@@ -24,6 +25,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <DockedPlayer />
       <View role="tablist" style={styles.items}>
         {TABS.map(({ route, label, icon }) => (
           <TabItem

@@ -14,7 +14,6 @@ export const posts = {
   title: 'Post',
   byAuthor: 'Post by {{name}}',
   open: 'Open post',
-  readMore: 'Read more',
   status: {
     pending: 'In review',
     rejected: 'Not approved',

@@ -4,4 +4,5 @@ import type { Translated } from '../translated';
 export const feed: Translated<typeof en.feed> = {
   greeting: 'Qué bien oírte',
   empty: 'Sigue perfiles o haz tu primera publicación',
+  suggestions: 'Perfiles que seguir',
 };

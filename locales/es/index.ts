@@ -1,6 +1,7 @@
 export * from './account';
 export * from './blocks';
 export * from './chat';
+export * from './comments';
 export * from './common';
 export * from './concerts';
 export * from './controls';

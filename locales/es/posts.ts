@@ -17,7 +17,6 @@ export const posts: Translated<typeof en.posts> = {
   title: 'Publicación',
   byAuthor: 'Publicación de {{name}}',
   open: 'Abrir publicación',
-  readMore: 'Leer más',
   status: {
     pending: 'En revisión',
     rejected: 'No aprobada',

@@ -1,0 +1,97 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { IconButton, Text } from '@/components/ui';
+import { space } from '@/constants/layout';
+import { THEMES } from '@/constants/themes';
+import { usePlayback } from '@/store/playback';
+import { deepened, gradientOf } from '@/utils/colors';
+import type { Track } from '@/utils/tracks';
+import { SeekBar } from './seek-bar';
+import { TrackCover } from './track-cover';
+import { TransportControls } from './transport-controls';
+
+const MAX_WIDTH = 480;
+
+export function FullPlayer({ track, onClose }: { track: Track; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const hasFailed = usePlayback(({ status }) => status === 'failed');
+  const coverSize = Math.min(Math.min(width, MAX_WIDTH) - 2 * space.lg, 0.41 * height);
+  const topColor = deepened(track.cover?.color ?? gradientOf(track.postId)[0]);
+
+  function openPost(): void {
+    onClose();
+    router.navigate(`/post/${track.postId}`);
+  }
+
+  return (
+    <Modal
+      onRequestClose={onClose}
+      aria-label={t('player.title')}
+      animationType="slide"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <StatusBar style="light" />
+      <SafeAreaProvider>
+        <LinearGradient colors={[topColor, THEMES.black.colors.background]} style={styles.fill}>
+          <SafeAreaView style={styles.column}>
+            <View style={styles.bar}>
+              <IconButton
+                icon="expand-more"
+                tone="onArtwork"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+              <Text variant="label" tone="onArtwork" centered style={styles.fill}>
+                {t('player.title')}
+              </Text>
+              <IconButton
+                icon="chat-bubble-outline"
+                tone="onArtwork"
+                label={t('posts.open')}
+                onPress={openPost}
+              />
+            </View>
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
+              <View style={styles.cover}>
+                <TrackCover track={track} size={coverSize} />
+              </View>
+              <View style={styles.details}>
+                <Text variant="title" tone="onArtwork" role="heading" numberOfLines={2}>
+                  {track.title}
+                </Text>
+                <Text tone="onArtwork" numberOfLines={1}>
+                  {hasFailed ? t('player.failed') : track.artist}
+                </Text>
+                <SeekBar durationSeconds={track.durationSeconds} />
+              </View>
+              <TransportControls />
+            </ScrollView>
+          </SafeAreaView>
+        </LinearGradient>
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { flex: 1, width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center' },
+  bar: { flexDirection: 'row', alignItems: 'center', padding: space.sm },
+  body: {
+    flexGrow: 1,
+    justifyContent: 'space-evenly',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.lg,
+  },
+  cover: { alignSelf: 'center' },
+  details: { gap: space.xs },
+});
