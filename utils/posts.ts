@@ -11,6 +11,10 @@ export function isPlainRepost({ is_repost, body }: Post): boolean {
   return is_repost && body === '';
 }
 
+export function acceptsReactions(post: Post): boolean {
+  return post.status === 'approved' && !isPlainRepost(post);
+}
+
 /** The post that a card shows and that reactions go to: for a plain repost, its original. */
 export function getDisplayedPost(post: Post): Post {
   return isPlainRepost(post) && post.original ? post.original : post;

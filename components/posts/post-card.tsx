@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { radius, space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
-import { getDisplayedPost, isPlainRepost } from '@/utils/posts';
+import { acceptsReactions, getDisplayedPost } from '@/utils/posts';
 import { openPost, OpenPostArea } from './open-post';
 import { PostHeader } from './post-author';
 import { PostContent } from './post-content';
@@ -38,9 +38,7 @@ export const PostCard = memo(function PostCard({ post: entry }: PostProps): Reac
       </PostHeader>
       <PostStatus post={post} />
       <PostContent post={post} />
-      {post.status === 'approved' && !isPlainRepost(post) && (
-        <ReactionBar post={post} onComment={() => openPost(post.id)} />
-      )}
+      {acceptsReactions(post) && <ReactionBar post={post} onComment={() => openPost(post.id)} />}
     </OpenPostArea>
   );
 });

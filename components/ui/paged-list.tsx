@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/layout';
+import { useLatest } from '@/hooks/use-latest';
 import { itemsOf, type Pages } from '@/utils/pages';
 import { Button } from './button';
 import { NotLoaded } from './loaded';
@@ -23,6 +24,8 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'rend
   clearance?: number;
   /** What is listed, such as a search. When it changes, the list returns to its top. */
   subject?: string;
+  /** When this changes, the list scrolls to the item that has this id. */
+  scrollToId?: string;
 }
 
 // New items at the top should come into view, not be scrolled past.
@@ -37,6 +40,7 @@ export function PagedList<Item extends { id: string }>({
   skeleton,
   clearance = space.md,
   subject,
+  scrollToId,
   ...list
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
@@ -48,6 +52,11 @@ export function PagedList<Item extends { id: string }>({
   useEffect(() => {
     if (subject !== undefined) scroller.current?.scrollToOffset({ offset: 0, animated: false });
   }, [subject]);
+  const latestItems = useLatest(items);
+  useEffect(() => {
+    const index = latestItems.current.findIndex(({ id }) => id === scrollToId);
+    if (index >= 0) void scroller.current?.scrollToIndex({ index, animated: true });
+  }, [latestItems, scrollToId]);
 
   function loadMore(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
