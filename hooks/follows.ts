@@ -9,6 +9,7 @@ import { useActingProfile } from '@/contexts/member';
 import { useServices } from '@/contexts/services';
 import { BY_CURSOR, type Pages } from '@/utils/pages';
 import { accountKeys } from './account';
+import { postKeys } from './posts';
 import { profileKeys } from './profiles';
 
 export type FollowList = 'followers' | 'following';
@@ -27,7 +28,7 @@ export function useFollowList(
 }
 
 /** Shows a press at once. Quick presses are sent in turn, and the server's answer settles it. */
-export function useFollow({ id, following }: Profile): {
+export function useFollow({ id, following }: Pick<Profile, 'id' | 'following'>): {
   isFollowing: boolean;
   toggle: () => void;
 } {
@@ -45,6 +46,7 @@ export function useFollow({ id, following }: Profile): {
         profileKeys.list(id, 'followers'),
         profileKeys.about(profileId),
         accountKeys.me,
+        postKeys.feed,
       ];
       for (const queryKey of changed) void client.invalidateQueries({ queryKey });
     },

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Screen, ScreenScroll, usePullToRefresh } from '@/components/ui';
+import { postKeys } from '@/hooks/posts';
 import { profileKeys } from '@/hooks/profiles';
 import { Hero, NAME_DEPTH } from './hero';
 import { ProfileBar } from './profile-bar';
@@ -14,8 +15,9 @@ export function ProfileFrame({ profile, children }: PropsWithChildren<ProfilePro
   const client = useQueryClient();
   const isFocused = useIsFocused();
   const [isPastName, setPastName] = useState(false);
+  const queryKeys = [profileKeys.about(profile.id), postKeys.byProfile(profile.id)];
   const refreshControl = usePullToRefresh(() =>
-    client.refetchQueries({ queryKey: profileKeys.about(profile.id), type: 'active' }),
+    Promise.all(queryKeys.map((queryKey) => client.refetchQueries({ queryKey, type: 'active' }))),
   );
 
   return (

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { PostGrid } from '@/components/posts/post-grid';
 import { Bone, NotLoaded, Screen, Skeleton, TopBar } from '@/components/ui';
 import { radius, space } from '@/constants/layout';
 import { useProfile } from '@/hooks/profiles';
@@ -31,6 +32,7 @@ const SECTIONS = [
   Whereabouts,
   Contact,
   RatingsSection,
+  PostGrid,
 ];
 
 export function ProfileScreen(): ReactNode {

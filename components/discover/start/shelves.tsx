@@ -10,7 +10,7 @@ import type { Searching } from '@/hooks/use-search';
 import { CardPicture } from '../card-picture';
 import { openResult } from '../found-card';
 
-const TILE = { width: 156, height: 184 };
+export const TILE = { width: 156, height: 184 };
 
 export function Shelves({ searching }: { searching: Searching }): ReactNode {
   const { t } = useTranslation();

@@ -7,6 +7,7 @@ import type { Searching } from '@/hooks/use-search';
 import { BANNER_RADIUS } from '../banner';
 import { Entries } from './entries';
 import { Mosaic } from './mosaic';
+import { NearbyPosts } from './nearby-posts';
 import { OtherTypes } from './other-types';
 import { RecentSearches } from './recent-searches';
 import { Shelves } from './shelves';
@@ -38,6 +39,7 @@ export function StartPage({ searching, scrolled, foldHeight }: StartPageProps): 
       <Mosaic onChoose={(type) => searching.change({ type })} />
       <OtherTypes onChoose={(type) => searching.change({ type })} />
       <Entries />
+      <NearbyPosts searching={searching} />
       <Shelves searching={searching} />
     </Animated.ScrollView>
   );
