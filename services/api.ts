@@ -18,7 +18,9 @@ export interface CallOptions {
 }
 
 export type ApiInput<Name extends RouteName> = RouteInput<Routes[Name]>;
-export type ApiOutput<Name extends RouteName> = RouteOutput<Routes[Name]>;
+export type ApiOutput<Name extends RouteName> = Routes[Name] extends { produces: `text/${string}` }
+  ? string
+  : RouteOutput<Routes[Name]>;
 
 type CallArguments<Name extends RouteName> = keyof ApiInput<Name> extends never
   ? [options?: CallOptions]
@@ -56,7 +58,7 @@ export function createApi(http: AxiosInstance): Api {
         signal: options.signal,
         headers: { 'Idempotency-Key': options.idempotencyKey, 'X-Profile-Id': options.profileId },
       });
-      return route.output ? response.data : undefined;
+      return route.output || route.produces ? response.data : undefined;
     };
   return Object.fromEntries(
     Object.entries(routes).map(([name, route]) => [name, callOf(route)]),
