@@ -6,7 +6,11 @@ import { IconButton, Notice } from '@/components/ui';
 import { radius } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
 import { AudioContent } from './kinds/audio-content';
+import { ConcertContent } from './kinds/concert-content';
+import { LessonContent } from './kinds/lesson-content';
 import { LinkContent } from './kinds/link-content';
+import { ListingContent } from './kinds/listing-content';
+import { OfferContent } from './kinds/offer-content';
 import { PhotoContent } from './kinds/photo-content';
 import { PlaylistContent } from './kinds/playlist-content';
 import { TextContent } from './kinds/text-content';
@@ -23,10 +27,10 @@ const CONTENT_BY_KIND: Record<PostKind, ComponentType<PostContentProps>> = {
   text: TextContent,
   link: LinkContent,
   playlist: PlaylistContent,
-  offer: PhotoContent,
-  concert: PhotoContent,
-  lesson: PhotoContent,
-  marketplace: PhotoContent,
+  offer: OfferContent,
+  concert: ConcertContent,
+  lesson: LessonContent,
+  marketplace: ListingContent,
 };
 
 /** The body of a post of any kind, without its author or reactions. */

@@ -1,0 +1,84 @@
+import { DEALS, LISTING_CATEGORIES, LISTING_CONDITIONS, LISTING_SORTS } from '@tarima/contract';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { choiceFilter, priceFilter, type Filter, type Filtering } from '@/components/filters';
+import { CatalogFilters } from '@/components/trade/catalog-filters';
+import { Chip, ChoiceSheet } from '@/components/ui';
+import { useOverlay } from '@/hooks/use-overlay';
+import type { ListingFilters } from '@/utils/trade-filters';
+import { CurrencyNotice } from './currency-notice';
+
+function createPriceFilter(t: TFunction, currency: string): Filter {
+  const range = priceFilter({
+    label: t('marketplace.filters.price'),
+    icon: 'payments',
+    least: 'price_min',
+    most: 'price_max',
+    currency,
+  });
+  return {
+    ...range,
+    control: (filtering) => (
+      <>
+        {range.control?.(filtering)}
+        <CurrencyNotice currency={currency} onChange={filtering.onChange} />
+      </>
+    ),
+  };
+}
+
+function createFilters(t: TFunction, currency: string): Filter[] {
+  return [
+    choiceFilter({
+      param: 'deal',
+      label: t('marketplace.filters.deal'),
+      icon: 'sell',
+      choices: DEALS.map((value) => ({ value, label: t(`trade.deal.${value}`) })),
+    }),
+    choiceFilter({
+      param: 'condition',
+      label: t('marketplace.filters.condition'),
+      icon: 'auto-awesome',
+      choices: LISTING_CONDITIONS.map((value) => ({ value, label: t(`trade.condition.${value}`) })),
+    }),
+    choiceFilter({
+      param: 'category',
+      label: t('marketplace.filters.category'),
+      icon: 'category',
+      choices: LISTING_CATEGORIES.map((value) => ({ value, label: t(`trade.category.${value}`) })),
+    }),
+    createPriceFilter(t, currency),
+  ];
+}
+
+interface ListingFilterBarProps extends Filtering {
+  values: ListingFilters;
+  currency: string;
+}
+
+export function ListingFilterBar({ values, onChange, currency }: ListingFilterBarProps): ReactNode {
+  const { t } = useTranslation();
+  const sortSheet = useOverlay();
+  const { sort = 'newest' } = values;
+  return (
+    <>
+      <CatalogFilters filters={createFilters(t, currency)} values={values} onChange={onChange}>
+        <Chip
+          kind="menu"
+          icon="sort"
+          label={t(`marketplace.sort.${sort}`)}
+          selected={sort !== 'newest'}
+          onPress={sortSheet.open}
+        />
+      </CatalogFilters>
+      <ChoiceSheet
+        overlay={sortSheet}
+        title={t('marketplace.sort.title')}
+        choices={LISTING_SORTS.map((value) => ({ value, label: t(`marketplace.sort.${value}`) }))}
+        chosen={sort}
+        onChoose={(value) => onChange({ sort: value === 'newest' ? undefined : value })}
+      />
+    </>
+  );
+}

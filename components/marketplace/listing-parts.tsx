@@ -1,0 +1,85 @@
+import type { Listing, PictureSize, Post } from '@tarima/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Price } from '@/components/trade/price';
+import { Artwork, Tag } from '@/components/ui';
+import { KIND_ICONS } from '@/constants/icons';
+import { radius, space } from '@/constants/layout';
+import type { TextVariant } from '@/constants/typography';
+import { getPictures } from '@/utils/posts';
+
+interface ListingProps {
+  listing: Listing;
+}
+
+export function ListingPrice({
+  listing: { price, currency, rent_period },
+  variant,
+}: ListingProps & { variant?: TextVariant }): ReactNode {
+  return <Price amount={price} currency={currency} period={rent_period} variant={variant} />;
+}
+
+/** Nothing for an available item. */
+export function ListingStateTag({ listing: { state } }: ListingProps): ReactNode {
+  const { t } = useTranslation();
+  const label = t(`trade.state.${state}`);
+  if (state === 'reserved') return <Tag look="filled" icon="bookmark" label={label} />;
+  return state === 'sold' && <Tag look="danger" icon="sell" label={label} />;
+}
+
+interface ListingPictureProps {
+  post: Post;
+  size: PictureSize;
+  style: StyleProp<ViewStyle>;
+}
+
+export function ListingPicture({ post, size, style }: ListingPictureProps): ReactNode {
+  return (
+    <Artwork
+      picture={getPictures(post)[0]}
+      size={size}
+      seed={post.id}
+      icon={KIND_ICONS.marketplace}
+      iconSize={40}
+      style={[styles.picture, style]}
+    />
+  );
+}
+
+interface ListingCoverProps extends ListingProps {
+  post: Post;
+  aspectRatio: number;
+}
+
+/** The first picture, with tags for the state, a rent and the number of pictures. */
+export function ListingCover({ post, listing, aspectRatio }: ListingCoverProps): ReactNode {
+  const { t } = useTranslation();
+  const pictureCount = post.media.length;
+  return (
+    <View>
+      <ListingPicture post={post} size="medium" style={{ aspectRatio }} />
+      <View style={styles.tags}>
+        <ListingStateTag listing={listing} />
+        {listing.deal === 'rent' && <Tag look="onArtwork" label={t('trade.deal.rent')} />}
+      </View>
+      {pictureCount > 1 && (
+        <View aria-hidden style={styles.pictureCount}>
+          <Tag look="onArtwork" icon="photo-library" label={String(pictureCount)} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { borderRadius: radius.lg },
+  tags: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.sm,
+    right: space.sm,
+    gap: space.xs,
+  },
+  pictureCount: { position: 'absolute', right: space.sm, bottom: space.sm },
+});

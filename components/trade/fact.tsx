@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from '@/components/ui';
+import type { IconName } from '@/constants/icons';
+import type { Tone } from '@/constants/themes';
+
+interface FactProps {
+  icon: IconName;
+  text: string;
+  tone?: Tone;
+  numberOfLines?: number;
+}
+
+/** A detail of a post, after a small icon. */
+export function Fact({ icon, text, tone = 'muted', numberOfLines }: FactProps): ReactNode {
+  return (
+    <View style={styles.fact}>
+      <View style={styles.icon}>
+        <Icon name={icon} size={16} tone={tone} />
+      </View>
+      <Text variant="detail" tone={tone} numberOfLines={numberOfLines} style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: { flexDirection: 'row', gap: 6 },
+  icon: { paddingTop: 2 },
+  text: { flexShrink: 1 },
+});
