@@ -11,4 +11,5 @@ export interface Tab {
 export const TABS: readonly Tab[] = [
   { route: 'index', label: 'tabs.feed', icon: 'home' },
   { route: 'discover', label: 'tabs.discover', icon: 'explore' },
+  { route: 'marketplace', label: 'tabs.marketplace', icon: 'storefront' },
 ];

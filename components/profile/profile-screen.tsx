@@ -2,6 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { PostGrid } from '@/components/posts/post-grid';
+import {
+  ConcertsSection,
+  LessonsSection,
+  OffersSection,
+  StockSection,
+} from '@/components/trade/profile-sections';
 import { Bone, NotLoaded, Screen, Skeleton, TopBar } from '@/components/ui';
 import { radius, space } from '@/constants/layout';
 import { useProfile } from '@/hooks/profiles';
@@ -25,6 +31,10 @@ const SECTIONS = [
   MissingFieldHint,
   About,
   OtherProfiles,
+  OffersSection,
+  ConcertsSection,
+  LessonsSection,
+  StockSection,
   Gallery,
   Rooms,
   Facts,

@@ -25,6 +25,11 @@ export function YouSheet({ overlay }: YouSheetProps): ReactNode {
         overlay={overlay}
         actions={[
           addType,
+          {
+            label: t('marketplace.mine.title'),
+            icon: 'inventory-2',
+            onPress: () => router.push('/my-listings'),
+          },
           { label: t('settings.title'), icon: 'settings', onPress: () => router.push('/settings') },
         ]}
       />

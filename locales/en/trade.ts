@@ -36,5 +36,4 @@ export const trade = {
   inCity: 'In {{city}}',
   clearFilters: 'Clear filters',
   unrated: 'No ratings yet',
-  message: 'Message',
 } as const;

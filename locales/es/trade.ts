@@ -39,5 +39,4 @@ export const trade: Translated<typeof en.trade> = {
   inCity: 'En {{city}}',
   clearFilters: 'Quitar filtros',
   unrated: 'Aún sin valoraciones',
-  message: 'Enviar mensaje',
 };
