@@ -2,6 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { TradePostActions } from '@/components/trade/post-actions';
 import { Dialog, PagedList, RowsSkeleton, Section, Text, usePullToRefresh } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { useComments, useDeleteComment } from '@/hooks/comments';
@@ -42,6 +43,7 @@ export function PostThread({ post, refetchPost }: PostThreadProps): ReactNode {
         <PostContent post={post} expanded />
         {canReact && <ReactionBar post={post} onComment={() => inputRef.current?.focus()} />}
       </View>
+      <TradePostActions post={post} />
       {(canReact || post.comment_count > 0) && <Section title={t('comments.title')} />}
     </>
   );
