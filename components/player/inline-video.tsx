@@ -6,6 +6,7 @@ import { Artwork, IconDisc, onDemand, Spinner, Tag, Touchable } from '@/componen
 import { radius, space } from '@/constants/layout';
 import { THEMES } from '@/constants/themes';
 import { useServices } from '@/contexts/services';
+import { useCanPlay } from '@/hooks/use-can-play';
 import { usePlayback } from '@/store/playback';
 import { getAspectRatio } from '@/utils/picture-rows';
 import type { Video } from '@/utils/posts';
@@ -24,6 +25,7 @@ export function InlineVideo({ video, cover }: { video: Video; cover?: Picture })
   const isActive = usePlayback(
     (state) => state.video?.viewId === viewId && state.video.mediaId === video.id,
   );
+  const canPlay = useCanPlay(video.url);
   const duration = formatDuration(video.duration_s);
 
   return (
@@ -33,6 +35,7 @@ export function InlineVideo({ video, cover }: { video: Video; cover?: Picture })
       ) : (
         <Touchable
           aria-label={t('player.playVideo', { duration })}
+          disabled={!canPlay}
           onPress={() => player.startVideo(video.id, viewId)}
           style={styles.cover}
         >

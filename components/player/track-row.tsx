@@ -5,6 +5,7 @@ import { Text } from '@/components/ui';
 import { radius, space } from '@/constants/layout';
 import { useServices } from '@/contexts/services';
 import { themedStyles } from '@/contexts/theme';
+import { useCanPlay } from '@/hooks/use-can-play';
 import { useCurrentTrack, usePlayback } from '@/store/playback';
 import { translucent } from '@/utils/colors';
 import { formatDuration, getProgress, type Track } from '@/utils/tracks';
@@ -18,6 +19,7 @@ export function TrackRow({ track, queue }: { track: Track; queue: readonly Track
   const isCurrent = useCurrentTrack()?.id === track.id;
   const status = usePlayback((state) => (isCurrent ? state.status : 'paused'));
   const positionSeconds = usePlayback((state) => (isCurrent ? state.positionSeconds : 0));
+  const canPlay = useCanPlay(track.url);
   const index = queue.indexOf(track);
 
   function handlePress(): void {
@@ -28,13 +30,21 @@ export function TrackRow({ track, queue }: { track: Track; queue: readonly Track
 
   return (
     <View role="group" aria-label={t('player.track', { number: index + 1 })} style={styles.row}>
-      <PlayButton look="filled" status={status} onPress={handlePress} />
+      <PlayButton
+        look="filled"
+        status={status}
+        disabled={!canPlay && !isCurrent}
+        onPress={handlePress}
+      />
       <View style={styles.bar}>
         <View style={[styles.elapsed, { flex: getProgress(track, positionSeconds) }]} />
       </View>
-      <Text variant="label" tone="onArtwork" style={styles.time}>
-        {formatDuration(track.durationSeconds - Math.floor(positionSeconds))}
-      </Text>
+      {/* The duration of a local file is unknown until it is uploaded. */}
+      {track.durationSeconds > 0 && (
+        <Text variant="label" tone="onArtwork" style={styles.time}>
+          {formatDuration(track.durationSeconds - Math.floor(positionSeconds))}
+        </Text>
+      )}
     </View>
   );
 }
