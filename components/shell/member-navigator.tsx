@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { OutboxSender } from '@/components/outbox/outbox-sender';
 import { PlayerFrame } from '@/components/player/player-frame';
 import { PostOverlays } from '@/components/posts/overlays/post-overlays';
 import { ReportSheet } from '@/components/report/report-sheet';
@@ -41,6 +42,7 @@ export function MemberNavigator(): ReactNode {
         </SetupGate>
         <PostOverlays />
         <ReportSheet />
+        <OutboxSender />
       </BottomSheetModalProvider>
     </MemberContext>
   );

@@ -15,6 +15,7 @@ import { useLanguage } from '@/hooks/use-language';
 import { useRestored } from '@/hooks/use-restored';
 import { i18n } from '@/locales/i18n';
 import type { Services } from '@/services/services';
+import { useOutbox } from '@/store/outbox';
 import { usePreferences } from '@/store/preferences';
 import { useSession } from '@/store/session';
 import { useSetups } from '@/store/setup';
@@ -38,6 +39,7 @@ export function Root({ services, children }: PropsWithChildren<{ services: Servi
     useRestored(useSession),
     useRestored(usePreferences),
     useRestored(useSetups),
+    useRestored(useOutbox),
   ].every(Boolean);
   const ready = restored && (fontsLoaded || fontFailure !== null);
 

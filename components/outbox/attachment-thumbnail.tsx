@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Artwork } from '@/components/ui';
+import { KIND_ICONS } from '@/constants/icons';
+import { useAttachmentMedia } from '@/hooks/use-attachment-media';
+import type { Attachment } from '@/utils/post-form';
+
+interface AttachmentThumbnailProps {
+  attachment: Attachment;
+  style: StyleProp<ViewStyle>;
+}
+
+export function AttachmentThumbnail({ attachment, style }: AttachmentThumbnailProps): ReactNode {
+  const [media] = useAttachmentMedia([attachment]);
+  const kind = attachment.type === 'image' ? 'photo' : attachment.type;
+  return (
+    <Artwork
+      picture={media?.type === 'image' ? media : null}
+      size="small"
+      seed={kind}
+      icon={KIND_ICONS[kind]}
+      iconSize={24}
+      style={style}
+    />
+  );
+}

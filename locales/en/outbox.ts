@@ -1,0 +1,17 @@
+export const outbox = {
+  title: 'Drafts',
+  draft: 'Draft',
+  offline: 'Saved as draft. It will be sent when you are back online',
+  waitingForConnection: 'Draft, waiting for a connection',
+  waiting: 'Waiting to be sent',
+  sending: 'Sending…',
+  uploading: 'Uploading {{name}}',
+  sent: 'Sent for review',
+  notSent: 'Not sent',
+  failureToast: 'Your post was not sent',
+  fileMissing: 'This file is no longer available. Remove it, or add it again',
+  fix: 'Fix',
+  discard: 'Discard draft',
+  discardTitle: 'Discard this draft?',
+  discardMessage: 'Its text and files will not be sent.',
+} as const;
