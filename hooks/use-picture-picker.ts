@@ -3,12 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { toast } from 'sonner-native';
 import { useServices } from '@/contexts/services';
+import { i18n } from '@/locales/i18n';
 import { CameraRefused, type LocalPicture, type MediaSource } from '@/services/media';
 
 interface PicturePicker {
   pick: (source: MediaSource) => void;
   /** While the picker is open, and then while its pictures are resized. */
   isBusy: boolean;
+}
+
+/** Shows `message` or, if camera access was denied, a way to the system's settings. */
+export function showPickerFailure(error: Error, message: string): void {
+  const action = {
+    label: i18n.t('controls.openSettings'),
+    onClick: () => void Linking.openSettings(),
+  };
+  if (error instanceof CameraRefused) toast.error(i18n.t('controls.cameraRefused'), { action });
+  else toast.error(message);
 }
 
 /** Picks up to `limit` pictures, and says why when that fails. */
@@ -24,14 +35,7 @@ export function usePicturePicker(
     onSuccess(pictures) {
       if (pictures.length > 0) onPicked(pictures);
     },
-    onError(error) {
-      const action = {
-        label: t('controls.openSettings'),
-        onClick: () => void Linking.openSettings(),
-      };
-      if (error instanceof CameraRefused) toast.error(t('controls.cameraRefused'), { action });
-      else toast.error(t('controls.unreadablePicture'));
-    },
+    onError: (error) => showPickerFailure(error, t('controls.unreadablePicture')),
   });
   return { pick: picking.mutate, isBusy: picking.isPending };
 }

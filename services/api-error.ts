@@ -18,5 +18,12 @@ export function failedWith(error: unknown, ...codes: FailureCode[]): error is Ap
 
 /** Whether the very same call could succeed later. */
 export function isPassing(error: unknown): boolean {
-  return failedWith(error, 'unreachable', 'unavailable', 'storage_unavailable', 'internal', 'too_fast');
+  return failedWith(
+    error,
+    'unreachable',
+    'unavailable',
+    'storage_unavailable',
+    'internal',
+    'too_fast',
+  );
 }

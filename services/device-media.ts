@@ -9,6 +9,8 @@ const UPLOAD_TIMEOUT_MS = 20 * 60_000;
 export function createMedia(http: AxiosInstance): MediaService {
   return {
     pickPictures: async (source, limit) => (await import('./picker')).pickPictures(source, limit),
+    pickVideos: async (source, limit) => (await import('./picker')).pickVideos(source, limit),
+    pickAudioFiles: async (limit) => (await import('./picker')).pickAudioFiles(limit),
 
     async upload(file, { signal, idempotencyKey, onProgress } = {}) {
       const form = new FormData();

@@ -6,7 +6,11 @@ import { Directory, File, Paths } from 'expo-file-system';
 const DIRECTORY_NAME = 'drafts';
 
 /** Moves the picked file at `uri` into permanent storage, and returns its key. */
-export async function storeDraftFile(draftId: string, fileId: string, uri: string): Promise<string> {
+export async function storeDraftFile(
+  draftId: string,
+  fileId: string,
+  uri: string,
+): Promise<string> {
   const directory = new Directory(Paths.document, DIRECTORY_NAME, draftId);
   directory.create({ intermediates: true, idempotent: true });
   const file = new File(uri);

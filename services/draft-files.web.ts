@@ -28,7 +28,11 @@ async function runTransaction<Result>(
   }).finally(() => database.close());
 }
 
-export async function storeDraftFile(draftId: string, fileId: string, uri: string): Promise<string> {
+export async function storeDraftFile(
+  draftId: string,
+  fileId: string,
+  uri: string,
+): Promise<string> {
   const fileKey = `${draftId}/${fileId}`;
   const blob = await (await fetch(uri)).blob();
   await runTransaction('readwrite', (store) => store.put(blob, fileKey));

@@ -14,6 +14,15 @@ export interface LocalPicture extends LocalFile {
   readonly height: number;
 }
 
+/** A video or an audio file. A measure that the picker does not report is undefined. */
+export interface LocalRecording extends LocalFile {
+  readonly fileName?: string;
+  readonly size_bytes?: number;
+  readonly duration_s?: number;
+  readonly width?: number;
+  readonly height?: number;
+}
+
 export interface UploadOptions extends Pick<CallOptions, 'signal' | 'idempotencyKey'> {
   /** From 0 to 1. */
   readonly onProgress?: (progress: number) => void;
@@ -25,5 +34,7 @@ export class CameraRefused extends Error {}
 export interface MediaService {
   /** Upright and no larger than the server keeps. Empty when the member backs out. */
   pickPictures(source: MediaSource, limit: number): Promise<LocalPicture[]>;
+  pickVideos(source: MediaSource, limit: number): Promise<LocalRecording[]>;
+  pickAudioFiles(limit: number): Promise<LocalRecording[]>;
   upload(file: LocalFile, options?: UploadOptions): Promise<Media>;
 }

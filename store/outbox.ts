@@ -27,7 +27,10 @@ interface UploadProgress {
 }
 
 /** The one upload that is in flight. */
-export const useUploadProgress = create<UploadProgress>(() => ({ attachmentId: null, progress: 0 }));
+export const useUploadProgress = create<UploadProgress>(() => ({
+  attachmentId: null,
+  progress: 0,
+}));
 
 export function listDrafts(userId: string, { drafts } = useOutbox.getState()): Draft[] {
   return drafts.filter((draft) => draft.userId === userId);

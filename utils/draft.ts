@@ -19,7 +19,7 @@ export interface Draft {
   readonly failure: DraftFailure | null;
   readonly values: PostFormValues;
   /** The post that it updates, or null if it creates one. */
-  readonly editedPost: Pick<Post, 'id' | 'status' | 'reject_reason' | 'concert'> | null;
+  readonly editedPost: Pick<Post, 'id' | 'reject_reason' | 'concert'> | null;
   /** The media id of each finished upload, by attachment id. */
   readonly mediaIds: Readonly<Partial<Record<string, string>>>;
   /** The distinct JSON bodies of create requests that the server may have applied. */

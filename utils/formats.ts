@@ -68,3 +68,9 @@ export function dotted(...parts: (string | false | null | undefined)[]): string 
 export function shortCount(count: number): string {
   return count > COUNT_LIMIT ? `${COUNT_LIMIT}+` : String(count);
 }
+
+/** In megabytes of 1024 × 1024 bytes, as the media limits are, rounded up to one decimal. */
+export function formatFileSize(bytes: number, language: Language): string {
+  const megabytes = Math.ceil((bytes / 1024 ** 2) * 10) / 10;
+  return `${megabytes.toLocaleString(language)}\u00a0MB`;
+}

@@ -10,3 +10,9 @@ export function replacedAt<Item>(items: readonly Item[], index: number, item: It
 export function removedAt<Item>(items: readonly Item[], index: number): Item[] {
   return items.filter((_item, position) => position !== index);
 }
+
+export function moveItem<Item>(items: readonly Item[], fromIndex: number, toIndex: number): Item[] {
+  const reordered = [...items];
+  reordered.splice(toIndex, 0, ...reordered.splice(fromIndex, 1));
+  return reordered;
+}

@@ -129,7 +129,9 @@ export function createEditValues(post: Post, profile: Profile): PostFormValues {
       video: listOfType('video'),
       audio: listOfType('audio'),
     },
-    ...(links.length > 0 && { links: links.map(({ url, title }) => ({ url, title: title ?? '' })) }),
+    ...(links.length > 0 && {
+      links: links.map(({ url, title }) => ({ url, title: title ?? '' })),
+    }),
     ...(offer && { offer: { title: offer.title, valid_until: offer.valid_until } }),
     ...(concert && { concert: getConcertValues(concert) }),
     ...(lesson && { lesson }),

@@ -61,7 +61,10 @@ export function listAttachments({ kind, attachments }: PostFormValues): Attachme
 }
 
 /** Drops only trailing blank rows, so that the index in a problem's path still matches its row. */
-export function listLinks({ kind, links }: PostFormValues): { url: string; title: string | null }[] {
+export function listLinks({
+  kind,
+  links,
+}: PostFormValues): { url: string; title: string | null }[] {
   if (kind !== 'link' && kind !== 'playlist') return [];
   const filledCount = links.map(({ url, title }) => Boolean(url || title)).lastIndexOf(true) + 1;
   const rowCount = kind === 'link' ? 1 : Math.max(1, filledCount);

@@ -17,6 +17,8 @@ interface DialogProps {
   confirm: Action & { busy?: boolean; disabled?: boolean };
   destructive?: boolean;
   cancelLabel?: string;
+  /** A destructive third answer, between the two. */
+  discard?: Action;
 }
 
 /** A question with two answers. */
@@ -27,6 +29,7 @@ export function Dialog({
   confirm,
   destructive = false,
   cancelLabel,
+  discard,
   children,
 }: PropsWithChildren<DialogProps>): ReactNode {
   const { t } = useTranslation();
@@ -56,6 +59,7 @@ export function Dialog({
                 onPress={overlay.close}
                 style={styles.answer}
               />
+              {discard && <Button look="danger" style={styles.answer} {...discard} />}
               <Button look={destructive ? 'danger' : 'filled'} style={styles.answer} {...confirm} />
             </View>
           </View>

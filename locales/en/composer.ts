@@ -34,7 +34,7 @@ export const composer = {
   placeholders: {
     photo: 'Where was this, and who is in it?',
     video: 'The song, the night, the line-up',
-    audio: 'The title of the track, and its story',
+    audio: 'The first line is the title in the player',
     text: 'News, a question, a call for musicians…',
     link: 'Why is it worth opening?',
     playlist: 'What ties these tracks together?',
@@ -48,8 +48,6 @@ export const composer = {
     optionalPhotos: 'Photos (optional)',
     cover: 'Cover (optional)',
     poster: 'Poster',
-    video: 'Video',
-    audio: 'Audio',
     add: {
       photos: 'Add photos',
       optionalPhotos: 'Add photos',

@@ -37,7 +37,7 @@ export const composer: Translated<typeof en.composer> = {
   placeholders: {
     photo: '¿Dónde fue y quién sale?',
     video: 'La canción, la noche, la formación',
-    audio: 'El título del tema y su historia',
+    audio: 'La primera línea es el título en el reproductor',
     text: 'Una noticia, una pregunta, se busca batería…',
     link: '¿Por qué merece la pena abrirlo?',
     playlist: '¿Qué une a estos temas?',
@@ -51,8 +51,6 @@ export const composer: Translated<typeof en.composer> = {
     optionalPhotos: 'Fotos (opcional)',
     cover: 'Portada (opcional)',
     poster: 'Cartel',
-    video: 'Vídeo',
-    audio: 'Audio',
     add: {
       photos: 'Añadir fotos',
       optionalPhotos: 'Añadir fotos',

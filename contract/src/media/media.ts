@@ -21,8 +21,12 @@ export type PictureSize = (typeof PICTURE_SIZES)[number];
 /** The long edge, in pixels, of each size that the server keeps of an image. */
 export const PICTURE_EDGES = { small: 320, medium: 1024, full: 2048 } as const;
 
+/** A picture that has not been uploaded yet, as in a preview, has only one size. */
+const LOCAL_URL = /^(blob|file):/;
+
 export function pictureUrl({ url }: Pick<Picture, 'url'>, size: PictureSize): string {
-  return size === 'full' ? url : `${url}${url.includes('?') ? '&' : '?'}size=${size}`;
+  if (size === 'full' || LOCAL_URL.test(url)) return url;
+  return `${url}${url.includes('?') ? '&' : '?'}size=${size}`;
 }
 
 const recording = { id, url: z.string(), size_bytes: z.int(), duration_s: z.int() };

@@ -1,0 +1,72 @@
+import type { Post, Profile } from '@tarima/contract';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NotFoundScreen } from '@/components/shell/not-found-screen';
+import { BlankSlate, NotLoaded, Screen, TopBar } from '@/components/ui';
+import { useMe } from '@/contexts/member';
+import { usePost } from '@/hooks/posts';
+import { listDrafts } from '@/store/outbox';
+import { createDraft, type Draft } from '@/utils/draft';
+import { goBack } from '@/utils/navigation';
+import { createCopyValues, createEditValues } from '@/utils/post-form-defaults';
+import { DraftEditor } from './draft-editor';
+
+type Mode = 'edit' | 'copy';
+
+interface SourcePost {
+  post: Post;
+  profile: Profile;
+  mode: Mode;
+}
+
+/** An unsent edit of the same post is resumed, so that two edits never overwrite each other. */
+function getInitialDraft({ post, profile, mode }: SourcePost): Draft {
+  const identity = { id: randomUUID(), userId: profile.user_id };
+  if (mode === 'copy') return createDraft({ ...identity, values: createCopyValues(post, profile) });
+
+  const { id, reject_reason, concert } = post;
+  const editedPost = { id, reject_reason, concert };
+  const unsentEdit = listDrafts(identity.userId).find((draft) => draft.editedPost?.id === id);
+  return (
+    unsentEdit ?? createDraft({ ...identity, editedPost, values: createEditValues(post, profile) })
+  );
+}
+
+function SourcePostEditor(source: SourcePost): ReactNode {
+  const [draft] = useState(() => getInitialDraft(source));
+  return <DraftEditor initialDraft={draft} />;
+}
+
+export function ExistingPostEditor({ postId, mode }: { postId: string; mode: Mode }): ReactNode {
+  const { t } = useTranslation();
+  const { profiles } = useMe();
+  const query = usePost(postId);
+  // Taken once, after any refetch, so that later changes to the cache cannot close the form.
+  const [post, setPost] = useState<Post>();
+  if (!post && query.data && !query.isFetching) setPost(query.data);
+
+  if (!post) {
+    return (
+      <Screen>
+        <TopBar exit="close" />
+        <NotLoaded query={query} />
+      </Screen>
+    );
+  }
+  if (post.status === 'removed') {
+    return (
+      <Screen>
+        <TopBar exit="close" />
+        <BlankSlate
+          icon="visibility-off"
+          title={t('failures.post_removed')}
+          action={{ label: t('states.goBack'), onPress: goBack }}
+        />
+      </Screen>
+    );
+  }
+  const profile = profiles.find(({ id }) => id === post.profile_id);
+  if (!profile) return <NotFoundScreen />;
+  return <SourcePostEditor post={post} profile={profile} mode={mode} />;
+}

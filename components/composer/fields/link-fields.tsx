@@ -1,0 +1,73 @@
+import { LINK_TITLE_LIMIT, PLAYLIST_LINKS } from '@tarima/contract';
+import type { ReactNode } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TextField } from '@/components/form/text-field';
+import { LINK_INPUT } from '@/components/profile-form/link-list';
+import { Button, Card, Text } from '@/components/ui';
+import { space } from '@/constants/layout';
+import { usePostForm } from '@/hooks/use-post-form';
+import { ItemMenuButton } from './item-menu';
+
+export function LinkFields({ index }: { index: number }): ReactNode {
+  const { t } = useTranslation();
+  const { control } = usePostForm();
+  return (
+    <>
+      <TextField
+        control={control}
+        name={`links.${index}.url`}
+        label={t('composer.link.url')}
+        placeholder={t('composer.link.urlExample')}
+        {...LINK_INPUT}
+      />
+      <TextField
+        control={control}
+        name={`links.${index}.title`}
+        label={t('composer.link.title')}
+        limit={LINK_TITLE_LIMIT.max}
+      />
+    </>
+  );
+}
+
+export function PlaylistFields(): ReactNode {
+  const { t } = useTranslation();
+  const { control } = usePostForm();
+  const { fields, append, move, remove } = useFieldArray({ control, name: 'links' });
+  const list = { count: fields.length, move, remove };
+  return (
+    <View style={styles.tracks}>
+      {fields.map(({ id }, index) => {
+        const name = t('composer.link.track', { number: index + 1 });
+        return (
+          <Card key={id} role="group" aria-label={name} style={styles.track}>
+            <View style={styles.header}>
+              <Text variant="section" style={styles.name}>
+                {name}
+              </Text>
+              {list.count > 1 && <ItemMenuButton name={name} index={index} list={list} />}
+            </View>
+            <LinkFields index={index} />
+          </Card>
+        );
+      })}
+      {list.count < PLAYLIST_LINKS.max && (
+        <Button
+          look="tonal"
+          icon="add"
+          label={t('composer.link.addTrack')}
+          onPress={() => append({ url: '', title: '' })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tracks: { gap: space.sm },
+  track: { padding: 12, paddingTop: space.xs },
+  header: { minHeight: 48, flexDirection: 'row', alignItems: 'center', marginBottom: -space.sm },
+  name: { flex: 1, paddingHorizontal: space.xs },
+});

@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Field } from '@/components/form/field';
+import { PictureSourceSheet } from '@/components/form/picture-source-sheet';
+import { AttachmentThumbnail } from '@/components/outbox/attachment-thumbnail';
+import { Grid, IconDisc, Touchable } from '@/components/ui';
+import { radius, space } from '@/constants/layout';
+import { useOverlay } from '@/hooks/use-overlay';
+import type { Draft } from '@/utils/draft';
+import type { Attachment } from '@/utils/post-form';
+import { AddFileButton } from './add-file-button';
+import { ItemMenu, type ListItemProps } from './item-menu';
+import { useAttachmentList } from './use-attachment-list';
+
+const PURPOSES = {
+  photos: { isRequired: true, maxCount: Infinity },
+  optionalPhotos: { isRequired: false, maxCount: Infinity },
+  poster: { isRequired: true, maxCount: 1 },
+  cover: { isRequired: false, maxCount: 1 },
+} as const;
+
+interface PictureFieldProps {
+  draft: Draft;
+  purpose: keyof typeof PURPOSES;
+}
+
+export function PictureField({ draft, purpose }: PictureFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const sourceSheet = useOverlay();
+  const { isRequired, maxCount } = PURPOSES[purpose];
+  const { fieldRef, ...list } = useAttachmentList(draft, 'image', maxCount);
+  const { count, remainingCount, error } = list;
+  const addButton = {
+    label: t(`composer.media.add.${purpose}`),
+    icon: 'add-photo-alternate',
+    busy: list.isPicking,
+    onPress: sourceSheet.open,
+  } as const;
+  if (count === 0 && remainingCount <= 0) return null;
+
+  return (
+    <Field
+      ref={fieldRef}
+      label={t(`composer.media.${purpose}`)}
+      hint={count > 1 ? t('composer.media.orderHint') : undefined}
+      error={error}
+      counter={maxCount > 1 ? { used: count, limit: count + remainingCount } : undefined}
+    >
+      {count === 0 ? (
+        <AddFileButton
+          layout={isRequired ? 'large' : 'row'}
+          invalid={Boolean(error)}
+          {...addButton}
+        />
+      ) : (
+        <Grid narrowest={maxCount > 1 ? 86 : 136} cellStyle={styles.cell}>
+          {list.attachments.map((attachment, index) => (
+            <PictureTile
+              key={attachment.id}
+              attachment={attachment}
+              name={t('composer.media.item.image', { number: index + 1 })}
+              isRefused={attachment.id === draft.failure?.attachmentId}
+              index={index}
+              list={list}
+            />
+          ))}
+          {remainingCount > 0 && <AddFileButton layout="cell" {...addButton} />}
+        </Grid>
+      )}
+      <PictureSourceSheet overlay={sourceSheet} title={addButton.label} onChoose={list.pick} />
+    </Field>
+  );
+}
+
+interface PictureTileProps extends ListItemProps {
+  attachment: Attachment;
+  isRefused: boolean;
+}
+
+function PictureTile({ attachment, isRefused, ...item }: PictureTileProps): ReactNode {
+  const menu = useOverlay();
+  return (
+    <>
+      <Touchable aria-label={item.name} onPress={menu.open} style={styles.tile}>
+        <AttachmentThumbnail attachment={attachment} style={styles.tile} />
+        <View style={styles.badge}>
+          <IconDisc
+            icon={isRefused ? 'error-outline' : 'more-horiz'}
+            look={isRefused ? 'danger' : 'onArtwork'}
+            size={32}
+          />
+        </View>
+      </Touchable>
+      <ItemMenu overlay={menu} {...item} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { aspectRatio: 1 },
+  tile: { flex: 1, borderRadius: radius.lg },
+  badge: { position: 'absolute', right: space.sm, bottom: space.sm },
+});
