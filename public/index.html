@@ -28,7 +28,8 @@
       * {
         scrollbar-width: thin;
       }
-      :focus-visible {
+      /* A text field shows its focus with the border of its rounded box. */
+      :focus-visible:not(input, textarea) {
         outline: 2px solid var(--focus-ring);
         outline-offset: 1px;
       }

@@ -12,7 +12,7 @@ interface TileProps extends TouchableProps {
   large?: boolean;
 }
 
-const SHADE = ['#00000000', '#000000d9'] as const;
+const SHADE = ['#00000000', '#000000a6', '#000000e0'] as const;
 
 /** Rounded artwork with its label on a gradient. The children are the artwork, filling the tile. */
 export function Tile({ label, detail, large, style, children, ...props }: TileProps): ReactNode {

@@ -1,2 +1,0 @@
-/** The sheet library's own input throws on blur in a browser, which moves the page itself anyway. */
-export { TextInput as SheetInput } from 'react-native';
