@@ -115,3 +115,28 @@ describe('a typed city', () => {
     expect((await resolve({ city: 'Montevideo', lat: 43, lng: -8 })).town).toBeNull();
   });
 });
+
+describe('town names for a map', () => {
+  const listTowns = async (bounds) => (await member.listLargestTowns({ query: { bounds } })).items;
+
+  test('a wide view lists cities by descending population', async () => {
+    const towns = await listTowns([-10, 37, 3, 44]);
+    expect(towns.slice(0, 2)).toMatchObject([{ name: 'Madrid' }, { name: 'Barcelona' }]);
+  });
+
+  test('a narrow view lists villages', async () => {
+    const towns = await listTowns([2.6, 42.1, 2.7, 42.15]);
+    expect(towns.map(({ name }) => name)).toContain('Mieres');
+  });
+
+  test('a view of a city lists its districts after the towns', async () => {
+    const towns = await listTowns([-3.74, 40.39, -3.67, 40.45]);
+    expect(towns[0]).toMatchObject({ name: 'Madrid', kind: 'town' });
+    expect(towns).toContainEqual(expect.objectContaining({ name: 'Chamberí', kind: 'district' }));
+  });
+
+  test('a view across the antimeridian lists towns from both sides', async () => {
+    const towns = await listTowns([178, -22, -171, -13]);
+    expect(new Set(towns.map(({ lng }) => Math.sign(lng)))).toEqual(new Set([1, -1]));
+  });
+});

@@ -30,7 +30,7 @@ export const townRoutes = declareRoutes({
     method: 'GET',
     path: '/towns/largest',
     access: 'member',
-    summary: 'The towns to name on a map of `bounds`, the largest first',
+    summary: 'The towns to name on a map of `bounds`, the largest first, then its city districts',
     query: z.object({ bounds: queryBounds }),
     output: z.object({ items: z.array(mapTownSchema) }),
   },

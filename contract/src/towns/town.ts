@@ -33,5 +33,5 @@ export const MAX_MAP_TOWNS = 50;
 
 export const mapTownSchema = townSchema
   .pick({ id: true, name: true, lat: true, lng: true })
-  .extend({ population: z.int() });
+  .extend({ kind: z.enum(['town', 'district']), population: z.int() });
 export type MapTown = z.infer<typeof mapTownSchema>;

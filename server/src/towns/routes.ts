@@ -1,7 +1,8 @@
 import { townRoutes } from '@tarima/contract';
 import { defineFeature } from '../feature';
 import { found } from '../refusal';
-import { largestTowns } from './largest-towns';
+import { findDistricts } from './districts';
+import { findLargestTowns } from './largest-towns';
 import { nearestTown } from './nearest-town';
 import { presentTown } from './present';
 import { suggestTowns } from './suggest-towns';
@@ -18,7 +19,13 @@ export const towns = defineFeature(townRoutes, {
       const town = await nearestTown(db, query);
       return { town: town && presentTown(town) };
     },
-    listLargestTowns: async ({ query }) => ({ items: await largestTowns(db, query.bounds) }),
+    listLargestTowns: async ({ query }) => {
+      const lists = await Promise.all([
+        findLargestTowns(db, query.bounds),
+        findDistricts(query.bounds),
+      ]);
+      return { items: lists.flat() };
+    },
     getTown: async ({ params }) => presentTown(found(await db.findOneBy(TownRow, params))),
   }),
 });
