@@ -30,15 +30,18 @@ export function useTownSuggestions(q: string): UseQueryResult<Town[]> {
   });
 }
 
-/** The name of a town that a route holds by its id, or an ellipsis until it is known. */
-export function useTownName(id: number | undefined): string {
+export function useTown(id: number | undefined): Town | undefined {
   const { api } = useServices();
-  const town = useQuery({
+  return useQuery({
     queryKey: ['towns', 'one', id],
     queryFn: id === undefined ? skipToken : ({ signal }) => api.getTown({ params: { id }, signal }),
     staleTime: Infinity,
-  });
-  return town.data?.name ?? '…';
+  }).data;
+}
+
+/** The name of a town that a route holds by its id, or an ellipsis until it is known. */
+export function useTownName(id: number | undefined): string {
+  return useTown(id)?.name ?? '…';
 }
 
 /** A convenience that nothing waits for, so a failure passes in silence. */

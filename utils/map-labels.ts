@@ -4,30 +4,35 @@ import type { Point, Size } from './map-view';
 export interface Box extends Point, Size {}
 
 export const LABEL_HEIGHT = 20;
-const WIDEST_LABEL = 148;
+const MAX_LABEL_WIDTH = 160;
 
-/** Room enough for a name in caption type, without having to measure it. */
-export function labelWidth(name: string): number {
-  return Math.min(WIDEST_LABEL, Math.ceil(name.length * 7.2) + 18);
+/** An upper estimate of the width of `text` in caption type, which avoids measuring it. */
+export function estimateLabelWidth(text: string): number {
+  return Math.min(MAX_LABEL_WIDTH, Math.ceil(text.length * 7.2) + 18);
 }
 
-function overlap(a: Box, b: Box): boolean {
+function areOverlapping(a: Box, b: Box): boolean {
   return (
     Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2
   );
 }
 
-/** The labels that cover neither what is `taken` nor an earlier label. */
-export function labelsWithRoom<Label extends { box: Box }>(
+/**
+ * Gives each label, in order, the first of its `candidates` that overlaps neither an obstacle nor
+ * an earlier label. A label with no such candidate is dropped.
+ */
+export function placeLabels<Label extends { candidates: readonly Box[] }>(
   labels: readonly Label[],
-  taken: readonly Box[],
-): Label[] {
-  const boxes = [...taken];
-  const placed: Label[] = [];
+  obstacles: readonly Box[],
+): (Label & { box: Box })[] {
+  const occupied = [...obstacles];
+  const isFree = (box: Box): boolean => !occupied.some((other) => areOverlapping(box, other));
+  const placed: (Label & { box: Box })[] = [];
   for (const label of labels) {
-    if (boxes.some((box) => overlap(box, label.box))) continue;
-    boxes.push(label.box);
-    placed.push(label);
+    const box = label.candidates.find(isFree);
+    if (!box) continue;
+    occupied.push(box);
+    placed.push({ ...label, box });
   }
   return placed;
 }

@@ -17,14 +17,16 @@ interface FoundCardProps {
   result: SearchResult;
   onOpen?: () => void;
   offersUndo?: boolean;
+  elevated?: boolean;
 }
 
 /** A result card in a list: it opens its profile, and can be saved. */
-export function FoundCard({ result, onOpen, offersUndo }: FoundCardProps): ReactNode {
+export function FoundCard({ result, onOpen, offersUndo, elevated }: FoundCardProps): ReactNode {
   return (
     <View style={styles.slot}>
       <ResultCard
         profile={result}
+        elevated={elevated}
         onPress={() => openResult(result, onOpen)}
         action={<SaveButton profile={result} offersUndo={offersUndo} />}
       />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RatingLine, Tag, Text, Touchable } from '@/components/ui';
-import { radius, space } from '@/constants/layout';
+import { FLOATING_SHADOW, radius, space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
 import { useFormats } from '@/hooks/use-formats';
 import { useLanguage } from '@/hooks/use-language';
@@ -20,10 +20,12 @@ interface ResultCardProps {
   onPress?: () => void;
   /** A round button of its own, in the top corner. */
   action?: ReactNode;
+  /** Sets the card off from a map beneath it. */
+  elevated?: boolean;
 }
 
 /** A profile as Discover lists it. */
-export function ResultCard({ profile, onPress, action }: ResultCardProps): ReactNode {
+export function ResultCard({ profile, onPress, action, elevated }: ResultCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const formats = useFormats();
@@ -31,6 +33,7 @@ export function ResultCard({ profile, onPress, action }: ResultCardProps): React
   const address = [profile.address, profile.city].filter(Boolean).join(', ');
   const km = profile.distance_km ?? null;
   const isUnmapped = onPress !== undefined && isPlace(profile.type) && profile.lat === null;
+  const cardStyle = [styles.card, elevated && styles.elevated];
 
   const content = (
     <>
@@ -68,11 +71,11 @@ export function ResultCard({ profile, onPress, action }: ResultCardProps): React
   return (
     <View role="article" aria-label={profile.display_name}>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.card}>
+        <Touchable onPress={onPress} style={cardStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.card}>{content}</View>
+        <View style={cardStyle}>{content}</View>
       )}
       <View style={styles.action}>{action}</View>
     </View>
@@ -81,6 +84,7 @@ export function ResultCard({ profile, onPress, action }: ResultCardProps): React
 
 const useStyles = themedStyles((colors) => ({
   card: { gap: 10, padding: 12, borderRadius: radius.xl, backgroundColor: colors.containerLow },
+  elevated: { backgroundColor: colors.background, boxShadow: FLOATING_SHADOW },
   main: { flexDirection: 'row', gap: 12 },
   picture: { width: CARD_PICTURE, minHeight: CARD_PICTURE, borderRadius: radius.lg },
   words: { flex: 1, justifyContent: 'center', gap: 1 },

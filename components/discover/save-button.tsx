@@ -5,13 +5,18 @@ import { toast } from 'sonner-native';
 import { IconButton } from '@/components/ui';
 import { useIsSaved, useSetSaved } from '@/hooks/saved-places';
 
-interface SaveButtonProps extends Pick<ComponentProps<typeof IconButton>, 'look'> {
+interface SaveButtonProps extends Pick<ComponentProps<typeof IconButton>, 'look' | 'tone'> {
   profile: Pick<ProfileSummary, 'id' | 'display_name'>;
   /** For a list from which the profile vanishes, and this button with it. */
   offersUndo?: boolean;
 }
 
-export function SaveButton({ profile, look, offersUndo = false }: SaveButtonProps): ReactNode {
+export function SaveButton({
+  profile,
+  look,
+  tone,
+  offersUndo = false,
+}: SaveButtonProps): ReactNode {
   const { t } = useTranslation();
   const { id, display_name: name } = profile;
   const isSaved = useIsSaved(id);
@@ -35,7 +40,7 @@ export function SaveButton({ profile, look, offersUndo = false }: SaveButtonProp
     <IconButton
       look={look}
       icon={isSaved ? 'bookmark' : 'bookmark-border'}
-      tone={isSaved && !look ? 'primary' : undefined}
+      tone={isSaved && !look ? 'primary' : tone}
       label={t(isSaved ? 'saved.remove' : 'saved.add', { name })}
       onPress={toggle}
     />

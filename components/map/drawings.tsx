@@ -5,7 +5,7 @@ import { Icon, Text } from '@/components/ui';
 import { TYPE_ICONS } from '@/constants/icons';
 import { radius, space, TOUCH_TARGET } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
-import { translucent } from '@/utils/colors';
+import { gradientOf, translucent } from '@/utils/colors';
 import { shortCount } from '@/utils/formats';
 
 // Every drawing has a fixed size on the map, so its text does not follow the system's.
@@ -38,14 +38,17 @@ interface MarkerDrawingProps {
 
 export function MarkerDrawing({ marker, chosen, named }: MarkerDrawingProps): ReactNode {
   const styles = useStyles();
+  const [backgroundColor] = gradientOf(marker.type);
   return (
     <View style={styles.column}>
       <View style={styles.disc}>
-        <View style={[styles.disc, styles.marker, chosen && styles.chosenMarker]}>
+        <View
+          style={[styles.disc, styles.marker, { backgroundColor }, chosen && styles.chosenMarker]}
+        >
           <Icon
             name={TYPE_ICONS[marker.type]}
             size={chosen ? 24 : 18}
-            tone={chosen ? 'onPrimary' : 'onPrimaryContainer'}
+            tone={chosen ? 'onPrimary' : 'onArtwork'}
           />
         </View>
         {marker.count > 1 && (
@@ -121,10 +124,9 @@ const useStyles = themedStyles((colors) => ({
   marker: {
     width: 34,
     height: 34,
-    borderWidth: 1.5,
-    borderColor: colors.primary,
+    borderWidth: 2,
+    borderColor: colors.onArtwork,
     borderRadius: radius.md,
-    backgroundColor: colors.primaryContainer,
   },
   chosenMarker: { width: 42, height: 42, backgroundColor: colors.primary },
   count: {

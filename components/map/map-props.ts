@@ -22,8 +22,8 @@ export interface MapProps {
   onChoose?: (marker: SearchMarker | null) => void;
   /** The searcher's position. */
   origin?: Position | null;
-  /** After the member has moved the map away from its frame. */
-  onMove?: (bounds: Bounds) => void;
+  /** Gets the visible bounds after the member moves the map, and null when it returns to `frame`. */
+  onMove?: (bounds: Bounds | null) => void;
 }
 
 /** Anything that is drawn at a position. */

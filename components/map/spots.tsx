@@ -2,7 +2,7 @@ import type { Position, SearchMarker } from '@tarima/contract';
 import type { TFunction } from 'i18next';
 import { TOUCH_TARGET } from '@/constants/layout';
 import type { Cluster, LoneMarker } from '@/utils/map-clusters';
-import { LABEL_HEIGHT, labelsWithRoom, labelWidth, type Box } from '@/utils/map-labels';
+import { estimateLabelWidth, LABEL_HEIGHT, placeLabels, type Box } from '@/utils/map-labels';
 import { pointIn, type MapView } from '@/utils/map-view';
 import { ClusterDrawing, MarkerDrawing, OriginDrawing, PIN_SIZE, PinDrawing } from './drawings';
 import type { MapProps, Pin, Spot } from './map-props';
@@ -58,7 +58,7 @@ interface Surroundings extends Pick<MapProps, 'chosen' | 'onChoose'> {
 }
 
 /** Markers, named wherever there is room. The chosen one is always there, and always named. */
-export function markerSpots(
+export function createMarkerSpots(
   lone: readonly LoneMarker[],
   { view, others, chosen, onChoose, t }: Surroundings,
 ): Spot[] {
@@ -72,19 +72,19 @@ export function markerSpots(
 
   const discs = shown.map(({ position }) => ({ ...DISC, position }));
   const names = shown.map(({ marker, position }) => {
-    const size = { width: labelWidth(marker.display_name), height: LABEL_HEIGHT };
-    return { marker, box: boxOf({ ...size, position, anchor: -DISC.anchor - 1 }, view) };
+    const size = { width: estimateLabelWidth(marker.display_name), height: LABEL_HEIGHT };
+    return { marker, candidates: [boxOf({ ...size, position, anchor: -DISC.anchor - 1 }, view)] };
   });
-  const taken = [...others, ...discs].map((spot) => boxOf(spot, view));
-  const withRoom = new Set(labelsWithRoom(names, taken).map(({ marker }) => marker));
+  const obstacles = [...others, ...discs].map((spot) => boxOf(spot, view));
+  const labelled = new Set(placeLabels(names, obstacles).map(({ marker }) => marker));
 
   return shown.map(({ marker, position }) => {
     const { id, display_name: name, count } = marker;
-    const named = isChosen(marker) || withRoom.has(marker);
+    const named = isChosen(marker) || labelled.has(marker);
     return {
       ...DISC,
       ...(named && {
-        width: Math.max(DISC.width, labelWidth(name)),
+        width: Math.max(DISC.width, estimateLabelWidth(name)),
         height: DISC.height + LABEL_HEIGHT,
       }),
       id,

@@ -13,8 +13,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useAbout } from '@/hooks/account';
 import { useLatest } from '@/hooks/use-latest';
 import { beside, ZOOM } from '@/utils/map-view';
+import { BaseMap } from './browser/base-map.web';
 import { Controls } from './browser/controls.web';
-import { DrawnGround } from './browser/drawn-ground.web';
 import { SpotMarkers } from './browser/spot-markers.web';
 import { useLayer } from './browser/use-layer.web';
 import type { SurfaceProps } from './map-props';
@@ -27,7 +27,7 @@ export function usePinZoom(): number {
   return useAbout().data?.map_tiles ? ZOOM.street : ZOOM.town;
 }
 
-/** Leaflet, over the operator's street tiles or else over a ground that is drawn here. */
+/** Leaflet, over the operator's street tiles or else over a base map that is drawn here. */
 export function Surface({ ref, ...props }: SurfaceProps): ReactNode {
   const { view, covered, still, spots, hub } = props;
   const tiles = useAbout().data?.map_tiles;
@@ -73,7 +73,14 @@ export function Surface({ ref, ...props }: SurfaceProps): ReactNode {
           {tiles ? (
             <Streets map={map} url={tiles.url} />
           ) : (
-            <DrawnGround map={map} view={view} hub={hub} spots={spots} />
+            <BaseMap
+              map={map}
+              view={view}
+              hub={hub}
+              spots={spots}
+              covered={covered}
+              still={still}
+            />
           )}
           <SpotMarkers map={map} view={view} spots={spots} />
           <Controls

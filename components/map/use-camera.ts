@@ -16,6 +16,8 @@ interface MapCamera {
   view: MapView;
   surface: RefObject<SurfaceHandle | null>;
   onRest: (camera: Camera) => void;
+  /** Set while the member has moved the map away from its frame. */
+  returnToFrame?: () => void;
 }
 
 /** Fits the frame, keeps the pin or the chosen marker in sight, and reports the member's moves. */
@@ -32,6 +34,7 @@ export function useCamera(
   const surface = useRef<SurfaceHandle>(null);
   /** Where the map was last sent, until the member moves it. */
   const sentTo = useRef<Camera | null>(camera);
+  const [isMoved, setMoved] = useState(false);
   const focus = pin?.position ?? chosen;
 
   function send(target: Camera): void {
@@ -39,24 +42,31 @@ export function useCamera(
     if (!isShowing(view, target)) surface.current?.moveTo(target);
   }
 
-  const fitFrame = useLatest(() => {
-    if (frame?.length) send(cameraFraming(frame, room));
-  });
-  const frameKey = frame?.map(({ lat, lng }) => `${lat},${lng}`).join(' ');
-  useEffect(() => fitFrame.current(), [fitFrame, frameKey]);
+  function fitFrame(): void {
+    if (!frame?.length) return;
+    setMoved(false);
+    onMove?.(null);
+    send(cameraFraming(frame, room));
+  }
 
-  const followFocus = useLatest(() => {
+  const latestFitFrame = useLatest(fitFrame);
+  const frameKey = frame?.map(({ lat, lng }) => `${lat},${lng}`).join(' ');
+  useEffect(() => latestFitFrame.current(), [latestFitFrame, frameKey]);
+
+  const keepVisible = useLatest(() => {
+    if (!focus && !isMoved) fitFrame();
     if (focus && !isInSight(view, focus, covered)) send(cameraFraming([focus], room, view.zoom));
   });
-  useEffect(() => followFocus.current(), [followFocus, focus?.lat, focus?.lng, covered?.bottom]);
+  useEffect(() => keepVisible.current(), [keepVisible, focus?.lat, focus?.lng, covered?.bottom]);
 
   function onRest(rested: Camera): void {
     setCamera(rested);
     const shown = { ...rested, ...size };
     if (sentTo.current && isShowing(shown, sentTo.current)) return;
     sentTo.current = null;
+    setMoved(true);
     onMove?.(wrapBounds(edgesOf(shown)));
   }
 
-  return { view, surface, onRest };
+  return { view, surface, onRest, returnToFrame: isMoved && frame?.length ? fitFrame : undefined };
 }

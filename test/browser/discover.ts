@@ -30,7 +30,9 @@ export function expectCards(page, names) {
 }
 
 export function expectMarkers(page, names) {
-  const markers = resultMap(page).getByRole('button', { name: /^(?!Zoom (in|out)$)/ });
+  const markers = resultMap(page).getByRole('button', {
+    name: /^(?!(Zoom in|Zoom out|Show every result)$)/,
+  });
   const labels = (buttons) => buttons.map(({ ariaLabel }) => ariaLabel).sort();
   return expect.poll(() => markers.evaluateAll(labels)).toEqual([...names].sort());
 }

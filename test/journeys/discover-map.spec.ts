@@ -82,3 +82,26 @@ test('"Search this area" keeps to what the map shows, and stays out of the route
   await button(page, 'Remove Map area').click();
   await expectCards(page, ['Centro', 'Norte', 'Sur']);
 });
+
+test('a cluster expands into its markers, and "Show every result" restores the view', async ({
+  people,
+  open,
+}) => {
+  await addPlaces(people, 'studio', {
+    Cinta: northOf(SOL, 5),
+    Bobina: northOf(SOL, 5.3),
+    Sur: northOf(SOL, -25),
+  });
+  const page = await open('/discover?type=studio&view=map', {
+    as: await people.member(),
+    position: SOL,
+  });
+  const cluster = '2 results here. Zoom in';
+
+  await button(page, cluster).click();
+  await expectMarkers(page, ['Cinta', 'Bobina']);
+
+  await button(page, 'Show every result').click();
+  await expectMarkers(page, [cluster, 'Sur']);
+  await expect(button(page, 'Search this area')).toBeHidden();
+});

@@ -35,6 +35,19 @@ test('discover, near me', async ({ people, open, picture, t }) => {
   await picture(page, 'discover-map-card');
 });
 
+test('discover, the map of every place', async ({ people, open, picture, t }) => {
+  const page = await open('/discover?places_only=true&radius_km=5&view=map', {
+    as: await people.signIn(TEST_LOGINS.member),
+    position: SOL,
+  });
+  await expect(button(page, t('map.zoomIn'))).toBeVisible();
+  await picture(page, 'discover-map-city');
+
+  await page.goto('/app/discover?places_only=true&radius_km=520&view=map');
+  await button(page, t('map.zoomIn')).click();
+  await picture(page, 'discover-map-country');
+});
+
 test('discover, without a position', async ({ people, open, picture, t }) => {
   const page = await open('/discover?q=guitara', { as: await people.signIn(TEST_LOGINS.member) });
   await expect(page.getByText(t('discover.location.banner'))).toBeVisible();

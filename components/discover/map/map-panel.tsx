@@ -27,7 +27,7 @@ export function MapPanel({ search, title, onOpen, onClose }: MapPanelProps): Rea
   const [first] = itemsOf(results.data);
   useBackKey(useIsFocused(), onClose);
 
-  if (!title && first) return <FoundCard result={first} onOpen={onOpen} />;
+  if (!title && first) return <FoundCard result={first} onOpen={onOpen} elevated />;
   if (!title && results.isFetching) return <CardsSkeleton cards={1} />;
   return (
     <View style={styles.panel}>

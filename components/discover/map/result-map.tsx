@@ -3,9 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { TarimaMap } from '@/components/map';
-import { Button, FAB_CLEARANCE, NotLoaded } from '@/components/ui';
+import { Button, FAB_CLEARANCE, NotLoaded, Spinner } from '@/components/ui';
 import { FLOATING_SHADOW, radius, space } from '@/constants/layout';
 import { useMarkers } from '@/hooks/discover';
+import { useTown } from '@/hooks/towns';
 import { without } from '@/utils/params';
 import { worthFraming } from '@/utils/search';
 import { counted, type Findings } from '../results/use-findings';
@@ -21,8 +22,9 @@ export function ResultMap({ findings }: { findings: Findings }): ReactNode {
   const { t } = useTranslation();
   const { search, understood, device, remember } = findings;
   const query = useMarkers(search);
+  const nearTown = useTown(understood.near);
   const [opened, setOpened] = useState<Opened>(null);
-  const [move, setMove] = useState<{ to: Bounds; during: string }>();
+  const [move, setMove] = useState<{ to: Bounds | null; during: string }>();
   const [coveredBelow, setCoveredBelow] = useState(FAB_CLEARANCE);
   const markers = query.data?.items ?? [];
   const chosen = markers.find(({ id }) => id === opened) ?? null;
@@ -38,8 +40,8 @@ export function ResultMap({ findings }: { findings: Findings }): ReactNode {
 
   if (!query.data) {
     return (
-      <ScrollView>
-        <NotLoaded query={query} skeleton={null} />
+      <ScrollView contentContainerStyle={styles.notLoaded}>
+        <NotLoaded query={query} skeleton={<Spinner />} />
       </ScrollView>
     );
   }
@@ -52,19 +54,21 @@ export function ResultMap({ findings }: { findings: Findings }): ReactNode {
         markers={markers}
         chosen={chosen}
         onChoose={(marker) => setOpened(marker?.id ?? null)}
-        origin={device.position}
+        origin={understood.near === undefined ? device.position : nearTown}
         onMove={(to) => setMove({ to, during: subject })}
         covered={{ bottom: coveredBelow }}
         style={styles.map}
       />
       {movedTo && (
-        <Button
-          look="tonal"
-          icon="search"
-          label={t('discover.map.searchArea')}
-          onPress={() => searchArea(movedTo)}
-          style={styles.searchArea}
-        />
+        <View style={styles.above}>
+          <Button
+            look="tonal"
+            icon="search"
+            label={t('discover.map.searchArea')}
+            onPress={() => searchArea(movedTo)}
+            style={styles.searchArea}
+          />
+        </View>
       )}
       <View
         onLayout={({ nativeEvent }) => setCoveredBelow(nativeEvent.layout.height)}
@@ -105,7 +109,17 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.xl,
   },
   map: { flex: 1 },
-  searchArea: { position: 'absolute', top: 12, alignSelf: 'center', boxShadow: FLOATING_SHADOW },
+  notLoaded: { flexGrow: 1, justifyContent: 'center' },
+  // The insets clear the map's own button in the top corner.
+  above: {
+    position: 'absolute',
+    top: 12,
+    left: 64,
+    right: 64,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  searchArea: { paddingHorizontal: 14, boxShadow: FLOATING_SHADOW },
   below: {
     position: 'absolute',
     right: 0,

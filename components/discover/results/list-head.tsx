@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Notice, Text } from '@/components/ui';
+import { Icon, Text } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { NearChip } from '../near-chip';
 import { LocationBanner } from './location-banner';
@@ -18,7 +18,12 @@ export function ListHead({ findings }: { findings: Findings }): ReactNode {
   return (
     <View style={styles.head}>
       {corrected !== null && (
-        <Notice icon="spellcheck" message={t('discover.corrected', { text: corrected })} />
+        <View role="status" aria-live="polite" style={styles.correction}>
+          <Icon name="spellcheck" size={18} tone="primary" />
+          <Text variant="label" style={styles.words}>
+            {t('discover.corrected', { text: corrected })}
+          </Text>
+        </View>
       )}
       <NamedResults page={firstPage} onOpen={remember} />
       {count !== 0 && (
@@ -43,6 +48,7 @@ export function ListHead({ findings }: { findings: Findings }): ReactNode {
 
 const styles = StyleSheet.create({
   head: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.xs },
+  correction: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.xs },
   summary: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1, paddingLeft: space.xs },
   near: { maxWidth: '58%' },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BlankSlate, Section } from '@/components/ui';
+import { BlankSlate, Section, Text } from '@/components/ui';
 import { space } from '@/constants/layout';
 import type { Findings } from './use-findings';
 import { WaysOut } from './ways-out';
@@ -17,7 +17,15 @@ export function NoResults({ findings }: { findings: Findings }): ReactNode {
   );
 
   if (firstPage?.named.length) {
-    return ways && <Section title={t('discover.empty.nothingElse')}>{ways}</Section>;
+    return (
+      <Section title={t('discover.empty.nothingElse')}>
+        {ways || (
+          <Text variant="detail" tone="muted" style={styles.hint}>
+            {t('discover.empty.hint')}
+          </Text>
+        )}
+      </Section>
+    );
   }
   return (
     <>
@@ -33,5 +41,6 @@ export function NoResults({ findings }: { findings: Findings }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  hint: { paddingHorizontal: space.md },
   ways: { gap: space.sm, paddingHorizontal: space.md },
 });

@@ -66,9 +66,9 @@ export function useSearchFilters(search: Search, currency?: string | null): Filt
     whereFilter('near', t('discover.near.town', { town: nearTown })),
     whereFilter('bounds', t('discover.filters.area')),
     ...fields.filter(({ shortcut }) => !shortcut),
-    ...fields.filter(({ shortcut }) => shortcut),
     ...offeredIf(!type || isPlace(type), openFilter(t)),
     ...offeredIf(centre !== null, distance),
+    ...fields.filter(({ shortcut }) => shortcut),
     rating,
   ];
 }

@@ -3,17 +3,43 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, Text } from '@/components/ui';
-import { radius, space, TOUCH_TARGET } from '@/constants/layout';
+import { FLOATING_SHADOW, radius, space, TOUCH_TARGET } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
 import { useFormats } from '@/hooks/use-formats';
 import { translucent } from '@/utils/colors';
-import { roundDistance } from '@/utils/map-scale';
+import { dotted } from '@/utils/formats';
+import type { Box } from '@/utils/map-labels';
+import { formatScaleDistance, roundDistance } from '@/utils/map-scale';
+import { getAreaNames } from '@/utils/map-towns';
 import { ZOOM } from '@/utils/map-view';
 import type { SurfaceProps } from '../map-props';
+import { useMapTowns } from './use-map-towns.web';
 
-const LONGEST_SCALE = 80;
+const MAX_SCALE_WIDTH = 80;
+/** With their margins. */
+const LEGEND_SIZE = { width: 150, height: 56 };
+const ZOOM_BUTTONS_SIZE = { width: 60, height: 104 };
 
-interface ControlsProps extends Pick<SurfaceProps, 'view' | 'covered' | 'still'> {
+type Layout = Pick<SurfaceProps, 'view' | 'covered' | 'still'>;
+
+/** The parts of the view that the controls, and whatever lies below them, hide. */
+export function getControlBoxes({ view, covered, still }: Layout): Box[] {
+  const { bottom = 0 } = covered;
+  const baseline = view.height - bottom;
+  const legend = { ...LEGEND_SIZE, x: LEGEND_SIZE.width / 2, y: baseline - LEGEND_SIZE.height / 2 };
+  if (still) return [legend];
+  return [
+    legend,
+    {
+      ...ZOOM_BUTTONS_SIZE,
+      x: view.width - ZOOM_BUTTONS_SIZE.width / 2,
+      y: baseline - ZOOM_BUTTONS_SIZE.height / 2,
+    },
+    { x: view.width / 2, y: baseline + bottom / 2, width: view.width, height: bottom },
+  ];
+}
+
+interface ControlsProps extends Layout {
   map: LeafletMap;
   /** Whose street tiles these are. */
   credit: string | undefined;
@@ -24,14 +50,15 @@ export function Controls({ map, view, covered, still, credit }: ControlsProps): 
   const { t } = useTranslation();
   const formats = useFormats();
   const styles = useStyles();
-  const scale = roundDistance(view, LONGEST_SCALE);
+  const scale = roundDistance(view, MAX_SCALE_WIDTH);
   return (
     <View style={[styles.edge, { bottom: covered.bottom ?? 0 }]}>
       <View style={styles.legend}>
+        {credit === undefined && !still && <AreaName view={view} />}
         <View style={styles.scale}>
           <View style={[styles.bar, { width: scale.length }]} />
           <Text variant="caption" tone="muted">
-            {formats.distance(scale.km)}
+            {formatScaleDistance(scale.km, formats)}
           </Text>
         </View>
         {credit ? (
@@ -62,6 +89,17 @@ export function Controls({ map, view, covered, still, credit }: ControlsProps): 
   );
 }
 
+/** Names the area at the centre, because a close view without streets may contain no label. */
+function AreaName({ view }: Pick<Layout, 'view'>): ReactNode {
+  const names = getAreaNames(useMapTowns(view), view.centre);
+  if (view.zoom <= ZOOM.town || names.length === 0) return null;
+  return (
+    <Text variant="caption" weight="semibold" numberOfLines={1}>
+      {dotted(...names)}
+    </Text>
+  );
+}
+
 const useStyles = themedStyles((colors) => ({
   edge: {
     position: 'absolute',
@@ -83,6 +121,10 @@ const useStyles = themedStyles((colors) => ({
   },
   scale: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.muted },
-  zoom: { borderRadius: radius.lg, backgroundColor: colors.containerHigh },
+  zoom: {
+    borderRadius: radius.lg,
+    backgroundColor: colors.containerHigh,
+    boxShadow: FLOATING_SHADOW,
+  },
   step: { width: TOUCH_TARGET, height: TOUCH_TARGET },
 }));

@@ -25,7 +25,7 @@ export function SpotMarkers({ map, view, spots }: SpotMarkersProps): ReactNode {
 /** Leaflet places an empty element and React draws into it, so a name never passes as HTML. */
 function SpotMarker({ map, ...spot }: Spot & { map: LeafletMap }): ReactNode {
   const { position, width, height, anchor, level, label, drawing, onPress } = spot;
-  const onDrop = useLatest(spot.onDrop);
+  const latest = useLatest(spot);
   const [holder] = useState(() => document.createElement('div'));
   const [marker] = useState(() =>
     createMarker(position, {
@@ -43,10 +43,14 @@ function SpotMarker({ map, ...spot }: Spot & { map: LeafletMap }): ReactNode {
     marker.setLatLng([position.lat, position.lng]).setZIndexOffset(level * LEVEL_HEIGHT);
   }, [marker, position.lat, position.lng, level]);
   useEffect(() => {
-    const drop = (): void => onDrop.current?.(marker.getLatLng());
-    marker.on('dragend', drop);
-    return () => void marker.off('dragend', drop);
-  }, [marker, onDrop]);
+    // Unless the marker itself listens for a click, Leaflet also reports it as a click on the map.
+    const handlers = {
+      click: () => latest.current.onPress?.(),
+      dragend: () => latest.current.onDrop?.(marker.getLatLng()),
+    };
+    marker.on(handlers);
+    return () => void marker.off(handlers);
+  }, [marker, latest]);
 
   const box: CSSProperties = {
     position: 'absolute',
@@ -58,7 +62,7 @@ function SpotMarker({ map, ...spot }: Spot & { map: LeafletMap }): ReactNode {
   };
   return createPortal(
     onPress ? (
-      <button type="button" aria-label={label} onClick={onPress} style={{ ...box, ...BARE_BUTTON }}>
+      <button type="button" aria-label={label} style={{ ...box, ...BARE_BUTTON }}>
         {drawing}
       </button>
     ) : (
