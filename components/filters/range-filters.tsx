@@ -24,9 +24,13 @@ function inWords([from, to]: (string | null)[], t: TFunction): string {
   return from ? `${from}+` : t('filters.upTo', { to: to ?? '' });
 }
 
+interface BoundProps extends ControlProps<string> {
+  placeholder: string;
+}
+
 interface RangeInputsProps extends Filtering {
   range: Range;
-  children: (bound: ControlProps<string>) => ReactNode;
+  children: (bound: BoundProps) => ReactNode;
 }
 
 function RangeInputs({ range, values, onChange, children }: RangeInputsProps): ReactNode {
@@ -42,6 +46,7 @@ function RangeInputs({ range, values, onChange, children }: RangeInputsProps): R
           <View key={end} style={styles.bound}>
             {children({
               label: t(`filters.${end}`, { label: range.label }),
+              placeholder: t('filters.any'),
               error: isBackwards && end === 'most' ? t('filters.backwards') : undefined,
               value: textIn(values, param),
               onChange: (value) => onChange({ [param]: value ?? undefined }),
@@ -107,11 +112,7 @@ interface PriceRange extends Range {
 }
 
 /** Text that is not yet an amount stays in the box, and filters nothing. */
-function PriceBound({
-  value,
-  onChange,
-  ...field
-}: ControlProps<string> & { currency: string }): ReactNode {
+function PriceBound({ value, onChange, ...field }: BoundProps & { currency: string }): ReactNode {
   const [unreadable, setUnreadable] = useState<string | null>(null);
   function change(text: string | null): void {
     const isPrice = amountSchema.safeParse(text).success;

@@ -13,6 +13,7 @@ import { Field } from './field';
 
 interface MoneyInputProps extends ControlProps<string> {
   currency: string;
+  placeholder?: string;
   /** Lets the currency be changed too. */
   onCurrencyChange?: (currency: string) => void;
 }
@@ -34,6 +35,7 @@ function asTyped(value: string, language: Language): string {
 export function MoneyInput({
   currency,
   onCurrencyChange,
+  placeholder,
   value = null,
   onChange,
   hint,
@@ -55,6 +57,7 @@ export function MoneyInput({
       <InputBox
         aria-label={field.label}
         inputMode="decimal"
+        placeholder={placeholder}
         value={read(typed) === value ? typed : asTyped(value ?? '', language)}
         onChangeText={(text) => {
           setTyped(text);

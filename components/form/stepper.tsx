@@ -13,6 +13,7 @@ interface StepperProps extends ControlProps<number> {
   max: number;
   step?: number;
   unit?: Unit;
+  placeholder?: string;
 }
 
 /** A whole number, to type or to step to. Only the buttons keep it in range. */
@@ -21,6 +22,7 @@ export function Stepper({
   max,
   step = 1,
   unit,
+  placeholder,
   value = null,
   onChange,
   ...field
@@ -70,6 +72,7 @@ export function Stepper({
       <InputBox
         aria-label={field.label}
         inputMode="numeric"
+        placeholder={placeholder}
         value={typing ?? String(value ?? '')}
         onChangeText={type}
         onBlur={() => setTyping(null)}

@@ -7,6 +7,7 @@ export const filters: Translated<typeof en.filters> = {
   show: 'Ver resultados',
   least: '{{label}}, desde',
   most: '{{label}}, hasta',
+  any: 'Sin límite',
   upTo: 'Hasta {{to}}',
   backwards: 'Es menor que el mínimo',
 };
