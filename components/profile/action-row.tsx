@@ -1,30 +1,33 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { OpenLine } from '@/components/discover/open-line';
 import { Button, IconButton } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { useActingProfile } from '@/contexts/member';
+import { themedStyles } from '@/contexts/theme';
 import { useFollow } from '@/hooks/follows';
 import { useActAs } from '@/hooks/profiles';
+import { translucent } from '@/utils/colors';
 import { FollowCounts } from './follow-counts';
 import type { ProfileProps } from './profile-props';
 import { useMainActions } from './use-main-actions';
 import { useOwnActions } from './use-own-actions';
 
 export function ActionRow({ profile }: ProfileProps): ReactNode {
+  const styles = useStyles();
   const [, ...others] = useMainActions(profile);
   return (
     <View style={styles.block}>
-      <View style={styles.standing}>
-        <FollowCounts profile={profile} />
+      <View>
         <OpenLine profile={profile} />
+        <FollowCounts profile={profile} />
       </View>
       <View style={styles.buttons}>
         {profile.own && <OwnersButton profile={profile} />}
         {!profile.own && !profile.blocked && <FollowButton profile={profile} />}
         {others.map((action) => (
-          <IconButton key={action.label} look="neutral" {...action} />
+          <IconButton key={action.label} look="neutral" style={styles.neutral} {...action} />
         ))}
       </View>
     </View>
@@ -33,6 +36,7 @@ export function ActionRow({ profile }: ProfileProps): ReactNode {
 
 function FollowButton({ profile }: ProfileProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { isFollowing, toggle } = useFollow(profile);
   return (
     <Button
@@ -40,13 +44,14 @@ function FollowButton({ profile }: ProfileProps): ReactNode {
       icon={isFollowing ? 'check' : 'person-add'}
       label={t(isFollowing ? 'profile.following' : 'profile.follow')}
       onPress={toggle}
-      style={styles.wide}
+      style={[styles.wide, isFollowing && styles.neutral]}
     />
   );
 }
 
 function OwnersButton({ profile }: ProfileProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const actAs = useActAs();
   const { addType } = useOwnActions(profile);
   const switchTo = {
@@ -55,18 +60,13 @@ function OwnersButton({ profile }: ProfileProps): ReactNode {
     onPress: () => actAs(profile.id),
   } as const;
   const action = useActingProfile().id === profile.id ? addType : switchTo;
-  return action && <Button look="neutral" style={styles.wide} {...action} />;
+  return action && <Button look="neutral" style={[styles.wide, styles.neutral]} {...action} />;
 }
 
-const styles = StyleSheet.create({
-  block: { gap: space.sm, paddingHorizontal: space.md },
-  standing: {
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.md,
-  },
+const useStyles = themedStyles((colors) => ({
+  block: { gap: space.xs, paddingHorizontal: space.md },
   buttons: { flexDirection: 'row', gap: space.sm },
   wide: { flex: 1 },
-});
+  // Translucent, so that it takes on the tint that the cover casts behind it.
+  neutral: { backgroundColor: translucent(colors.text, 0.12) },
+}));

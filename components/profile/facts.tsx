@@ -8,8 +8,8 @@ import { CardSection } from './card-section';
 import type { ProfileProps } from './profile-props';
 
 /** A longer answer gets a whole line. */
-const LONGEST_IN_HALF = 18;
-const NARROWEST_HALF = 120;
+const MAX_HALF_ROW_LENGTH = 13;
+const MIN_HALF_ROW_WIDTH = 120;
 
 /** The answers to the type's own fields, in the sections of its form. */
 export function Facts({ profile }: ProfileProps): ReactNode {
@@ -30,8 +30,8 @@ export function Facts({ profile }: ProfileProps): ReactNode {
 
 function OneFact({ fact }: { fact: Fact }): ReactNode {
   const language = useLanguage();
-  const minWidth = NARROWEST_HALF * Math.min(2, useWindowDimensions().fontScale);
-  const width = fact.text.length > LONGEST_IN_HALF ? '100%' : '50%';
+  const minWidth = MIN_HALF_ROW_WIDTH * Math.min(2, useWindowDimensions().fontScale);
+  const width = fact.text.length > MAX_HALF_ROW_LENGTH ? '100%' : '50%';
   return (
     <View accessible style={[styles.fact, { width, minWidth }]}>
       <Icon name={fact.icon} size={22} tone={fact.value === false ? 'outline' : 'primary'} />

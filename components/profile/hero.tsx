@@ -19,7 +19,9 @@ import { useMainActions } from './use-main-actions';
 /** How far below the status bar the words begin. The cover has melted away by then. */
 export const NAME_DEPTH = 280;
 export const TAGS_OVER_NAME = 4;
-const UNDER_WORDS = 56;
+const UNDER_WORDS = 36;
+/** Keeps the light status bar legible on a light cover. */
+const STATUS_BAR_SCRIM = ['#00000080', '#00000000'] as const;
 const AVATAR_SIZE = 72;
 
 function nameVariant({ length }: string, width: number): TextVariant {
@@ -33,7 +35,8 @@ export function Hero({ profile }: ProfileProps): ReactNode {
   const language = useLanguage();
   const { dark } = useTheme();
   const { width } = useWindowDimensions();
-  const depth = useSafeAreaInsets().top + NAME_DEPTH;
+  const { top } = useSafeAreaInsets();
+  const depth = top + NAME_DEPTH;
   const [primary] = useMainActions(profile);
   const { picture, tint } = coverOf(profile);
   const { id, type, display_name: name } = profile;
@@ -53,6 +56,7 @@ export function Hero({ profile }: ProfileProps): ReactNode {
             iconSize={104}
             style={StyleSheet.absoluteFill}
           />
+          <LinearGradient colors={STATUS_BAR_SCRIM} style={{ height: top + space.xxl }} />
           <LinearGradient colors={fadeInto(tint)} style={styles.melt} />
         </View>
         {profile.avatar && (
@@ -98,12 +102,12 @@ const styles = StyleSheet.create({
   hero: { paddingHorizontal: space.md, paddingBottom: space.xs },
   // A deep colour fading into a light page turns muddy, so there it ends with an edge.
   banner: {
-    marginBottom: space.sm,
+    marginBottom: 12,
     paddingBottom: space.lg,
     borderBottomLeftRadius: radius.xxl,
     borderBottomRightRadius: radius.xxl,
   },
-  cover: { position: 'absolute', top: 0, left: 0, right: 0, justifyContent: 'flex-end' },
+  cover: { position: 'absolute', top: 0, left: 0, right: 0, justifyContent: 'space-between' },
   melt: { height: 190, marginBottom: -1 },
   afterglow: { height: 240, marginBottom: -240, pointerEvents: 'none' },
   avatar: {

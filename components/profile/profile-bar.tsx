@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SaveButton } from '@/components/discover/save-button';
 import { IconButton, Text } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { useOverlay } from '@/hooks/use-overlay';
@@ -35,7 +36,9 @@ export function ProfileBar({ profile, solid }: ProfileProps & { solid: boolean }
       <Text variant="section" tone="onArtwork" numberOfLines={1} aria-hidden style={styles.name}>
         {solid && profile.display_name}
       </Text>
-      <IconButton {...shareAction} {...look} />
+      {/* The menu has it too, so it gives its room to the name. */}
+      {!solid && <IconButton {...shareAction} {...look} />}
+      {!profile.own && <SaveButton profile={profile} {...look} />}
       <IconButton icon="more-vert" label={t('common.more')} onPress={menu.open} {...look} />
       <ProfileMenu profile={profile} overlay={menu} share={shareAction} />
     </View>

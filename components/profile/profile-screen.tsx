@@ -60,8 +60,8 @@ export function ProfileScreen(): ReactNode {
   }
   return (
     <ProfileFrame key={profile.id} profile={profile}>
-      {SECTIONS.map((Section, place) => (
-        <Section key={place} profile={profile} />
+      {SECTIONS.map((Section, index) => (
+        <Section key={index} profile={profile} />
       ))}
     </ProfileFrame>
   );

@@ -30,7 +30,7 @@ export function TypeTile({ type, isChosen, isHeld, onPress }: TypeTileProps): Re
         <Avatar profile={{ id: type, type, avatar: null }} size={44} />
         {(isChosen || isHeld) && <Icon name="check-circle" size={22} tone="primary" />}
       </View>
-      <Text variant="label" tone={isChosen ? 'onPrimaryContainer' : 'text'} style={styles.name}>
+      <Text variant="label" tone={isChosen ? 'onPrimaryContainer' : 'text'}>
         {name}
       </Text>
     </Touchable>
@@ -51,6 +51,4 @@ const useStyles = themedStyles((colors) => ({
   },
   chosen: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   top: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
-  // The longest word of a name needs the tile's margin on a small phone.
-  name: { marginRight: -10 },
 }));

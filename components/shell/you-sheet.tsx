@@ -26,6 +26,11 @@ export function YouSheet({ overlay }: YouSheetProps): ReactNode {
         actions={[
           addType,
           {
+            label: t('saved.title'),
+            icon: 'bookmark-border',
+            onPress: () => router.push('/saved'),
+          },
+          {
             label: t('marketplace.mine.title'),
             icon: 'inventory-2',
             onPress: () => router.push('/my-listings'),

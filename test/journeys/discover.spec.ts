@@ -171,3 +171,18 @@ test('a saved place is on its owner’s shortlist alone, and taking it off can b
   await page.getByText('Undo').click();
   await expectCards(page, ['Cinta']);
 });
+
+test('a place saved from its profile is listed under Saved in the You sheet', async ({
+  people,
+  open,
+}) => {
+  const [studio] = await addPlaces(people, 'studio', { Cinta: {} });
+  const page = await open(`/profile/${studio.id}`, { as: await people.member() });
+
+  await button(page, 'Save Cinta').click();
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'You' }).click();
+  await button(page.getByRole('dialog', { name: 'You' }), 'Saved').click();
+
+  await expectCards(page, ['Cinta']);
+});
