@@ -1,12 +1,12 @@
-import { box, button, radio } from './profile-form';
+import { button, radio, textbox } from './locators';
 
 /** Submits the e-mail form, starting from Welcome. `mode` is "Sign up" or "Sign in". */
 export async function submitCredentials(page, mode, email, password) {
   await button(page, 'Continue with e-mail').click();
   await radio(page, mode).click();
-  await box(page, 'E-mail').fill(email);
-  await box(page, 'Password').fill(password);
-  await box(page, 'Password').press('Enter');
+  await textbox(page, 'E-mail').fill(email);
+  await textbox(page, 'Password').fill(password);
+  await textbox(page, 'Password').press('Enter');
 }
 
 /** Clicks `trigger`, then submits the local provider's consent form in the popup that it opens. */

@@ -1,6 +1,6 @@
 import { json } from 'node:stream/consumers';
 import { expect, test } from '../browser';
-import { box, button, radio } from '../browser/profile-form';
+import { button, radio, textbox } from '../browser/locators';
 
 const clickRow = (page, title) =>
   page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
@@ -19,8 +19,8 @@ test('an e-mail is confirmed with the code sent at sign-up', async ({ people, op
   const member = await people.member();
   const page = await open('/settings', { as: member });
   await button(page, 'Confirm').click();
-  await box(page, 'Code').fill((await inbox.waitFor(member.user.email)).code);
-  await box(page, 'Code').press('Enter');
+  await textbox(page, 'Code').fill((await inbox.waitFor(member.user.email)).code);
+  await textbox(page, 'Code').press('Enter');
 
   await expect(page.getByText('Your e-mail is confirmed')).toBeVisible();
   expect((await member.getMe()).user.email_confirmed).toBe(true);
@@ -31,11 +31,11 @@ test('a new e-mail replaces the old one once confirmed', async ({ people, open, 
   const page = await open('/settings', { as: member });
   await clickRow(page, 'E-mail');
   await button(page, 'Use another address').click();
-  await box(page, 'New e-mail').fill('Changed@Example.org');
-  await box(page, 'Password').fill(member.password);
+  await textbox(page, 'New e-mail').fill('Changed@Example.org');
+  await textbox(page, 'Password').fill(member.password);
   await button(page, 'Send code').click();
-  await box(page, 'Code').fill((await inbox.waitFor('changed@example.org')).code);
-  await box(page, 'Code').press('Enter');
+  await textbox(page, 'Code').fill((await inbox.waitFor('changed@example.org')).code);
+  await textbox(page, 'Code').press('Enter');
 
   await expect(page.getByRole('button', { name: /^E-mail.*changed@example.org$/ })).toBeVisible();
   expect((await member.getMe()).user.email).toBe('changed@example.org');
@@ -45,8 +45,8 @@ test('a password is changed given the current one', async ({ people, open }) => 
   const member = await people.member();
   const credentials = { email: member.user.email, password: 'a brand new riff' };
   const page = await open('/settings/password', { as: member });
-  await box(page, 'Current password').fill(member.password);
-  await box(page, 'New password').fill(credentials.password);
+  await textbox(page, 'Current password').fill(member.password);
+  await textbox(page, 'New password').fill(credentials.password);
   await button(page, 'Save').click();
 
   await expect(page.getByText('Your password is saved')).toBeVisible();
@@ -88,7 +88,7 @@ test('an account is deleted from its profile after a confirmation', async ({
   const page = await open(`/profile/${member.profile.id}`, { as: member });
   await button(page, 'More options').click();
   await button(page, 'Delete account').click();
-  await box(page, 'Password').fill(member.password);
+  await textbox(page, 'Password').fill(member.password);
   await button(page, 'Delete my account').click();
   await expect(page.getByText('Delete your account for good?')).toBeVisible();
   expect(await server.sql('SELECT FROM profiles')).toHaveLength(1);

@@ -1,5 +1,5 @@
 import { expect, test } from '../browser';
-import { box, button, radio } from '../browser/profile-form';
+import { button, radio, textbox } from '../browser/locators';
 import { submitCredentials } from '../browser/sign-in';
 
 const EMPTY_FEED = 'Follow profiles or publish your first post';
@@ -17,12 +17,12 @@ test('a password is reset with the code from the inbox', async ({ people, open, 
   const password = 'a brand new riff';
   const page = await open('/email');
   await radio(page, 'Sign in').click();
-  await box(page, 'E-mail').fill(email);
+  await textbox(page, 'E-mail').fill(email);
   await button(page, 'Forgot your password?').click();
   await button(page, 'Send code').click();
 
-  await box(page, 'Code').fill((await inbox.waitFor(email, /password/i)).code);
-  await box(page, 'New password').fill(password);
+  await textbox(page, 'Code').fill((await inbox.waitFor(email, /password/i)).code);
+  await textbox(page, 'New password').fill(password);
   await button(page, 'Save and sign in').click();
 
   await expect(page.getByText(EMPTY_FEED)).toBeVisible();

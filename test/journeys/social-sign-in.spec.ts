@@ -1,5 +1,5 @@
 import { expect, test } from '../browser';
-import { box, button, tick } from '../browser/profile-form';
+import { button, checkbox, textbox } from '../browser/locators';
 import { submitConsent } from '../browser/sign-in';
 
 const EMPTY_FEED = 'Follow profiles or publish your first post';
@@ -15,7 +15,7 @@ for (const provider of ['Facebook', 'Twitter']) {
     const page = await open('/');
     await submitConsent(getProviderButton(page, provider), { email: 'ane@example.org' });
 
-    await expect(tick(page, 'Band')).toBeVisible();
+    await expect(checkbox(page, 'Band')).toBeVisible();
     expect(await server.sql('SELECT email FROM users')).toEqual([{ email: 'ane@example.org' }]);
   });
 }
@@ -27,7 +27,7 @@ test('Instagram creates an account without an e-mail, after asking', async ({ op
   expect(await server.sql('SELECT email FROM users')).toEqual([]);
 
   await button(page, 'Create account').click();
-  await expect(tick(page, 'Band')).toBeVisible();
+  await expect(checkbox(page, 'Band')).toBeVisible();
   expect(await server.sql('SELECT email FROM users')).toEqual([{ email: null }]);
 });
 
@@ -50,12 +50,12 @@ test('a matching e-mail links only after the right password', async ({ people, o
   const page = await open('/');
   await submitConsent(getProviderButton(page, 'Facebook'), { email: member.user.email });
 
-  await box(page, 'Password').fill('not the password');
+  await textbox(page, 'Password').fill('not the password');
   await button(page, 'Link').click();
   await expect(page.getByText('The password is wrong')).toBeVisible();
   expect(await getAuthProviders(member)).toEqual(['email']);
 
-  await box(page, 'Password').fill(member.password);
+  await textbox(page, 'Password').fill(member.password);
   await button(page, 'Link').click();
   await expect(page.getByText(EMPTY_FEED)).toBeVisible();
   expect(await getAuthProviders(member)).toEqual(['email', 'facebook']);
@@ -66,7 +66,7 @@ test('a matching e-mail links with a mailed code', async ({ people, open, inbox,
   const page = await open('/');
   await submitConsent(getProviderButton(page, 'Twitter'), { email: user.email });
   await button(page, 'E-mail me a code instead').click();
-  await box(page, 'Code').fill((await inbox.waitFor(user.email, /link/i)).code);
+  await textbox(page, 'Code').fill((await inbox.waitFor(user.email, /link/i)).code);
   await button(page, 'Link').click();
 
   await expect(page.getByText(EMPTY_FEED)).toBeVisible();

@@ -1,6 +1,6 @@
 import { TEST_LOGINS } from '../../dev/sample/logins';
 import { expect, test } from '../browser';
-import { button } from '../browser/profile-form';
+import { button } from '../browser/locators';
 import { submitConsent } from '../browser/sign-in';
 
 test('welcome, e-mail form and reset', async ({ open, picture, t }) => {
