@@ -1,5 +1,6 @@
 import { accountRoutes } from '@tarima/contract';
 import { defineFeature } from '../feature';
+import { getClientNetwork } from '../http/client-network';
 import { getAbout } from './about';
 import { changeEmail, confirmEmail, resendEmailCode } from './email';
 import { IdentityRow } from './identity.entity';
@@ -21,11 +22,11 @@ export const accounts = defineFeature(accountRoutes, {
     return {
       getAbout: ({ query }) => getAbout(settings, query.platform),
       register: ({ body }) => register(context, body),
-      signIn: ({ body, request }) => signIn(context, body, request.ip ?? ''),
+      signIn: ({ body, request }) => signIn(context, body, getClientNetwork(request)),
       signOut: ({ caller }) => closeSessions(db, live, { id: caller.session_id }),
       signOutEverywhere: ({ caller }) => closeSessions(db, live, { user_id: caller.user_id }),
       requestReset: ({ body }) => requestReset(context, body.email),
-      confirmReset: ({ body, request }) => confirmReset(context, body, request.ip ?? ''),
+      confirmReset: ({ body, request }) => confirmReset(context, body, getClientNetwork(request)),
       getMe: ({ caller }) => getMe(context, caller),
       setLanguage: ({ caller, body }) => updateMe(db, caller, { language: body.language }),
       changePassword: ({ caller, body }) => changePassword(context, caller, body),

@@ -4,6 +4,7 @@ import { admit, type Caller } from '../accounts/caller';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
 import { Refusal, valid } from '../refusal';
+import { getClientNetwork } from './client-network';
 import { createOnce } from './create-once';
 
 const BODY_LIMIT = '256kb';
@@ -22,7 +23,7 @@ async function admitRequest(
     profileId: request.get('X-Profile-Id'),
   };
   const caller = access === 'public' ? undefined : await admit(pool, access, credentials);
-  if (rate) await limits.spend(rate, caller?.user_id ?? request.ip ?? '');
+  if (rate) await limits.spend(rate, caller?.user_id ?? getClientNetwork(request));
   return caller;
 }
 

@@ -2,6 +2,7 @@ import { socialRoutes } from '@tarima/contract';
 import type { Response } from 'express';
 import { linkMail, providerLinkedMail } from '../accounts/mails';
 import { defineFeature } from '../feature';
+import { getClientNetwork } from '../http/client-network';
 import { sendNotice } from '../pages/notice';
 import { leaveForProvider, returnFromProvider } from './browser-trip';
 import { linkProvider, unlinkProvider } from './links';
@@ -32,7 +33,7 @@ export const social = defineFeature(socialRoutes, {
       finishSocialSignIn: ({ body }) => finishSocialSignIn(db, body),
       signUpWithoutEmail: ({ body }) => signUpWithoutEmail(db, body),
       requestLinkCode: ({ body }) => requestLinkCode(context, body.ticket),
-      confirmLink: ({ body, request }) => confirmLink(context, body, request.ip ?? ''),
+      confirmLink: ({ body, request }) => confirmLink(context, body, getClientNetwork(request)),
       linkProvider: ({ caller, body }) => linkProvider(db, caller, body),
       unlinkProvider: ({ caller, params }) => unlinkProvider(db, caller, params.provider),
     };
