@@ -1,14 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { DatabaseError, escapeIdentifier } from 'pg';
 import { withClient } from '../server/src/database/connect';
+import { DEVELOPMENT_DATABASE_URL } from '../server/src/database/development-mark';
 import { SetupError } from '../server/src/setup-error';
 
-const DEFAULT_URL = 'postgres://localhost:5432/tarima_dev';
 const INSUFFICIENT_PRIVILEGE = '42501';
 
 /** The development database or, given a name, a neighbour on the same PostgreSQL server. */
 export function databaseUrl(name?: string): string {
-  const url = new URL(process.env.DATABASE_URL ?? DEFAULT_URL);
+  const url = new URL(process.env.DATABASE_URL ?? DEVELOPMENT_DATABASE_URL);
   if (name) url.pathname = name;
   return url.href;
 }

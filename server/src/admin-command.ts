@@ -2,6 +2,7 @@ import { emailSchema } from '@tarima/contract';
 import { z } from 'zod';
 import { runCommand } from './command';
 import { withClient } from './database/connect';
+import { DEVELOPMENT_DATABASE_URL } from './database/development-mark';
 import { SetupError } from './setup-error';
 
 const ROLES = { grant: 'admin', revoke: 'member' } as const;
@@ -10,8 +11,7 @@ const argumentsSchema = z.tuple([z.enum(['grant', 'revoke']), emailSchema]);
 await runCommand(async () => {
   const given = argumentsSchema.safeParse(process.argv.slice(2));
   if (!given.success) throw new SetupError('Usage: npm run admin -- grant|revoke EMAIL');
-  const databaseUrl = process.env.DATABASE_URL;
-  if (!databaseUrl) throw new SetupError('Set DATABASE_URL in the environment or in .env.');
+  const databaseUrl = process.env.DATABASE_URL || DEVELOPMENT_DATABASE_URL;
 
   const [action, email] = given.data;
   const { rows } = await withClient(databaseUrl, (client) =>

@@ -1,6 +1,9 @@
 import { SetupError } from '../setup-error';
 import { withClient } from './connect';
 
+/** The database of `npm run dev`, and of `npm run admin`, when `DATABASE_URL` is not set. */
+export const DEVELOPMENT_DATABASE_URL = 'postgres://localhost:5432/tarima_dev';
+
 /** A table that only `npm run dev` creates. As a table, it follows the data into any copy. */
 export const DEVELOPMENT_MARK = 'development_mark';
 
