@@ -5,9 +5,11 @@ import { openDatabase } from './data-source';
 import { createPool } from './database/connect';
 import { features } from './features';
 import { createApp } from './http/app';
+import { unlockStaleJobs } from './jobs/unlock-stale-jobs';
 import { startWorker } from './jobs/worker';
 import { createLimits } from './limits/limits';
 import { openLive } from './live/live';
+import { startScratchCleanup } from './media/scratch';
 import type { Ports } from './ports';
 import type { Settings } from './settings';
 import { SetupError } from './setup-error';
@@ -25,6 +27,7 @@ const REQUEST_TIMEOUT_MS = 30 * 60_000;
 const KEEP_ALIVE_MS = 65_000;
 
 export async function startServer(settings: Settings, ports: Ports): Promise<RunningServer> {
+  const scratchTimer = await startScratchCleanup(settings, ports.log);
   const dataSource = await openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
   const pool = createPool(settings, ports.log);
   const limits = createLimits(pool, settings);
@@ -38,7 +41,7 @@ export async function startServer(settings: Settings, ports: Ports): Promise<Run
   live.attach(http).on('connection', (socket) => {
     for (const feature of features) feature.onSocket?.(context, socket);
   });
-  const jobs = features.flatMap((feature) => feature.jobs ?? []);
+  const jobs = [unlockStaleJobs, ...features.flatMap((feature) => feature.jobs ?? [])];
   const worker = await startWorker(context, jobs);
 
   await once(http.listen(settings.PORT, settings.HOST), 'listening').catch((cause: Error) => {
@@ -46,11 +49,12 @@ export async function startServer(settings: Settings, ports: Ports): Promise<Run
   });
 
   async function stop(): Promise<void> {
-    const impatience = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE_MS);
-    const sweep = setInterval(() => http.closeIdleConnections(), 50);
+    const graceTimer = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    const idleTimer = setInterval(() => http.closeIdleConnections(), 50);
     await Promise.all([closeLive(), worker.stop()]);
-    clearTimeout(impatience);
-    clearInterval(sweep);
+    clearTimeout(graceTimer);
+    clearInterval(idleTimer);
+    clearInterval(scratchTimer);
     await Promise.all([pool.end(), dataSource.destroy()]);
   }
   return { context, stop };

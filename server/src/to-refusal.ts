@@ -1,4 +1,4 @@
-import { isMissingReference, isOutage } from './database/failures';
+import { isDeadlock, isMissingReference, isOutage } from './database/failures';
 import type { Log } from './log';
 import { Refusal } from './refusal';
 
@@ -18,5 +18,5 @@ export function toRefusal(error: unknown, log: Log): Refusal {
   if (status < 500) return new Refusal('malformed');
 
   log.error({ err: error }, 'request failed');
-  return new Refusal(isOutage(error) ? 'unavailable' : 'internal');
+  return new Refusal(isOutage(error) || isDeadlock(error) ? 'unavailable' : 'internal');
 }

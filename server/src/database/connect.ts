@@ -4,6 +4,17 @@ import type { Log } from '../log';
 import type { Settings } from '../settings';
 import { SetupError } from '../setup-error';
 
+const SESSION_PARAMETERS = [
+  // Our queries are short index walks on solid-state disks: compiling them only costs time.
+  'jit=off',
+  'random_page_cost=1.1',
+  // PostgreSQL then releases the locks of a machine that lost power in a minute, not in two hours.
+  'tcp_keepalives_idle=30',
+  'tcp_keepalives_interval=10',
+  'tcp_keepalives_count=3',
+  'tcp_user_timeout=60000',
+];
+
 /** `pg` looks for the default role in `USER`, which services and containers often lack. */
 function withDefaultRole(databaseUrl: string): string {
   const url = new URL(databaseUrl);
@@ -18,8 +29,7 @@ export function connectionOptions(databaseUrl: string): PoolConfig {
     // A connection that only listens would otherwise take hours to notice a dead network.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    // Our queries are short index walks on solid-state disks: compiling them only costs time.
-    options: '-c jit=off -c random_page_cost=1.1',
+    options: SESSION_PARAMETERS.map((parameter) => `-c ${parameter}`).join(' '),
   };
 }
 

@@ -24,8 +24,8 @@ export function violates(error: unknown, constraint: string): boolean {
   return cause instanceof DatabaseError && cause.constraint === constraint;
 }
 
-/** Socket errors, and PostgreSQL's classes for connections, resources and shutdown. */
-const OUTAGE_CODE = /^(E(CONN|PIPE|TIMEDOUT|HOST|NOTFOUND|AI_AGAIN)|08|53|57P)/;
+/** Socket errors, and PostgreSQL's codes for connections, resources, shutdown and a standby. */
+const OUTAGE_CODE = /^(E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_AGAIN)|08|53|57P|25006)/;
 /** `pg` gives these no code. */
 const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded|Client has encountered a conn)/;
 

@@ -3,6 +3,8 @@ import type { RequestHandler, Response } from 'express';
 import type { Log } from '../log';
 
 const HEADER = 'X-Request-Id';
+/** Logged, as by nginx, where the client disconnected before any response. */
+const CLIENT_CLOSED_REQUEST = 499;
 
 export function logOf(log: Log, response: Response): Log {
   return log.child({ request_id: response.getHeader(HEADER) });
@@ -16,7 +18,8 @@ export function requestLog(log: Log): RequestHandler {
     response.setHeader(HEADER, request_id);
     response.once('close', () => {
       const ms = Math.round(performance.now() - started);
-      log.info({ request_id, method, path, status: response.statusCode, ms }, 'request');
+      const status = response.headersSent ? response.statusCode : CLIENT_CLOSED_REQUEST;
+      log.info({ request_id, method, path, status, ms }, 'request');
     });
     next();
   };

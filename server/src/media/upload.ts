@@ -4,6 +4,7 @@ import dayjs from 'dayjs';
 import type { EntityManager } from 'typeorm';
 import { UserRow } from '../accounts/user.entity';
 import type { Context } from '../context';
+import { isOutage } from '../database/failures';
 import type { Call } from '../http/handler';
 import { enqueue } from '../jobs/job';
 import { found, Refusal } from '../refusal';
@@ -32,7 +33,7 @@ async function insertMedia(tx: EntityManager, media: NewMedia): Promise<string> 
 }
 
 /** Stores a file and has `record` make its row. Should that fail, or find an earlier one, the file goes. */
-async function store(
+async function storeFile(
   { db, storage, log }: Context,
   { sizes }: CleanedFile,
   record: (fileId: string) => Promise<MediaRow>,
@@ -41,15 +42,17 @@ async function store(
   // Queued first, so that not even a server killed before the row exists leaves the file behind.
   await enqueue(db, removeOrphanedFile, { file_id }, { runAt: dayjs().add(1, 'hour').toDate() });
 
-  let row: MediaRow | undefined;
   try {
     for (const { size, path } of sizes) {
       await storage.save(storageKey(file_id, size), path).catch(blameStorage(log));
     }
-    row = await record(file_id);
+    const row = await record(file_id);
+    if (row.file_id !== file_id) await enqueue(db, removeOrphanedFile, { file_id });
     return row;
-  } finally {
-    if (row?.file_id !== file_id) await enqueue(db, removeOrphanedFile, { file_id });
+  } catch (error) {
+    // After a lost connection the row may still commit, so only the job above may remove the file.
+    if (!isOutage(error)) await enqueue(db, removeOrphanedFile, { file_id });
+    throw error;
   }
 }
 
@@ -57,12 +60,12 @@ export function uploadMedia(
   context: Context,
   { request, response, caller, once }: Call<Routes['uploadMedia']>,
 ): Promise<MediaRow> {
-  return withScratchFolder(context, async (folder) => {
-    const cleaned = await receiveFile(request, response, folder)
+  return withScratchFolder(context, async (directory) => {
+    const cleaned = await receiveFile(request, response, directory)
       .then(cleanUpload)
       .catch(blameStorage(context.log));
 
-    return store(context, cleaned, async (file_id) => {
+    return storeFile(context, cleaned, async (file_id) => {
       const media = { ...cleaned.facts, file_id, user_id: caller.user_id };
       const id = await once((tx) => insertMedia(tx, media), { againIfGoneFrom: MediaRow });
       return context.db.findOneByOrFail(MediaRow, { id });

@@ -5,6 +5,7 @@ import { approvedPost, isHeardSql, visiblePost, type Viewer } from '../access/po
 import type { ActingCaller } from '../accounts/caller';
 import type { Context } from '../context';
 import { pageByTime } from '../database/paging';
+import { transaction } from '../database/transaction';
 import type { Live } from '../live/live';
 import { notify } from '../notifications/notify';
 import { loadSummaries } from '../profiles/summaries';
@@ -69,5 +70,5 @@ export async function deleteComment(db: EntityManager, viewer: Viewer, id: strin
     await visiblePost(db, viewer, comment.post_id);
     throw new Refusal('forbidden');
   }
-  await db.delete(CommentRow, id);
+  await transaction(db, (tx) => tx.delete(CommentRow, id));
 }

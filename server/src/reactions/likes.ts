@@ -34,6 +34,6 @@ export async function unlike(
   post_id: string,
 ): Promise<LikeState> {
   await visiblePost(db, actor, post_id);
-  await db.delete(LikeRow, { post_id, profile_id: actor.profile_id });
+  await transaction(db, (tx) => tx.delete(LikeRow, { post_id, profile_id: actor.profile_id }));
   return { liked: false, like_count: await countLikes(db, post_id) };
 }

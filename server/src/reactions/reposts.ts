@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { EntityManager } from 'typeorm';
 import { approvedPost, lockPost } from '../access/posts';
 import type { ActingCaller } from '../accounts/caller';
+import { transaction } from '../database/transaction';
 import type { Live } from '../live/live';
 import { notify } from '../notifications/notify';
 import { PostRow } from '../posts/post.entity';
@@ -55,5 +56,6 @@ export async function undoRepost(
   postId: string,
 ): Promise<void> {
   const post = await db.findOneBy(PostRow, { id: postId });
-  await db.delete(PostRow, { profile_id, repost_of: post?.repost_of ?? postId, body: '' });
+  const repost_of = post?.repost_of ?? postId;
+  await transaction(db, (tx) => tx.delete(PostRow, { profile_id, repost_of, body: '' }));
 }

@@ -106,22 +106,28 @@ test("a suspended member's files are private until the account is restored", asy
   expect([await statusOf(avatar), await statusOf(unused)]).toEqual([200, 404]);
 });
 
-test('the sweep takes uploads and half-received files after a day, and nothing else', async () => {
+test('the sweep takes unused uploads after a day, and nothing else', async () => {
   const member = await server.account();
   const [abandoned, used, recent] = await Promise.all([1, 2, 3].map(() => upload(member)));
   const fileId = await fileIdOf(abandoned);
   await addProfile(member, 'band', { avatar_id: used.id });
   const yesterday = dayjs().subtract(25, 'hour').toDate();
   await db.update(MediaRow, [abandoned.id, used.id], { created_at: yesterday });
-  for (const [name, begun] of Object.entries({ stalled: yesterday, arriving: new Date() })) {
-    const folder = join(context.settings.MEDIA_DIR, 'incoming', `${begun.getTime()}-a`);
-    await mkdir(folder);
-    await writeFile(join(folder, name), 'half');
-  }
 
   await sweepUploads.run(context);
   expect(await Promise.all([abandoned, used, recent].map(statusOf))).toEqual([404, 200, 200]);
   await expect.poll(() => sizesStored(fileId)).toBe(0);
+});
+
+test('a server that starts removes old partial uploads, and keeps those in progress', async () => {
+  const startTimes = { stalled: dayjs().subtract(3, 'hour'), arriving: dayjs() };
+  for (const [name, startTime] of Object.entries(startTimes)) {
+    const directory = join(context.settings.MEDIA_DIR, 'incoming', `${startTime.valueOf()}-a`);
+    await mkdir(directory);
+    await writeFile(join(directory, name), 'half');
+  }
+
+  await server.startSibling();
   expect(await storedFiles(server)).toContain('arriving');
   expect(await storedFiles(server)).not.toContain('stalled');
 });
