@@ -2,7 +2,11 @@ import { rm } from 'node:fs/promises';
 import { build, type Metafile } from 'esbuild';
 import { OFFLINE_EXPO, runTool } from '../../dev/tools';
 
-const SERVER_ENTRIES = { main: 'server/src/main.ts', admin: 'server/src/admin-command.ts' };
+const SERVER_ENTRIES = {
+  main: 'server/src/main.ts',
+  admin: 'server/src/admin-command.ts',
+  backup: 'server/src/backup-command.ts',
+};
 
 export async function bundleServer(
   folder = 'dist/server',
