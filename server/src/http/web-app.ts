@@ -16,6 +16,9 @@ export function webApp(directory: string): Router {
   return Router()
     .use(files)
     .get(/^(?!\/(_expo|assets)\/)/, (_request, response) => {
-      response.sendFile('index.html', { root: directory });
+      response.sendFile('index.html', {
+        root: directory,
+        headers: { 'Cache-Control': 'no-cache' },
+      });
     });
 }
