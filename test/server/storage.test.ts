@@ -3,32 +3,25 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { afterAll, describe, expect, test } from 'vitest';
+import { createScratchBucket } from '../../dev/buckets';
 import { freePort } from '../../dev/free-port';
 import { MediaRow } from '../../server/src/media/media.entity';
 import { storageKey } from '../../server/src/media/storage-key';
-import { connectToBucket, createS3Storage } from '../../server/src/storage/s3';
+import { createS3Storage } from '../../server/src/storage/s3';
 import { download, fixturePath, upload } from '../support/media';
 import { testServer } from '../support/server';
 
 /** A store in which the tests may make buckets: `http://ACCESS_KEY:SECRET@127.0.0.1:8333`. */
 const TEST_S3_URL = process.env.TEST_S3_URL;
 
-async function scratchBucket() {
-  const address = Object.assign(new URL(TEST_S3_URL), {
-    pathname: `tarima-test-${randomUUID()}`,
-  }).href;
-  const { s3, Bucket } = connectToBucket(address);
-  await s3.createBucket({ Bucket });
-  afterAll(async () => {
-    const { Contents = [] } = await s3.listObjectsV2({ Bucket });
-    for (const { Key } of Contents) await s3.deleteObject({ Bucket, Key });
-    await s3.deleteBucket({ Bucket });
-  });
-  return address;
+async function createBucketUrl() {
+  const bucket = await createScratchBucket(TEST_S3_URL);
+  afterAll(() => bucket.deleteBucket());
+  return bucket.url;
 }
 
 const servers = { disk: await testServer() };
-if (TEST_S3_URL) servers.S3 = await testServer({ env: { S3_URL: await scratchBucket() } });
+if (TEST_S3_URL) servers.S3 = await testServer({ env: { S3_URL: await createBucketUrl() } });
 else process.stderr.write('Skipped the S3 half of the storage tests: set TEST_S3_URL to run it.\n');
 
 describe.each(Object.entries(servers))('storage on %s', (_name, server) => {
