@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { NotificationBell } from '@/components/notifications/notification-bell';
+import { OutboxList } from '@/components/outbox/outbox-list';
 import { Chip, ChipRow, ScreenHead } from '@/components/ui';
 import { KIND_ICONS } from '@/constants/icons';
 
@@ -26,6 +27,7 @@ export function FeedHeader(): ReactNode {
             onPress={() => router.push('/lessons')}
           />
         </ChipRow>
+        <OutboxList />
       </View>
     </>
   );

@@ -1,5 +1,6 @@
 import type { Post } from '@tarima/contract';
 import type { ReactNode } from 'react';
+import { ComposeButton } from '@/components/composer/compose-button';
 import { PostCard } from '@/components/posts/post-card';
 import { PostSkeleton } from '@/components/posts/post-skeleton';
 import { FAB_CLEARANCE, PagedList, Screen, usePullToRefresh } from '@/components/ui';
@@ -44,6 +45,7 @@ export function FeedScreen(): ReactNode {
         onViewableItemsChanged={stopHiddenVideo}
         clearance={FAB_CLEARANCE}
       />
+      <ComposeButton />
     </Screen>
   );
 }
