@@ -2,11 +2,12 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, Text, Touchable, type TouchableProps } from '@/components/ui';
-import { useFormats } from '@/hooks/use-formats';
 import { useLike } from '@/hooks/reactions';
+import { useFormats } from '@/hooks/use-formats';
 import { useOnline } from '@/hooks/use-online';
 import { useShare } from '@/hooks/use-share';
 import { openPostOverlay } from '@/store/post-overlay';
+import { dotted } from '@/utils/formats';
 import { getPostTitle } from '@/utils/posts';
 import { Heart } from './heart';
 import type { PostProps } from './post-props';
@@ -39,15 +40,15 @@ export function ReactionBar({ post, onComment }: PostProps & { onComment: () => 
         <Icon name="chat-bubble-outline" size={22} tone="muted" />
       </CountButton>
       <CountButton
-        aria-label={t('posts.repost.button', { count: post.repost_count })}
+        aria-label={dotted(
+          t('posts.repost.button', { count: post.repost_count }),
+          post.reposted && t('posts.repost.done'),
+        )}
         count={post.repost_count}
         disabled={!isOnline}
         onPress={() => openPostOverlay('repost', post)}
       >
-        <Icon
-          name={post.reposted ? 'repeat-on' : 'repeat'}
-          tone={post.reposted ? 'primary' : 'muted'}
-        />
+        <Icon name="repeat" tone={post.reposted ? 'success' : 'muted'} />
       </CountButton>
       <IconButton
         icon="share"
