@@ -1,6 +1,7 @@
 import { LISTING_STATES, listingSchema } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CardsSkeleton } from '@/components/discover/found-card';
 import { BlankSlate, Chip, ChipRow, IconButton, PagedList, Screen, TopBar } from '@/components/ui';
 import { useMyListings } from '@/hooks/marketplace';
@@ -38,17 +39,19 @@ export function MyListingsScreen(): ReactNode {
       <TopBar title={t('marketplace.mine.title')}>
         <IconButton {...sellAction} />
       </TopBar>
-      <ChipRow>
-        {[undefined, ...LISTING_STATES].map((value) => (
-          <Chip
-            key={value ?? 'all'}
-            kind="radio"
-            label={t(value ? `trade.state.${value}` : 'marketplace.mine.all')}
-            selected={value === state}
-            onPress={() => setParams({ state: value })}
-          />
-        ))}
-      </ChipRow>
+      <View role="group" aria-label={t('filters.title')}>
+        <ChipRow>
+          {[undefined, ...LISTING_STATES].map((value) => (
+            <Chip
+              key={value ?? 'all'}
+              kind="radio"
+              label={t(value ? `trade.state.${value}` : 'marketplace.mine.all')}
+              selected={value === state}
+              onPress={() => setParams({ state: value })}
+            />
+          ))}
+        </ChipRow>
+      </View>
       <PagedList
         query={listings}
         subject={state ?? 'all'}
