@@ -8,8 +8,12 @@ import { Field } from './field';
 import { PickerBox } from './picker-box';
 import { TermSheet } from './term-sheet';
 
-/** One subject of a lesson: an id of `SUBJECTS`, or free text. */
-export function SubjectPicker({ value, onChange, ...field }: ControlProps<string>): ReactNode {
+/** One subject of a lesson: an id of `SUBJECTS`, or free text. Cleared, it is empty. */
+export function SubjectPicker({
+  value,
+  onChange,
+  ...field
+}: ControlProps<string, string>): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const sheet = useOverlay();
@@ -19,10 +23,10 @@ export function SubjectPicker({ value, onChange, ...field }: ControlProps<string
         label={field.label}
         icon="music-note"
         text={value && nameIn(SUBJECTS, value, language)}
-        placeholder={t('controls.choose')}
+        placeholder={t('composer.lesson.chooseSubject')}
         invalid={Boolean(field.error)}
         onPress={sheet.open}
-        onClear={() => onChange(null)}
+        onClear={() => onChange('')}
       />
       <TermSheet
         single
@@ -31,7 +35,7 @@ export function SubjectPicker({ value, onChange, ...field }: ControlProps<string
         title={field.label}
         vocabulary={SUBJECTS}
         chosen={value ? [value] : []}
-        onChange={([subject = null]) => onChange(subject)}
+        onChange={([subject = '']) => onChange(subject)}
       />
     </Field>
   );

@@ -1,13 +1,9 @@
-import { LESSON_MODES, nameIn, SUBJECTS } from '@tarima/contract';
+import { LESSON_MODES } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Bind, type Binding } from '@/components/form/bind';
-import { Field } from '@/components/form/field';
-import { PickerBox } from '@/components/form/picker-box';
-import { TermSheet } from '@/components/form/term-sheet';
+import { Bind } from '@/components/form/bind';
+import { SubjectPicker } from '@/components/form/subject-picker';
 import { TownField } from '@/components/form/town-picker';
-import { useLanguage } from '@/hooks/use-language';
-import { useOverlay } from '@/hooks/use-overlay';
 import { usePostForm } from '@/hooks/use-post-form';
 import { ChoiceField } from './choice-field';
 import { PriceField } from './price-field';
@@ -18,7 +14,7 @@ export function LessonFields(): ReactNode {
   return (
     <>
       <Bind control={control} name="lesson.subject">
-        {(field) => <SubjectPicker {...field} />}
+        {(field) => <SubjectPicker label={t('composer.lesson.subject')} {...field} />}
       </Bind>
       <ChoiceField
         name="lesson.mode"
@@ -38,33 +34,5 @@ export function LessonFields(): ReactNode {
         label={t('composer.lesson.price')}
       />
     </>
-  );
-}
-
-function SubjectPicker({ value, onChange, ...field }: Binding<string>): ReactNode {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const sheet = useOverlay();
-  const label = t('composer.lesson.subject');
-  return (
-    <Field label={label} {...field}>
-      <PickerBox
-        label={label}
-        icon="music-note"
-        text={value && nameIn(SUBJECTS, value, language)}
-        placeholder={t('composer.lesson.chooseSubject')}
-        invalid={Boolean(field.error)}
-        onPress={sheet.open}
-      />
-      <TermSheet
-        single
-        ownWords
-        overlay={sheet}
-        title={label}
-        vocabulary={SUBJECTS}
-        chosen={value ? [value] : []}
-        onChange={([subject = '']) => onChange(subject)}
-      />
-    </Field>
   );
 }
