@@ -126,7 +126,7 @@ function CancellationChip({ postId, concert }: ConcertProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: space.sm, paddingHorizontal: space.md },
+  actions: { gap: space.sm, marginTop: space.md, paddingHorizontal: space.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   button: { flexGrow: 1, maxWidth: '100%' },
 });

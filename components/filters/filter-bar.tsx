@@ -8,15 +8,21 @@ import { without } from '@/utils/params';
 import { isActive, keyOf, type Filter } from './filter';
 import { FilterSheet, type FilterSheetProps } from './filter-sheet';
 
+interface FilterBarProps extends Omit<FilterSheetProps, 'overlay'> {
+  /** A chip that sets a likely value. It follows the active filters, so that those stay in view. */
+  suggestion?: ReactNode;
+}
+
 /**
  * A line of chips: one for the sheet of all filters, then its children, then the filters that are
  * set, to remove, and last the others, each of which opens by itself.
  */
 export function FilterBar({
   filters,
+  suggestion,
   children,
   ...sheet
-}: PropsWithChildren<Omit<FilterSheetProps, 'overlay'>>): ReactNode {
+}: PropsWithChildren<FilterBarProps>): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const overlay = useOverlay();
@@ -49,6 +55,7 @@ export function FilterBar({
             onPress={() => onChange(without(filter.params))}
           />
         ))}
+        {suggestion}
         {unused.map((filter) => (
           <Chip
             key={keyOf(filter)}

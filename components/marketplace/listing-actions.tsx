@@ -13,14 +13,14 @@ export function BuyerActions({ post, listing }: { post: Post; listing: Listing }
   const { t } = useTranslation();
   const messageLabel = listing.state === 'sold' ? undefined : t('marketplace.messageSeller');
   return (
-    <View>
+    <>
       <AuthorContact post={post} messageLabel={messageLabel} />
       <ListingShelf
         title={t('marketplace.moreFromSeller')}
         profileId={post.profile_id}
         excludedPostId={post.id}
       />
-    </View>
+    </>
   );
 }
 
@@ -43,5 +43,5 @@ export function SellerActions({ postId, listing }: OwnListingProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  seller: { gap: space.sm, paddingHorizontal: space.md },
+  seller: { gap: space.sm, marginTop: space.md, paddingHorizontal: space.md },
 });

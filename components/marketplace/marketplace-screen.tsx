@@ -91,6 +91,6 @@ export function MarketplaceScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: space.md, marginTop: space.xs, marginBottom: space.sm },
+  search: { marginHorizontal: space.md, marginVertical: space.sm },
   note: { margin: 6 },
 });

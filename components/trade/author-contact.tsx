@@ -48,7 +48,7 @@ export function AuthorContact({ post, messageLabel }: AuthorContactProps): React
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.md, marginHorizontal: space.md },
+  card: { gap: space.md, marginTop: space.md, marginHorizontal: space.md },
   author: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   details: { flex: 1 },
 });

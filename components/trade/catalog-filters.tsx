@@ -19,17 +19,17 @@ export function CatalogFilters({
   const { t } = useTranslation();
   const { city, town_id } = useActingProfile();
   const byCity = cityFilter(t('trade.city'));
+  const homeCityChip = city !== '' && !isActive(byCity, filtering.values) && (
+    <Chip
+      icon="place"
+      label={t('trade.inCity', { city })}
+      onPress={() => filtering.onChange({ city, town_id })}
+    />
+  );
   return (
     <View style={styles.bar}>
-      <FilterBar filters={[...filters, byCity]} {...filtering}>
+      <FilterBar filters={[...filters, byCity]} suggestion={homeCityChip} {...filtering}>
         {children}
-        {city !== '' && !isActive(byCity, filtering.values) && (
-          <Chip
-            icon="place"
-            label={t('trade.inCity', { city })}
-            onPress={() => filtering.onChange({ city, town_id })}
-          />
-        )}
       </FilterBar>
     </View>
   );

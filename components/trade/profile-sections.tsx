@@ -49,7 +49,7 @@ export function LessonsSection({ profile }: ProfileProps): ReactNode {
     <BannerShelf
       profile={profile}
       kind="lesson"
-      title={t('lessons.title')}
+      title={t('lessons.adverts')}
       renderBanner={({ lesson }) => lesson && <LessonBanner lesson={lesson} />}
     />
   );

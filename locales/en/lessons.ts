@@ -1,8 +1,9 @@
 export const lessons = {
   title: 'Lessons',
   lead: 'Find your teacher',
+  adverts: 'Lesson adverts',
   advertise: 'Advertise',
-  subject: 'Instrument or subject',
+  subject: 'Subject',
   popular: 'Popular subjects',
   mode: 'Format',
   askPrice: 'Price on request',

@@ -4,8 +4,9 @@ import type { Translated } from '../translated';
 export const lessons: Translated<typeof en.lessons> = {
   title: 'Clases',
   lead: 'Encuentra a tu profe',
+  adverts: 'Anuncios de clases',
   advertise: 'Anunciarme',
-  subject: 'Instrumento o materia',
+  subject: 'Materia',
   popular: 'Materias populares',
   mode: 'Modalidad',
   askPrice: 'Precio a consultar',
