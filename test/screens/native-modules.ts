@@ -12,6 +12,13 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
-// These two ship no mocks.
+// These ship no mocks.
 jest.mock('expo-audio', () => jest.requireActual('./mocks/expo-audio'));
 jest.mock('expo-video', () => jest.requireActual('./mocks/expo-video'));
+jest.mock('react-native-maps', () => jest.requireActual('./mocks/react-native-maps'));
+
+// expo-router's test renderer installs Reanimated's mock, which lacks a hook that toasts call.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
