@@ -12,10 +12,23 @@ import { postKeys } from './posts';
 
 const getCommentsKey = (postId: string): string[] => ['comments', postId];
 
-/** A new comment is appended to the last loaded page, and a later page then returns it again. */
+/** At the end of the thread or, while that end is not loaded, at its top. */
+function insertComment(data: Pages<Comment>, comment: Comment): Pages<Comment> | undefined {
+  const lastIndex = data.pages.length - 1;
+  return data.pages[lastIndex]?.next_cursor
+    ? editItems(data, (page, index) => (index === 0 ? [comment, ...page] : page))
+    : editItems(data, (page, index) => (index === lastIndex ? [...page, comment] : page));
+}
+
+/** A page from the server can repeat a comment that `insertComment` added. The first one stays. */
 function removeDuplicates(data: Pages<Comment>): Pages<Comment> {
-  const lastById = new Map(itemsOf(data).map((comment) => [comment.id, comment]));
-  return editItems(data, (page) => page.filter((item) => lastById.get(item.id) === item)) ?? data;
+  const seenIds = new Set<string>();
+  function isFirstOccurrence({ id }: Comment): boolean {
+    if (seenIds.has(id)) return false;
+    seenIds.add(id);
+    return true;
+  }
+  return editItems(data, (page) => page.filter(isFirstOccurrence)) ?? data;
 }
 
 export function useComments(id: string): UseInfiniteQueryResult<Pages<Comment>> {
@@ -46,12 +59,8 @@ export function useAddComment(id: string): UseMutationResult<Comment, Error, New
       void client.invalidateQueries({ queryKey: postKeys.one(id) });
       await client.cancelQueries({ queryKey });
       const data = client.getQueryData<Pages<Comment>>(queryKey);
-      if (!data) return client.invalidateQueries({ queryKey });
-      const lastIndex = data.pages.length - 1;
-      client.setQueryData(
-        queryKey,
-        editItems(data, (page, index) => (index === lastIndex ? [...page, comment] : page)),
-      );
+      if (data) client.setQueryData(queryKey, insertComment(data, comment));
+      else await client.invalidateQueries({ queryKey });
     },
     meta: { quiet: true },
   });
