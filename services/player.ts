@@ -29,7 +29,7 @@ export function createPlayer(
     if (status !== 'ended') {
       setState({ status, positionSeconds });
       // Covers the lock screen's play button, which bypasses `togglePlayback`.
-      if (status === 'playing' && previousStatus === 'paused') stopVideo();
+      if (status === 'playing' && previousStatus !== 'playing') stopVideo();
     } else if (index + 1 < queue.length) {
       playQueue(queue, index + 1);
     } else {
@@ -74,7 +74,7 @@ export function createPlayer(
   }
 
   function startVideo(mediaId: string, viewId: string): void {
-    sendCommand((engine) => engine.pause());
+    if (getState().status !== 'failed') sendCommand((engine) => engine.pause());
     setState({ video: { mediaId, viewId } });
   }
 

@@ -24,7 +24,9 @@ export function applyPostUpdate(
 ): CachedPosts | undefined {
   function updateIfMatching(post: Post): Post | null {
     if (post.id === id) return update(post);
-    return post.original?.id === id ? { ...post, original: update(post.original) } : post;
+    if (post.original?.id !== id) return post;
+    const original = update(post.original);
+    return { ...post, original: original?.status === 'approved' ? original : null };
   }
 
   if (!('pages' in data)) return updateIfMatching(data) ?? undefined;

@@ -6,6 +6,11 @@ export function getPictures({ media }: Post): Picture[] {
   return media.filter((file) => file.type === 'image');
 }
 
+/** Whether the post's card, which includes a repost's original, shows that file. */
+export function showsMedia(post: Post, mediaId: string | undefined): boolean {
+  return (post.original ?? post).media.some(({ id }) => id === mediaId);
+}
+
 /** A repost without a note has no content of its own. */
 export function isPlainRepost({ is_repost, body }: Post): boolean {
   return is_repost && body === '';

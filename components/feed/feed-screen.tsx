@@ -1,5 +1,5 @@
 import type { Post } from '@tarima/contract';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ComposeButton } from '@/components/composer/compose-button';
 import { PostCard } from '@/components/posts/post-card';
 import { PostSkeleton } from '@/components/posts/post-skeleton';
@@ -7,12 +7,16 @@ import { FAB_CLEARANCE, PagedList, Screen, usePullToRefresh } from '@/components
 import { useServices } from '@/contexts/services';
 import { useFeed, useRefreshFeed } from '@/hooks/feed';
 import { usePlayback } from '@/store/playback';
+import { showsMedia } from '@/utils/posts';
 import { EmptyFeed } from './empty-feed';
 import { FeedHeader } from './feed-header';
 
 interface ViewabilityChange {
   changed: { item: Post | undefined; isViewable: boolean }[];
 }
+
+/** Scrolled past this, the list holds its position when a post is added at the top. */
+const ANCHORING_OFFSET = 400;
 
 const renderPost = (post: Post): ReactNode => <PostCard post={post} />;
 
@@ -23,13 +27,14 @@ export function FeedScreen(): ReactNode {
   const { player } = useServices();
   const feed = useFeed();
   const refreshControl = usePullToRefresh(useRefreshFeed());
+  const [isAnchored, setAnchored] = useState(false);
 
   function stopHiddenVideo({ changed }: ViewabilityChange): void {
     const mediaId = usePlayback.getState().video?.mediaId;
-    const hiddenMedia = changed.flatMap(({ item, isViewable }) =>
-      item && !isViewable ? (item.original ?? item).media : [],
+    const isHidden = changed.some(
+      ({ item, isViewable }) => !isViewable && item && showsMedia(item, mediaId),
     );
-    if (hiddenMedia.some(({ id }) => id === mediaId)) player.stopVideo();
+    if (isHidden) player.stopVideo();
   }
 
   return (
@@ -43,6 +48,8 @@ export function FeedScreen(): ReactNode {
         skeleton={<PostSkeleton count={2} />}
         refreshControl={refreshControl}
         onViewableItemsChanged={stopHiddenVideo}
+        onScroll={({ nativeEvent }) => setAnchored(nativeEvent.contentOffset.y > ANCHORING_OFFSET)}
+        maintainVisibleContentPosition={{ disabled: !isAnchored }}
         clearance={FAB_CLEARANCE}
       />
       <ComposeButton />

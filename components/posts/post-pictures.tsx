@@ -2,7 +2,7 @@ import { useRecyclingState } from '@shopify/flash-list';
 import type { Picture } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Photo, Tag, Touchable } from '@/components/ui';
 import { PictureViewer } from '@/components/viewer/picture-viewer';
 import { radius, space } from '@/constants/layout';
@@ -40,7 +40,12 @@ export function PostPictures({ pictures, expanded = false }: PostPicturesProps):
         </View>
       ))}
       {hiddenCount > 0 && <Tag look="onArtwork" label={`+${hiddenCount}`} style={styles.count} />}
-      <PictureViewer pictures={pictures} index={viewerIndex} onChange={setViewerIndex} />
+      {viewerIndex !== null && (
+        // In a browser, a click inside the modal would bubble to the card and open the post.
+        <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill}>
+          <PictureViewer pictures={pictures} index={viewerIndex} onChange={setViewerIndex} />
+        </Pressable>
+      )}
     </View>
   );
 }
