@@ -14,7 +14,14 @@ export function LessonFields(): ReactNode {
   return (
     <>
       <Bind control={control} name="lesson.subject">
-        {(field) => <SubjectPicker label={t('composer.lesson.subject')} {...field} />}
+        {({ onChange, ...field }) => (
+          <SubjectPicker
+            label={t('composer.lesson.subject')}
+            hint={t('composer.lesson.subjectHint')}
+            onChange={(subject) => onChange(subject ?? '')}
+            {...field}
+          />
+        )}
       </Bind>
       <ChoiceField
         name="lesson.mode"
