@@ -19,7 +19,7 @@ export function Photo({ picture, size, label = '', style, ...props }: PhotoProps
   return (
     <Image
       source={picture.url ? { uri: pictureUrl(picture, size), cacheKey } : cachedImage}
-      placeholder={{ thumbhash: picture.thumbhash }}
+      placeholder={picture.thumbhash ? { thumbhash: picture.thumbhash } : null}
       placeholderContentFit={props.contentFit ?? 'cover'}
       recyclingKey={picture.id}
       accessibilityLabel={label}
