@@ -3,9 +3,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { ComposeButton } from '@/components/composer/compose-button';
 import { CatalogEmpty } from '@/components/trade/catalog-empty';
 import { CollapsibleHead, useHeadCollapse } from '@/components/trade/collapsible-head';
-import { Fab, FAB_CLEARANCE, IconButton, Screen, SearchField, Text } from '@/components/ui';
+import { FAB_CLEARANCE, IconButton, Screen, SearchField, Text } from '@/components/ui';
 import { KIND_ICONS } from '@/constants/icons';
 import { space } from '@/constants/layout';
 import { useActingProfile } from '@/contexts/member';
@@ -85,7 +86,7 @@ export function MarketplaceScreen(): ReactNode {
         onScroll={onScroll}
         onScrollBeginDrag={Keyboard.dismiss}
       />
-      <Fab {...sellAction} />
+      <ComposeButton kind="marketplace" label={sellAction.label} />
     </Screen>
   );
 }
