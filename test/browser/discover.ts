@@ -24,6 +24,7 @@ export const resultMap = (page) => page.getByRole('group', { name: 'Map of resul
 export function expectCards(page, names) {
   const fromTheTop = (cards) =>
     cards
+      .sort((a, b) => a.getBoundingClientRect().left - b.getBoundingClientRect().left)
       .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
       .map(({ ariaLabel }) => ariaLabel);
   return expect.poll(() => page.getByRole('article').evaluateAll(fromTheTop)).toEqual(names);
