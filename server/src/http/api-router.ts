@@ -6,6 +6,7 @@ import type { Feature } from '../feature';
 import { Refusal, valid } from '../refusal';
 import { getClientNetwork } from './client-network';
 import { createOnce } from './create-once';
+import { requireConnection } from './require-connection';
 
 const BODY_LIMIT = '256kb';
 const readJson = express.json({ limit: BODY_LIMIT });
@@ -28,6 +29,7 @@ async function admitRequest(
 }
 
 function readBody(route: Route, request: Request, response: Response): Promise<unknown> {
+  requireConnection(request);
   const read = route.consumes ? readForm : readJson;
   return new Promise((resolve, reject) => {
     read(request, response, (error?: Error) =>

@@ -2,6 +2,7 @@ import { promisify } from 'node:util';
 import { MEDIA_LIMITS } from '@tarima/contract';
 import type { Request, Response } from 'express';
 import multer, { MulterError } from 'multer';
+import { requireConnection } from '../http/require-connection';
 import { Refusal } from '../refusal';
 import { blameUpload } from './failures';
 
@@ -21,15 +22,16 @@ const LIMITS = {
   parts: 10,
 };
 
-/** Streams the request's `file` part into `folder`. */
+/** Streams the request's `file` part into `directory`. */
 export async function receiveFile(
   request: Request,
   response: Response,
-  folder: string,
+  directory: string,
 ): Promise<ReceivedFile> {
   if (Number(request.get('Content-Length')) > BODY_BYTES) throw new Refusal('file_too_large');
 
-  const readForm = promisify(multer({ dest: folder, limits: LIMITS }).single('file'));
+  requireConnection(request);
+  const readForm = promisify(multer({ dest: directory, limits: LIMITS }).single('file'));
   await readForm(request, response).catch((error: unknown) => {
     const isTooLarge = error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE';
     blameUpload(isTooLarge ? 'file_too_large' : 'malformed')(error);
