@@ -1,7 +1,15 @@
 import { z } from 'zod';
 
-export const latitude = z.number().min(-90).max(90);
-export const longitude = z.number().min(-180).max(180);
+/** About a tenth of a millimetre. */
+const SMALLEST_DEGREES = 1e-9;
+
+/** PostgreSQL's arithmetic raises an underflow error on values that are nearly, but not, zero. */
+function flushToZero(degrees: number): number {
+  return Math.abs(degrees) < SMALLEST_DEGREES ? 0 : degrees;
+}
+
+export const latitude = z.number().min(-90).max(90).overwrite(flushToZero);
+export const longitude = z.number().min(-180).max(180).overwrite(flushToZero);
 
 export const positionSchema = z.object({ lat: latitude, lng: longitude });
 export type Position = z.infer<typeof positionSchema>;
