@@ -28,6 +28,10 @@
       * {
         scrollbar-width: thin;
       }
+      /* A multiline field grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       /* A text field shows its focus with the border of its rounded box. */
       :focus-visible:not(input, textarea) {
         outline: 2px solid var(--focus-ring);
