@@ -7,10 +7,8 @@ export const blocks = {
   confirmTitle: 'Block {{name}}?',
   confirmHint:
     "You won't be able to message, follow or rate each other, or see each other's posts, from any of your profiles. You can undo this in Settings.",
-  blocked: 'Blocked',
-  unblocked: 'Unblocked',
+  blocked: 'You blocked {{name}}',
   blockedByYou: 'You blocked this user',
-  since: 'Since {{date}}',
   empty: {
     title: "You haven't blocked anyone",
     hint: 'To block someone, open the menu on their profile or in your chat with them.',

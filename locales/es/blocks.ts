@@ -10,10 +10,8 @@ export const blocks: Translated<typeof en.blocks> = {
   confirmTitle: '¿Bloquear a {{name}}?',
   confirmHint:
     'No podréis escribiros, seguiros, valoraros ni ver vuestras publicaciones desde ninguno de vuestros perfiles. Puedes deshacerlo en Ajustes.',
-  blocked: 'Bloqueado',
-  unblocked: 'Desbloqueado',
+  blocked: 'Has bloqueado a {{name}}',
   blockedByYou: 'Has bloqueado a este usuario',
-  since: 'Desde el {{date}}',
   empty: {
     title: 'No has bloqueado a nadie',
     hint: 'Para bloquear a alguien, abre el menú de su perfil o de vuestro chat.',
