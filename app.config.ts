@@ -43,11 +43,19 @@ const config: ExpoConfig = {
     'expo-background-task',
     'expo-video',
     '@react-native-community/datetimepicker',
+    ['expo-asset', { assets: ['./assets/brand/notification_icon.png'] }],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-audio', { microphonePermission: english.ios.NSMicrophoneUsageDescription }],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
-    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    [
+      'expo-build-properties',
+      {
+        ios: { useFrameworks: 'dynamic' },
+        // Notifee's core library is in no public Maven repository. The path is relative to android/app.
+        android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] },
+      },
+    ],
     [
       'expo-image-picker',
       {

@@ -4,6 +4,7 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { Root } from '@/components/shell/root';
+import { registerBackgroundFetch } from '@/services/background-fetch';
 import { watchConnection } from '@/services/connection';
 import { createServices } from '@/services/real-services';
 import { SERVER_URL } from '@/services/server-url';
@@ -21,4 +22,5 @@ export function Tarima(): ReactNode {
 
 void preventAutoHideAsync();
 watchConnection(SERVER_URL);
+registerBackgroundFetch(services).catch(services.crashes.report);
 registerRootComponent(Tarima);

@@ -7,6 +7,19 @@ export interface LinkGroup {
   readonly links: readonly { icon: IconName; title: ParseKeys; detail?: ParseKeys; href: Href }[];
 }
 
+export const NOTIFICATION_LINKS: LinkGroup = {
+  title: 'notifications.settings.group',
+  links: [
+    {
+      icon: 'notifications',
+      title: 'notifications.title',
+      detail: 'notifications.settings.detail',
+      href: '/settings/notifications',
+    },
+    { icon: 'block', title: 'blocks.title', detail: 'blocks.detail', href: '/settings/blocked' },
+  ],
+};
+
 export const HELP_LINKS: LinkGroup = {
   title: 'settings.about',
   links: [

@@ -12,4 +12,5 @@ export const TABS: readonly Tab[] = [
   { route: 'index', label: 'tabs.feed', icon: 'home' },
   { route: 'discover', label: 'tabs.discover', icon: 'explore' },
   { route: 'marketplace', label: 'tabs.marketplace', icon: 'storefront' },
+  { route: 'chats', label: 'tabs.chats', icon: 'forum' },
 ];

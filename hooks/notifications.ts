@@ -8,8 +8,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { AppNotification, NotificationToggles } from '@tarima/contract';
+import { router } from 'expo-router';
+import { useCallback } from 'react';
 import { useServices } from '@/contexts/services';
 import { KEPT_OFFLINE } from '@/services/offline-copy';
+import { getSubjectPath, type NotificationTarget } from '@/utils/notifications';
 import { BY_CURSOR, type Pages } from '@/utils/pages';
 
 export const notificationKeys = {
@@ -56,6 +59,18 @@ export function useMarkNotificationsRead(): (selection: ReadSelection) => void {
     networkMode: 'online',
     onSuccess: () => client.invalidateQueries({ queryKey: notificationKeys.all }),
   }).mutate;
+}
+
+export function useOpenNotification(): (target: NotificationTarget) => void {
+  const markRead = useMarkNotificationsRead();
+  return useCallback(
+    (target) => {
+      // The server deletes a message's notification when its thread is read.
+      if (target.kind !== 'message') markRead({ id: target.id });
+      router.navigate(getSubjectPath(target));
+    },
+    [markRead],
+  );
 }
 
 export function useNotificationToggles(): UseQueryResult<NotificationToggles> {

@@ -8,7 +8,7 @@ import { useServices } from '@/contexts/services';
 import { BY_CURSOR, type Pages } from '@/utils/pages';
 import { useIdempotencyKey } from './use-idempotency-key';
 
-const OWN_TICKETS_KEY = ['tickets'] as const;
+export const OWN_TICKETS_KEY = ['tickets'] as const;
 
 export function useOwnTickets(): UseInfiniteQueryResult<Pages<Ticket>> {
   const { api } = useServices();

@@ -1,8 +1,8 @@
-import { isPresetReason } from '@tarima/contract';
 import { useTranslation } from 'react-i18next';
+import { formatReason } from '@/utils/reasons';
 
-/** The reason for a report or a verdict: a preset in the reader's language, or someone's own words. */
+/** `formatReason` in the current language. */
 export function useReasonText(): (reason: string) => string {
   const { t } = useTranslation();
-  return (reason) => (isPresetReason(reason) ? t(`report.reasons.${reason}`) : reason);
+  return (reason) => formatReason(reason, t);
 }

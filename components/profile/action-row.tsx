@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BlockedNotice } from '@/components/blocks/blocked-notice';
 import { OpenLine } from '@/components/discover/open-line';
 import { Button, IconButton } from '@/components/ui';
 import { space } from '@/constants/layout';
@@ -23,6 +24,7 @@ export function ActionRow({ profile }: ProfileProps): ReactNode {
         <OpenLine profile={profile} />
         <FollowCounts profile={profile} />
       </View>
+      {profile.blocked && <BlockedNotice blockedUserId={profile.user_id} />}
       <View style={styles.buttons}>
         {profile.own && <OwnersButton profile={profile} />}
         {!profile.own && !profile.blocked && <FollowButton profile={profile} />}

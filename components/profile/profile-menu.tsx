@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
+import { BlockDialog } from '@/components/blocks/block-dialog';
+import { useBlockAction } from '@/components/blocks/use-block-action';
 import { useReportAction } from '@/components/report/use-report-action';
 import { Dialog, MenuSheet, type MenuAction } from '@/components/ui';
 import { useDeleteProfile } from '@/hooks/profiles';
@@ -20,7 +22,15 @@ export function ProfileMenu(props: ProfileMenuProps): ReactNode {
 
 function VisitorsMenu({ profile, overlay, share }: ProfileMenuProps): ReactNode {
   const report = useReportAction('profile', profile.id);
-  return <MenuSheet overlay={overlay} title={profile.display_name} actions={[share, report]} />;
+  const blockDialog = useOverlay();
+  const block = useBlockAction(profile.blocked ? profile.user_id : undefined, blockDialog.open);
+  const name = profile.display_name;
+  return (
+    <>
+      <MenuSheet overlay={overlay} title={name} actions={[share, report, block]} />
+      <BlockDialog overlay={blockDialog} name={name} target={{ profileId: profile.id }} />
+    </>
+  );
 }
 
 function OwnersMenu({ profile, overlay, share }: ProfileMenuProps): ReactNode {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Screen, ScreenScroll, TopBar } from '@/components/ui';
-import { HELP_LINKS } from '@/constants/settings-links';
+import { HELP_LINKS, NOTIFICATION_LINKS } from '@/constants/settings-links';
 import { useMe } from '@/contexts/member';
 import { addressToConfirm } from '@/utils/account';
 import { LeavingSettings } from './leaving-settings';
@@ -30,6 +30,7 @@ export function SettingsScreen(): ReactNode {
           />
         )}
         <LookSettings />
+        <LinkSettings group={NOTIFICATION_LINKS} />
         <SignInSettings />
         <LinkSettings group={HELP_LINKS} />
         <LeavingSettings />

@@ -5,12 +5,14 @@ import { useMemo, type ReactNode } from 'react';
 import { useTheme } from '@/contexts/theme';
 import { useKeepLinkUntilSignIn } from '@/hooks/shared-links';
 import { useSession } from '@/store/session';
+import { LiveUpdates } from './live-updates';
 import { OfflineFrame } from './offline-frame';
 import { Toasts } from './toasts';
 
 export function RootNavigator(): ReactNode {
   const { colors, dark } = useTheme();
   const signedIn = useSession((session) => session.token !== null);
+  const userId = useSession((session) => session.userId);
   const navigationTheme = useMemo(() => {
     const base = dark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.background } };
@@ -35,6 +37,7 @@ export function RootNavigator(): ReactNode {
           </Stack>
         </OfflineFrame>
       </BottomSheetModalProvider>
+      {userId && <LiveUpdates key={userId} userId={userId} />}
       <Toasts />
     </ThemeProvider>
   );

@@ -16,9 +16,11 @@ import { useRestored } from '@/hooks/use-restored';
 import { i18n } from '@/locales/i18n';
 import type { Services } from '@/services/services';
 import { useOutbox } from '@/store/outbox';
+import { useDeviceNotificationState } from '@/store/device-notifications';
 import { usePreferences } from '@/store/preferences';
 import { useSession } from '@/store/session';
 import { useSetups } from '@/store/setup';
+import { useUnsentMessages } from '@/store/unsent-messages';
 import { AccountCache } from './account-cache';
 import { SystemChrome } from './system-chrome';
 
@@ -40,6 +42,8 @@ export function Root({ services, children }: PropsWithChildren<{ services: Servi
     useRestored(usePreferences),
     useRestored(useSetups),
     useRestored(useOutbox),
+    useRestored(useUnsentMessages),
+    useRestored(useDeviceNotificationState),
   ].every(Boolean);
   const ready = restored && (fontsLoaded || fontFailure !== null);
 

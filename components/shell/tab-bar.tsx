@@ -6,6 +6,7 @@ import { DockedPlayer } from '@/components/player/docked-player';
 import { COLUMN_WIDTH } from '@/constants/layout';
 import { TABS } from '@/constants/tabs';
 import { themedStyles } from '@/contexts/theme';
+import { useUnreadMessageCount } from '@/hooks/conversations';
 import { useOverlay } from '@/hooks/use-overlay';
 import { TabItem } from './tab-item';
 import { YouSheet } from './you-sheet';
@@ -14,6 +15,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { t } = useTranslation();
   const styles = useStyles();
   const youSheet = useOverlay();
+  const unreadMessageCount = useUnreadMessageCount();
   const current = state.routes[state.index];
 
   function openTab(name: string): void {
@@ -33,6 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             label={t(label)}
             icon={icon}
             active={route === current?.name}
+            unread={route === 'chats' ? unreadMessageCount : 0}
             onPress={() => openTab(route)}
           />
         ))}

@@ -18,7 +18,8 @@ const BRAND_IMAGES: Record<string, BrandImage> = {
   // Android may mask all but a central circle, 61% of the width across.
   'adaptive-icon': { size: 1024, share: 0.4, colour: PRIMARY },
   'monochrome-icon': { size: 1024, share: 0.4, colour: '#fff' },
-  'notification-icon': { size: 96, share: 0.84, colour: '#fff' },
+  // An Android resource name cannot contain a hyphen.
+  notification_icon: { size: 96, share: 0.84, colour: '#fff' },
   splash: { size: 512, share: 1, colour: PRIMARY },
   'splash-light': { size: 512, share: 1, colour: PRIMARY_ON_LIGHT },
   favicon: { size: 96, share: 0.75, colour: PRIMARY, ground: 'rounded' },

@@ -1,0 +1,5 @@
+import { onDemand } from '@/components/ui';
+
+export default onDemand(
+  async () => (await import('@/components/notifications/notifications-screen')).NotificationsScreen,
+);

@@ -1,0 +1,7 @@
+import { onDemand } from '@/components/ui';
+
+export default onDemand(
+  async () =>
+    (await import('@/components/notifications/notification-settings-screen'))
+      .NotificationSettingsScreen,
+);

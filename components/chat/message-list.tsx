@@ -1,0 +1,87 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { IconButton } from '@/components/ui';
+import { FLOATING_SHADOW, space } from '@/constants/layout';
+import type { TimelineItem } from './timeline';
+import { TimelineRow } from './timeline-row';
+
+/** Within this fraction of the viewport from the end, the list follows new messages. */
+const FOLLOW_THRESHOLD = 0.3;
+const ANCHORED_AT_END = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
+  // An animation would lag behind the keyboard, which resizes the list on every frame.
+  animateAutoScrollToBottom: false,
+};
+
+interface MessageListProps {
+  items: readonly TimelineItem[];
+  renderBubble: (item: TimelineItem) => ReactNode;
+  header: ReactElement;
+  footer: ReactElement;
+  onStartReached: () => void;
+}
+
+/** Opens at the latest message, and keeps its scroll position when older ones are prepended. */
+export function MessageList({
+  items,
+  renderBubble,
+  header,
+  footer,
+  onStartReached,
+}: MessageListProps): ReactNode {
+  const { t } = useTranslation();
+  const list = useRef<FlashListRef<TimelineItem>>(null);
+  const [isNearEnd, setNearEnd] = useState(true);
+
+  const lastItem = items.at(-1);
+  const lastQueuedKey = lastItem?.type === 'queued' ? lastItem.key : null;
+  useEffect(() => {
+    if (lastQueuedKey) list.current?.scrollToEnd({ animated: false });
+  }, [lastQueuedKey]);
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentOffset, contentSize, layoutMeasurement: viewport } = nativeEvent;
+    const distanceToEnd = contentSize.height - contentOffset.y - viewport.height;
+    setNearEnd(distanceToEnd <= viewport.height * FOLLOW_THRESHOLD);
+  }
+
+  return (
+    <View role="group" aria-label={t('chat.messages')} style={styles.container}>
+      <FlashList
+        ref={list}
+        data={items}
+        keyExtractor={(item) => item.key}
+        renderItem={({ item }) => <TimelineRow item={item}>{renderBubble(item)}</TimelineRow>}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        maintainVisibleContentPosition={ANCHORED_AT_END}
+        onStartReached={onStartReached}
+        onStartReachedThreshold={0.5}
+        onScroll={handleScroll}
+        keyboardShouldPersistTaps="handled"
+      />
+      {!isNearEnd && (
+        <IconButton
+          look="filled"
+          icon="arrow-downward"
+          label={t('chat.jumpToLatest')}
+          onPress={() => list.current?.scrollToEnd({ animated: false })}
+          style={styles.jumpButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  jumpButton: {
+    position: 'absolute',
+    right: space.md,
+    bottom: space.md,
+    boxShadow: FLOATING_SHADOW,
+  },
+});

@@ -1,0 +1,86 @@
+import { check, cleanText, MESSAGE_LIMITS, newMessageSchema, textLength } from '@tarima/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { PictureSourceSheet } from '@/components/form/picture-source-sheet';
+import { IconButton, InputBox, Text } from '@/components/ui';
+import { radius, space } from '@/constants/layout';
+import { useMe } from '@/contexts/member';
+import { useNotificationPermission } from '@/hooks/device-notifications';
+import { useOverlay } from '@/hooks/use-overlay';
+import { usePicturePicker } from '@/hooks/use-picture-picker';
+import { problemText } from '@/services/failure-text';
+import { enqueueMessage, setMessageDraft, useMessageDraft } from '@/store/unsent-messages';
+import { dotted } from '@/utils/formats';
+
+const MAX_PICTURES_PER_PICK = 10;
+
+export function SendBox({ conversationId }: { conversationId: string }): ReactNode {
+  const { t } = useTranslation();
+  const userId = useMe().user.id;
+  const draft = useMessageDraft(userId, conversationId);
+  const sourceSheet = useOverlay();
+  const permission = useNotificationPermission();
+  const picker = usePicturePicker(MAX_PICTURES_PER_PICK, (pictures) => {
+    for (const picture of pictures) enqueueMessage(userId, { conversationId, picture });
+  });
+
+  const body = cleanText(draft);
+  const validation = check(newMessageSchema, { conversation_id: conversationId, body });
+  const problem = body && !validation.ok ? validation.fields.body : undefined;
+
+  function sendText(): void {
+    enqueueMessage(userId, { conversationId, body });
+    setMessageDraft(userId, conversationId, '');
+    // The member now expects a reply, so the system's prompt needs no explanation.
+    permission.requestOnce();
+  }
+
+  return (
+    <>
+      {problem && (
+        <Text role="alert" variant="caption" tone="error" centered>
+          {dotted(problemText(problem), `${textLength(body)}/${MESSAGE_LIMITS.body}`)}
+        </Text>
+      )}
+      <View style={styles.row}>
+        <InputBox
+          multiline
+          aria-label={t('chat.input')}
+          placeholder={t('chat.placeholder')}
+          value={draft}
+          onChangeText={(text) => setMessageDraft(userId, conversationId, text)}
+          invalid={problem !== undefined}
+          trailing={
+            <IconButton
+              icon="add-photo-alternate"
+              tone="muted"
+              label={t('chat.attach')}
+              disabled={picker.isBusy}
+              onPress={sourceSheet.open}
+            />
+          }
+          boxStyle={styles.box}
+          style={styles.input}
+        />
+        <IconButton
+          look="filled"
+          icon="send"
+          label={t('common.send')}
+          disabled={!validation.ok}
+          onPress={sendText}
+          style={styles.sendButton}
+        />
+      </View>
+      <PictureSourceSheet overlay={sourceSheet} title={t('chat.attach')} onChoose={picker.pick} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+  box: { flex: 1, minHeight: 52, alignItems: 'flex-end', gap: 0, borderRadius: radius.xxl },
+  // A native input grows with its text. A browser's needs this CSS property to do the same.
+  input: { maxHeight: 140, ...Platform.select({ web: { fieldSizing: 'content' } }) },
+  sendButton: { width: 52, height: 52 },
+});
