@@ -1,10 +1,11 @@
 import type { Post, ProfileSummary, Topic } from '@tarima/contract';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { openPost } from '@/components/posts/open-post';
 import { PostThumbnail } from '@/components/posts/post-thumbnail';
+import { Price } from '@/components/trade/price';
 import { Avatar, IconDisc, Text, Touchable } from '@/components/ui';
 import { radius, space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
@@ -17,11 +18,15 @@ const THUMBNAIL_SIZE = 48;
 interface TopicLinkProps {
   thumbnail: ReactNode;
   title: string;
-  detail: string;
   onPress: () => void;
 }
 
-function TopicLink({ thumbnail, title, detail, onPress }: TopicLinkProps): ReactNode {
+function TopicLink({
+  thumbnail,
+  title,
+  onPress,
+  children,
+}: PropsWithChildren<TopicLinkProps>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -31,9 +36,7 @@ function TopicLink({ thumbnail, title, detail, onPress }: TopicLinkProps): React
         <Text variant="label" weight="semibold" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="detail" tone="muted" numberOfLines={1}>
-          {detail}
-        </Text>
+        {children}
       </View>
     </Touchable>
   );
@@ -45,24 +48,39 @@ function ProfileTopic({ profile }: { profile: ProfileSummary }): ReactNode {
     <TopicLink
       thumbnail={<Avatar profile={profile} size={THUMBNAIL_SIZE} />}
       title={profile.display_name}
-      detail={dotted(formats.type(profile.type), profile.city)}
       onPress={() => router.push(`/profile/${profile.id}`)}
-    />
+    >
+      <Text variant="detail" tone="muted" numberOfLines={1}>
+        {dotted(formats.type(profile.type), profile.city)}
+      </Text>
+    </TopicLink>
   );
 }
 
 function PostTopic({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
-  const formats = useFormats();
   const { kind, listing } = post;
   const kindName = t(`posts.kinds.${kind}`);
   return (
     <TopicLink
       thumbnail={<PostThumbnail post={post} size={THUMBNAIL_SIZE} />}
       title={getPostTitle(post) || kindName}
-      detail={listing ? formats.money(listing.price, listing.currency) : kindName}
       onPress={() => openPost(post.id)}
-    />
+    >
+      {listing ? (
+        <Price
+          amount={listing.price}
+          currency={listing.currency}
+          period={listing.rent_period}
+          variant="label"
+          tone="primary"
+        />
+      ) : (
+        <Text variant="detail" tone="muted">
+          {kindName}
+        </Text>
+      )}
+    </TopicLink>
   );
 }
 
