@@ -65,7 +65,10 @@ test('a support reply opens the member’s tickets', async ({ people, open }) =>
   const ticket = await member.createTicket({
     body: { subject: 'My town', message: 'My town is not in the list.' },
   });
-  await admin.REPLY({ params: { id: ticket.id }, body: { admin_reply: 'Type it in full.' } });
+  await admin.replyToTicket({
+    params: { id: ticket.id },
+    body: { admin_reply: 'Type it in full.' },
+  });
   const page = await open('/notifications', { as: member });
 
   await getRow(page, 'Support has answered you').click();
