@@ -1,10 +1,9 @@
 import { check, cleanText, MESSAGE_LIMITS, newMessageSchema, textLength } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
 import { PictureSourceSheet } from '@/components/form/picture-source-sheet';
-import { IconButton, InputBox, Text } from '@/components/ui';
-import { radius, space } from '@/constants/layout';
+import { SendRow } from '@/components/form/send-row';
+import { IconButton, Text } from '@/components/ui';
 import { useMe } from '@/contexts/member';
 import { useNotificationPermission } from '@/hooks/device-notifications';
 import { useOverlay } from '@/hooks/use-overlay';
@@ -43,44 +42,25 @@ export function SendBox({ conversationId }: { conversationId: string }): ReactNo
           {dotted(problemText(problem), `${textLength(body)}/${MESSAGE_LIMITS.body}`)}
         </Text>
       )}
-      <View style={styles.row}>
-        <InputBox
-          multiline
-          aria-label={t('chat.input')}
-          placeholder={t('chat.placeholder')}
-          value={draft}
-          onChangeText={(text) => setMessageDraft(userId, conversationId, text)}
-          invalid={problem !== undefined}
-          trailing={
-            <IconButton
-              icon="add-photo-alternate"
-              tone="muted"
-              label={t('chat.attach')}
-              disabled={picker.isBusy}
-              onPress={sourceSheet.open}
-            />
-          }
-          boxStyle={styles.box}
-          style={styles.input}
-        />
-        <IconButton
-          look="filled"
-          icon="send"
-          label={t('common.send')}
-          disabled={!validation.ok}
-          onPress={sendText}
-          style={styles.sendButton}
-        />
-      </View>
+      <SendRow
+        aria-label={t('chat.input')}
+        placeholder={t('chat.placeholder')}
+        value={draft}
+        onChangeText={(text) => setMessageDraft(userId, conversationId, text)}
+        invalid={problem !== undefined}
+        trailing={
+          <IconButton
+            icon="add-photo-alternate"
+            tone="muted"
+            label={t('chat.attach')}
+            disabled={picker.isBusy}
+            onPress={sourceSheet.open}
+          />
+        }
+        canSend={validation.ok}
+        onSend={sendText}
+      />
       <PictureSourceSheet overlay={sourceSheet} title={t('chat.attach')} onChoose={picker.pick} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
-  box: { flex: 1, minHeight: 52, alignItems: 'flex-end', gap: 0, borderRadius: radius.xxl },
-  // A native input grows with its text. A browser's needs this CSS property to do the same.
-  input: { maxHeight: 140, ...Platform.select({ web: { fieldSizing: 'content' } }) },
-  sendButton: { width: 52, height: 52 },
-});

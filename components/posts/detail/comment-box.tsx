@@ -8,8 +8,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FieldFault } from '@/components/form/field';
 import { FormFailure } from '@/components/form/form-failure';
 import { LeaveGuard } from '@/components/form/leave-guard';
-import { IconButton, InputBox, Text } from '@/components/ui';
-import { radius, space } from '@/constants/layout';
+import { SendRow } from '@/components/form/send-row';
+import { Text } from '@/components/ui';
+import { space } from '@/constants/layout';
 import { useActingProfile } from '@/contexts/member';
 import { themedStyles } from '@/contexts/theme';
 import { useAddComment } from '@/hooks/comments';
@@ -57,27 +58,17 @@ export function CommentBox({ post, inputRef, onSent }: CommentBoxProps): ReactNo
           </Text>
         </View>
       )}
-      <View style={styles.row}>
-        <InputBox
-          ref={inputRef}
-          aria-label={t('comments.add')}
-          placeholder={t('comments.add')}
-          value={field.value}
-          onChangeText={field.onChange}
-          invalid={fieldState.invalid}
-          readOnly={isSubmitting}
-          multiline
-          style={styles.input}
-          boxStyle={[styles.fill, styles.box]}
-        />
-        <IconButton
-          icon="send"
-          look="filled"
-          label={t('common.send')}
-          disabled={length === 0 || isSubmitting}
-          onPress={submit}
-        />
-      </View>
+      <SendRow
+        ref={inputRef}
+        aria-label={t('comments.add')}
+        placeholder={t('comments.add')}
+        value={field.value}
+        onChangeText={field.onChange}
+        invalid={fieldState.invalid}
+        readOnly={isSubmitting}
+        canSend={length > 0 && !isSubmitting}
+        onSend={submit}
+      />
       <LeaveGuard unsaved={length > 0} />
     </KeyboardStickyView>
   );
@@ -91,8 +82,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   details: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.xs },
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   fill: { flex: 1 },
-  box: { minHeight: 48, borderRadius: radius.xl },
-  input: { maxHeight: 132, paddingVertical: 12 },
 }));
