@@ -5,6 +5,7 @@ import { loadFollows } from './load/follows';
 import { backdateHistory } from './load/history';
 import { named } from './load/loader';
 import { loadMembers } from './load/members';
+import { loadModeration } from './load/moderation';
 import { loadReviewQueue, publish } from './load/posts';
 import { loadRatings } from './load/ratings';
 import { loadReactions, loadReposts } from './load/reactions';
@@ -29,6 +30,7 @@ export async function loadSampleWorld(context: Context): Promise<TestLogin[]> {
   await loadReviewQueue(loader, members, admin);
   await loadChats(loader, members, posts);
   await loadShortlist(loader, members);
+  await loadModeration(loader, members, admin);
   await backdateHistory(loader);
   return Object.values(TEST_LOGINS);
 }
