@@ -1,4 +1,5 @@
 export * from './account';
+export * from './admin';
 export * from './blocks';
 export * from './chat';
 export * from './comments';
