@@ -1,0 +1,3 @@
+import { onDemand } from '@/components/ui';
+
+export default onDemand(async () => (await import('@/components/admin/screens')).ReportsScreen);

@@ -1,0 +1,32 @@
+import type { ProfileSummary } from '@tarima/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Avatar, RatingLine, Row } from '@/components/ui';
+import { useFormats } from '@/hooks/use-formats';
+import { dotted } from '@/utils/formats';
+
+interface ProfileLinkProps {
+  profile: ProfileSummary;
+  /** A suspended account's profile is hidden from admins too, so its row is not a link. */
+  isSuspended?: boolean;
+  onNavigate?: () => void;
+}
+
+export function ProfileLink({ profile, isSuspended, onNavigate }: ProfileLinkProps): ReactNode {
+  const formats = useFormats();
+
+  function openProfile(): void {
+    onNavigate?.();
+    router.push(`/profile/${profile.id}`);
+  }
+
+  return (
+    <Row
+      leading={<Avatar profile={profile} size={44} />}
+      title={profile.display_name}
+      detail={dotted(formats.type(profile.type), profile.city)}
+      trailing={<RatingLine profile={profile} />}
+      onPress={isSuspended ? undefined : openProfile}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { TICKET_STATUSES, type Member, type Ticket } from '@tarima/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+import { LeaveGuard } from '@/components/form/leave-guard';
+import { BlankSlate, PagedList, Segmented, Sheet } from '@/components/ui';
+import { space } from '@/constants/layout';
+import { useTickets } from '@/hooks/admin';
+import { useRouteParams } from '@/hooks/use-route-params';
+import { AdminPage } from '../admin-page';
+import { CardsSkeleton } from '../cards-skeleton';
+import { MemberSheet } from '../members/member-sheet';
+import { useItemOverlay } from '../use-item-overlay';
+import { useWideLayout } from '../use-wide-layout';
+import { AdminTicketCard } from './admin-ticket-card';
+import { ReplyForm } from './reply-form';
+
+const ROUTE_PARAMS = { status: z.enum(TICKET_STATUSES) };
+
+export function TicketsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const isWide = useWideLayout();
+  const [{ status = 'open' }, setParams] = useRouteParams(ROUTE_PARAMS);
+  const query = useTickets(status);
+  const memberSheet = useItemOverlay<Member>();
+  const replySheet = useItemOverlay<Ticket>();
+  const selectedTicket = replySheet.item;
+  // Unsent replies by ticket id, so that closing the sheet loses no text.
+  const [drafts, setDrafts] = useState<Record<string, string | undefined>>({});
+
+  function setDraft({ id }: Ticket, draft: string | undefined): void {
+    setDrafts((previous) => ({ ...previous, [id]: draft }));
+  }
+
+  return (
+    <AdminPage title={t('admin.sections.tickets')}>
+      <Segmented
+        label={t('admin.tickets.status')}
+        segments={TICKET_STATUSES.map((value) => ({ value, label: t(`support.status.${value}`) }))}
+        chosen={status}
+        onChoose={(value) => setParams({ status: value })}
+        style={styles.statusFilter}
+      />
+      <PagedList
+        query={query}
+        subject={status}
+        numColumns={isWide ? 2 : 1}
+        masonry={isWide}
+        skeleton={<CardsSkeleton />}
+        renderItem={(ticket) => (
+          <AdminTicketCard
+            // The card holds request state, which a recycled cell must not inherit.
+            key={ticket.id}
+            ticket={ticket}
+            onReply={() => replySheet.open(ticket)}
+            onOpenMember={() => memberSheet.open(ticket.member)}
+          />
+        )}
+        empty={
+          <BlankSlate
+            icon="support-agent"
+            title={t(`admin.tickets.empty.${status}`)}
+            hint={t('admin.tickets.emptyHint')}
+          />
+        }
+      />
+      {selectedTicket && (
+        <Sheet overlay={replySheet} title={selectedTicket.subject}>
+          <ReplyForm
+            key={selectedTicket.id}
+            ticket={selectedTicket}
+            draft={drafts[selectedTicket.id]}
+            onDraftChange={(draft) => setDraft(selectedTicket, draft)}
+            onSent={() => {
+              setDraft(selectedTicket, undefined);
+              replySheet.close();
+            }}
+          />
+        </Sheet>
+      )}
+      {memberSheet.item && <MemberSheet member={memberSheet.item} overlay={memberSheet} />}
+      <LeaveGuard unsaved={Object.values(drafts).some(Boolean)} />
+    </AdminPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  statusFilter: { maxWidth: 528, marginHorizontal: space.md, marginBottom: space.md },
+});

@@ -1,0 +1,30 @@
+import type { PresetReason } from '@tarima/contract';
+import { create } from 'zustand';
+
+interface ReasonPrompt {
+  /** The record that the decision applies to. A different id resets the form. */
+  targetId: string;
+  title: string;
+  hint: string;
+  presets?: readonly PresetReason[];
+  submitLabel: string;
+  /** The sheet closes when this resolves, and shows the error when it rejects. */
+  onSubmit: (reason: string) => Promise<unknown>;
+}
+
+interface ReasonPromptState {
+  isOpen: boolean;
+  /** Kept after closing, so that the sheet has content during its exit animation. */
+  prompt: ReasonPrompt | null;
+}
+
+export const useReasonPrompt = create<ReasonPromptState>(() => ({ isOpen: false, prompt: null }));
+
+/** Asks an admin for the reason behind a decision. */
+export function openReasonPrompt(prompt: ReasonPrompt): void {
+  useReasonPrompt.setState({ isOpen: true, prompt });
+}
+
+export function closeReasonPrompt(): void {
+  useReasonPrompt.setState({ isOpen: false });
+}
