@@ -121,7 +121,10 @@ export function useVerdicts(): Verdicts {
   };
 }
 
-export function useReviewQueue(concertsSoon: boolean, decidedKeys: ReadonlySet<string>): ReviewQueue {
+export function useReviewQueue(
+  concertsSoon: boolean,
+  decidedKeys: ReadonlySet<string>,
+): ReviewQueue {
   const { api } = useServices();
   const query = useInfiniteQuery({
     ...BY_CURSOR,

@@ -12,7 +12,9 @@ interface ButtonRowProps {
 export function ButtonRow({ buttons }: ButtonRowProps): ReactNode {
   return (
     <View style={styles.row}>
-      {buttons.map((button) => button && <Button key={button.label} style={styles.button} {...button} />)}
+      {buttons.map(
+        (button) => button && <Button key={button.label} style={styles.button} {...button} />,
+      )}
     </View>
   );
 }

@@ -3,14 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Bone,
-  Loaded,
-  RowGroup,
-  ScreenScroll,
-  Skeleton,
-  usePullToRefresh,
-} from '@/components/ui';
+import { Bone, Loaded, RowGroup, ScreenScroll, Skeleton, usePullToRefresh } from '@/components/ui';
 import { ADMIN_SECTIONS } from '@/constants/admin-sections';
 import { radius, space } from '@/constants/layout';
 import { useConsoleSummary } from '@/hooks/admin';

@@ -34,7 +34,10 @@ export function MemberSheet({ member, overlay }: MemberSheetProps): ReactNode {
     >
       <View style={styles.account}>
         <Text variant="detail" tone="muted" selectable>
-          {dotted(member.email, t('admin.members.joined', { date: formats.date(member.created_at) }))}
+          {dotted(
+            member.email,
+            t('admin.members.joined', { date: formats.date(member.created_at) }),
+          )}
         </Text>
         {isSuspended && <SuspendedTag />}
       </View>
@@ -64,7 +67,12 @@ function SuspendButton({ member, overlay }: MemberSheetProps): ReactNode {
   }
 
   return (
-    <Button look="danger" icon="pause" label={t('admin.suspension.action')} onPress={startSuspension} />
+    <Button
+      look="danger"
+      icon="pause"
+      label={t('admin.suspension.action')}
+      onPress={startSuspension}
+    />
   );
 }
 

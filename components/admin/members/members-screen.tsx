@@ -25,7 +25,11 @@ export function MembersScreen(): ReactNode {
   return (
     <AdminPage title={t('admin.sections.members')}>
       <View style={styles.filters}>
-        <SearchField label={t('admin.members.search')} value={inputText} onChangeText={setInputText} />
+        <SearchField
+          label={t('admin.members.search')}
+          value={inputText}
+          onChangeText={setInputText}
+        />
         <ChipGroup>
           <Chip
             kind="checkbox"

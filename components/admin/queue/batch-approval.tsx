@@ -64,7 +64,9 @@ export function BatchApproval({ seenPosts, onApprove }: BatchApprovalProps): Rea
               role="checkbox"
               aria-checked={isChecked}
               post={post}
-              trailing={<Icon name={isChecked ? 'check-box' : 'check-box-outline-blank'} tone="primary" />}
+              trailing={
+                <Icon name={isChecked ? 'check-box' : 'check-box-outline-blank'} tone="primary" />
+              }
               onPress={() => setExcludedIds((ids) => toggled(ids, post.id))}
             />
           );

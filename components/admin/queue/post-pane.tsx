@@ -1,9 +1,11 @@
 import type { Post } from '@tarima/contract';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/layout';
+import { useServices } from '@/contexts/services';
 import { useShortcuts } from '@/hooks/use-shortcuts';
+import { usePlayback } from '@/store/playback';
 import { FullPost } from '../full-post';
 import { ProfileLink } from '../profile-link';
 
@@ -26,6 +28,7 @@ interface PostPaneProps {
 /** The post under review, scrolling under its pinned author. */
 export function PostPane({ post, onEndVisible }: PostPaneProps): ReactNode {
   const { t } = useTranslation();
+  const { player } = useServices();
   const scrollView = useRef<ScrollView>(null);
   const metrics = useRef<ScrollMetrics>({ offset: 0, viewportHeight: 0, contentHeight: 0 });
 
@@ -43,6 +46,14 @@ export function PostPane({ post, onEndVisible }: PostPaneProps): ReactNode {
   }
 
   useShortcuts({ arrowdown: () => scrollByStep(1), arrowup: () => scrollByStep(-1) });
+
+  // A post's audio must not go on playing over the next post.
+  useEffect(
+    () => () => {
+      if (usePlayback.getState().queue[0]?.postId === post.id) player.stopAudio();
+    },
+    [player, post.id],
+  );
 
   return (
     <View role="article" aria-label={t('admin.queue.post')} style={styles.pane}>

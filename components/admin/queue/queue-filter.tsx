@@ -29,7 +29,10 @@ export function QueueFilter({ concertsSoon, onChange }: QueueFilterProps): React
         <Chip
           kind="radio"
           icon={KIND_ICONS.concert}
-          label={dotted(t('admin.queue.concertsSoon'), summary && formats.number(summary.concerts_soon))}
+          label={dotted(
+            t('admin.queue.concertsSoon'),
+            summary && formats.number(summary.concerts_soon),
+          )}
           selected={concertsSoon}
           onPress={() => onChange(true)}
         />

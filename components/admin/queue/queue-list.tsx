@@ -37,7 +37,9 @@ export function QueueList({ posts, currentPost, seenPosts, onSelect }: QueueList
         renderItem={({ item: post }) => (
           <QueueRow
             post={post}
-            trailing={seenPosts.includes(post) && <Icon name="visibility" size={18} tone="primary" />}
+            trailing={
+              seenPosts.includes(post) && <Icon name="visibility" size={18} tone="primary" />
+            }
             onPress={() => onSelect(post)}
             style={post === currentPost && styles.currentRow}
           />

@@ -14,7 +14,11 @@ interface QueuePlaceholderProps {
 }
 
 /** What the queue shows while it has no post: loading, offline, failed or empty. */
-export function QueuePlaceholder({ queue, concertsSoon, onShowAll }: QueuePlaceholderProps): ReactNode {
+export function QueuePlaceholder({
+  queue,
+  concertsSoon,
+  onShowAll,
+}: QueuePlaceholderProps): ReactNode {
   const { t } = useTranslation();
   const refreshControl = usePullToRefresh(queue.query.refetch);
   const emptyState = concertsSoon ? (

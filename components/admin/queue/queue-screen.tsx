@@ -41,7 +41,10 @@ export function QueueScreen(): ReactNode {
       title={t('admin.sections.queue')}
       headerAction={<BatchApproval seenPosts={seenPosts} onApprove={verdicts.approveBatch} />}
     >
-      <QueueFilter concertsSoon={concertsSoon} onChange={(concerts_soon) => setParams({ concerts_soon })} />
+      <QueueFilter
+        concertsSoon={concertsSoon}
+        onChange={(concerts_soon) => setParams({ concerts_soon })}
+      />
       {currentPost ? (
         <View style={[styles.workspace, isWide && styles.wideWorkspace]}>
           {isWide && (

@@ -19,13 +19,17 @@ export interface QueueSelection {
  */
 export function useQueueSelection({ posts, query }: ReviewQueue): QueueSelection {
   const [selectedKey, setSelectedKey] = useState<string>();
-  const index = Math.max(0, posts.findIndex((post) => getRevisionKey(post) === selectedKey));
+  const index = Math.max(
+    0,
+    posts.findIndex((post) => getRevisionKey(post) === selectedKey),
+  );
   const currentPost = posts[index];
   const currentKey = currentPost && getRevisionKey(currentPost);
   if (currentKey !== selectedKey) setSelectedKey(currentKey);
 
   const { hasNextPage, isFetching, isError, fetchNextPage } = query;
-  const shouldFetch = hasNextPage && !isFetching && !isError && posts.length - index <= PREFETCH_THRESHOLD;
+  const shouldFetch =
+    hasNextPage && !isFetching && !isError && posts.length - index <= PREFETCH_THRESHOLD;
   useEffect(() => {
     if (shouldFetch) void fetchNextPage();
   }, [shouldFetch, fetchNextPage]);

@@ -45,7 +45,12 @@ export function VerdictBar({ controls }: { controls: VerdictControls }): ReactNo
         <View style={styles.verdicts}>
           <ButtonRow
             buttons={[
-              { look: 'danger', label: t('admin.queue.reject'), disabled, onPress: controls.openRejectionPrompt },
+              {
+                look: 'danger',
+                label: t('admin.queue.reject'),
+                disabled,
+                onPress: controls.openRejectionPrompt,
+              },
               { label: t('admin.queue.approve'), disabled, onPress: controls.approve },
             ]}
           />

@@ -74,12 +74,22 @@ interface ShortcutButtonProps extends Action {
   disabled: boolean;
 }
 
-function ShortcutButton({ label, icon, shortcutKey, look = 'plain', ...touchable }: ShortcutButtonProps): ReactNode {
+function ShortcutButton({
+  label,
+  icon,
+  shortcutKey,
+  look = 'plain',
+  ...touchable
+}: ShortcutButtonProps): ReactNode {
   const styles = useStyles();
   const { tone, surface } = useButtonLook(look);
   const borderColor = translucent(useTheme().colors[tone], 0.35);
   return (
-    <Touchable aria-label={label} style={[styles.button, icon && styles.mainButton, surface]} {...touchable}>
+    <Touchable
+      aria-label={label}
+      style={[styles.button, icon && styles.mainButton, surface]}
+      {...touchable}
+    >
       {icon && <Icon name={icon} size={20} tone={tone} />}
       <Text variant="label" tone={tone} style={styles.label}>
         {label}
@@ -96,7 +106,11 @@ function ShortcutButton({ label, icon, shortcutKey, look = 'plain', ...touchable
 const useStyles = themedStyles((colors) => ({
   panel: { flexGrow: 0, width: 276 },
   content: { gap: space.sm, paddingRight: space.md, paddingBottom: space.md },
-  group: { paddingVertical: space.xs, borderRadius: radius.xl, backgroundColor: colors.containerLow },
+  group: {
+    paddingVertical: space.xs,
+    borderRadius: radius.xl,
+    backgroundColor: colors.containerLow,
+  },
   groupTitle: { paddingHorizontal: space.md, paddingTop: 12, paddingBottom: space.xs },
   button: {
     minHeight: TOUCH_TARGET,

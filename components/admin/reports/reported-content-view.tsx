@@ -51,7 +51,13 @@ export function ReportedContentView({ content }: { content: ReportedContent }): 
   }
 }
 
-function TextAndPicture({ text, picture }: { text: string | null; picture?: Picture | null }): ReactNode {
+function TextAndPicture({
+  text,
+  picture,
+}: {
+  text: string | null;
+  picture?: Picture | null;
+}): ReactNode {
   return (
     <>
       {text ? <Text selectable>{text}</Text> : null}

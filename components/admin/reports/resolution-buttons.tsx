@@ -39,9 +39,18 @@ export function ResolutionButtons({ reportCase }: { reportCase: ReportCase }): R
   return (
     <ButtonRow
       buttons={[
-        { look: 'neutral', label: t('admin.reports.dismiss'), busy: dismissal.isPending, onPress: dismissCase },
+        {
+          look: 'neutral',
+          label: t('admin.reports.dismiss'),
+          busy: dismissal.isPending,
+          onPress: dismissCase,
+        },
         { look: 'danger', label: t('admin.removal.action'), onPress: startRemoval },
-        canSuspend && { look: 'outlined', label: t('admin.suspension.action'), onPress: startSuspension },
+        canSuspend && {
+          look: 'outlined',
+          label: t('admin.suspension.action'),
+          onPress: startSuspension,
+        },
       ]}
     />
   );

@@ -15,7 +15,11 @@ interface AdminTicketCardProps {
   onOpenMember: () => void;
 }
 
-export function AdminTicketCard({ ticket, onReply, onOpenMember }: AdminTicketCardProps): ReactNode {
+export function AdminTicketCard({
+  ticket,
+  onReply,
+  onOpenMember,
+}: AdminTicketCardProps): ReactNode {
   const { t } = useTranslation();
   const { mutate, isPending } = useCloseTicket();
   const confirmation = useOverlay();
@@ -24,7 +28,10 @@ export function AdminTicketCard({ ticket, onReply, onOpenMember }: AdminTicketCa
 
   function closeTicket(): void {
     confirmation.close();
-    mutate({ params: { id: ticket.id } }, { onSuccess: () => toast.success(t('admin.tickets.closed')) });
+    mutate(
+      { params: { id: ticket.id } },
+      { onSuccess: () => toast.success(t('admin.tickets.closed')) },
+    );
   }
 
   return (

@@ -21,7 +21,9 @@ interface ReplyFormProps {
 export function ReplyForm({ ticket, draft, onDraftChange, onSent }: ReplyFormProps): ReactNode {
   const { t } = useTranslation();
   const reply = useReplyToTicket();
-  const form = useCheckedForm(ticketReplySchema, { admin_reply: draft ?? ticket.admin_reply ?? '' });
+  const form = useCheckedForm(ticketReplySchema, {
+    admin_reply: draft ?? ticket.admin_reply ?? '',
+  });
   const submit = submitWith(form, async (body) => {
     await reply.mutateAsync({ params: { id: ticket.id }, body });
     toast.success(t('admin.tickets.replied'));
