@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ReasonSheet } from '@/components/admin/reason-sheet';
 import { OutboxSender } from '@/components/outbox/outbox-sender';
 import { PlayerFrame } from '@/components/player/player-frame';
 import { PostOverlays } from '@/components/posts/overlays/post-overlays';
@@ -42,6 +43,7 @@ export function MemberNavigator(): ReactNode {
         </SetupGate>
         <PostOverlays />
         <ReportSheet />
+        <ReasonSheet />
         <OutboxSender />
       </BottomSheetModalProvider>
     </MemberContext>

@@ -6,7 +6,7 @@ import { FollowCounts } from '@/components/profile/follow-counts';
 import { useOwnActions } from '@/components/profile/use-own-actions';
 import { Avatar, Button, Menu, RatingLine, Sheet, Text, type SheetProps } from '@/components/ui';
 import { space } from '@/constants/layout';
-import { useActingProfile } from '@/contexts/member';
+import { useActingProfile, useMe } from '@/contexts/member';
 import { useProfile } from '@/hooks/profiles';
 import { useFormats } from '@/hooks/use-formats';
 import { dotted } from '@/utils/formats';
@@ -17,6 +17,7 @@ type YouSheetProps = Pick<SheetProps, 'overlay'>;
 export function YouSheet({ overlay }: YouSheetProps): ReactNode {
   const { t } = useTranslation();
   const { addType } = useOwnActions(useActingProfile());
+  const isAdmin = useMe().user.role === 'admin';
   return (
     <Sheet overlay={overlay} title={t('tabs.you')} untitled>
       <ActingProfile overlay={overlay} />
@@ -36,6 +37,11 @@ export function YouSheet({ overlay }: YouSheetProps): ReactNode {
             onPress: () => router.push('/my-listings'),
           },
           { label: t('settings.title'), icon: 'settings', onPress: () => router.push('/settings') },
+          isAdmin && {
+            label: t('admin.title'),
+            icon: 'admin-panel-settings',
+            onPress: () => router.push('/admin'),
+          },
         ]}
       />
     </Sheet>

@@ -3,6 +3,7 @@ import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
+import { useRemovePostAction } from '@/components/admin/use-remove-post-action';
 import { useReportAction } from '@/components/report/use-report-action';
 import { MenuSheet } from '@/components/ui';
 import { useMe } from '@/contexts/member';
@@ -18,6 +19,7 @@ export function PostMenu({ post, overlay }: PostOverlayProps): ReactNode {
   const isOwn = useMe().user.id === post.author.user_id;
   const isOnPostScreen = usePathname() === `/post/${post.id}`;
   const report = useReportAction('post', post.id);
+  const removal = useRemovePostAction(post);
   const [picture] = getPictures(post);
 
   function sharePicture(file: Picture): void {
@@ -57,6 +59,7 @@ export function PostMenu({ post, overlay }: PostOverlayProps): ReactNode {
           onPress: () => openPostOverlay('delete', post),
         },
         !isOwn && report,
+        removal,
       ]}
     />
   );
