@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { routes } from '@tarima/contract';
 import { AppState } from 'react-native';
+import { addNetworkListener } from './network-events';
 
 /** Online means that our server answers, so a server that is down looks like a lost signal. */
 export function watchConnection(serverUrl: string): void {
@@ -17,6 +18,7 @@ export function watchConnection(serverUrl: string): void {
       if (isInternetReachable !== null) setOnline(isInternetReachable);
     }),
   );
+  addNetworkListener(recheckConnection);
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
 }
 
