@@ -102,7 +102,7 @@ export const composer = {
   },
   lesson: {
     subject: 'Subject',
-    subjectHint: 'An instrument or music theory',
+    chooseSubject: 'An instrument or music theory',
     mode: 'Where you teach',
     price: 'Price per hour (optional)',
   },

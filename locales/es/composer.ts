@@ -105,7 +105,7 @@ export const composer: Translated<typeof en.composer> = {
   },
   lesson: {
     subject: 'Materia',
-    subjectHint: 'Un instrumento o teoría musical',
+    chooseSubject: 'Un instrumento o teoría musical',
     mode: 'Dónde enseñas',
     price: 'Precio por hora (opcional)',
   },

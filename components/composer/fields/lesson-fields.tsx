@@ -17,7 +17,6 @@ export function LessonFields(): ReactNode {
         {({ onChange, ...field }) => (
           <SubjectPicker
             label={t('composer.lesson.subject')}
-            hint={t('composer.lesson.subjectHint')}
             onChange={(subject) => onChange(subject ?? '')}
             {...field}
           />
