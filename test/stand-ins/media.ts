@@ -8,6 +8,8 @@ export function standInMedia() {
     pickPictures: jest.fn(async () => [
       { uri: `file:///cache/${randomUUID()}.jpg`, mimeType: 'image/jpeg', ...size },
     ]),
+    pickVideos: jest.fn(async () => []),
+    pickAudioFiles: jest.fn(async () => []),
     upload: jest.fn(async ({ uri }) => ({
       type: 'image',
       id: randomUUID(),
