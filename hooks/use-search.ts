@@ -10,6 +10,11 @@ import { useRouteParams } from './use-route-params';
 
 const ROUTE_RULES = { ...SEARCH_RULES, view: z.literal('map') };
 
+/** `near` stays, because it applies to the start page too. */
+const PARAMS_CLEARED_ON_LEAVE = [...Object.keys(ROUTE_RULES), 'bounds'].filter(
+  (name) => name !== 'near',
+);
+
 export interface Searching {
   wish: Wish;
   /** The wish with the position and the map's area, as the server is asked. */
@@ -36,7 +41,6 @@ export function useSearch(): Searching {
     changeRoute(inRoute);
   }
 
-  const { near, ...asked } = wish;
   return {
     wish,
     search: { ...toSearch(wish, device.position), bounds: area },
@@ -44,7 +48,7 @@ export function useSearch(): Searching {
     view: view ?? (asksSomething(wish) || area ? 'list' : 'start'),
     change,
     keepWithin: setArea,
-    leave: () => change(without([...Object.keys(asked), 'view', 'bounds'])),
+    leave: () => change(without(PARAMS_CLEARED_ON_LEAVE)),
     remember() {
       if (asksSomething(wish)) rememberSearch(user.id, wish);
     },
