@@ -3,7 +3,7 @@ import Supercluster from 'supercluster';
 import { edgesOf, pointIn, positionIn, TILE_SIZE, ZOOM, type MapView } from './map-view';
 
 /** Markers nearer to each other than this many points are drawn as one. */
-const REACH = 48;
+const CLUSTER_RADIUS = 40;
 /** From here on, markers that still touch are spread in a circle, so that each can be opened. */
 const SPREAD_ZOOM = ZOOM.closest - 1;
 
@@ -25,7 +25,7 @@ export type MarkerIndex = Supercluster<SearchMarker, { count: number }>;
 
 export function indexMarkers(markers: readonly SearchMarker[]): MarkerIndex {
   const index: MarkerIndex = new Supercluster({
-    radius: REACH,
+    radius: CLUSTER_RADIUS,
     extent: TILE_SIZE,
     maxZoom: SPREAD_ZOOM,
     map: ({ count }) => ({ count }),
@@ -44,7 +44,7 @@ export function indexMarkers(markers: readonly SearchMarker[]): MarkerIndex {
 
 function spreadAround(centre: Position, markers: SearchMarker[], view: MapView): LoneMarker[] {
   const { x, y } = pointIn(view, centre);
-  const radius = (0.6 * REACH) / Math.sin(Math.PI / markers.length);
+  const radius = (0.6 * CLUSTER_RADIUS) / Math.sin(Math.PI / markers.length);
   return markers.map((marker, index) => {
     const angle = (2 * Math.PI * index) / markers.length;
     const point = { x: x + radius * Math.cos(angle), y: y + radius * Math.sin(angle) };

@@ -11,7 +11,7 @@ export function estimateLabelWidth(text: string): number {
   return Math.min(MAX_LABEL_WIDTH, Math.ceil(text.length * 7.2) + 18);
 }
 
-function areOverlapping(a: Box, b: Box): boolean {
+export function areOverlapping(a: Box, b: Box): boolean {
   return (
     Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2
   );

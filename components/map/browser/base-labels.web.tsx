@@ -7,9 +7,15 @@ import { radius } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
 import { useFormats } from '@/hooks/use-formats';
 import type { Formats } from '@/utils/formats';
-import { estimateLabelWidth, LABEL_HEIGHT, placeLabels, type Box } from '@/utils/map-labels';
+import {
+  areOverlapping,
+  estimateLabelWidth,
+  LABEL_HEIGHT,
+  placeLabels,
+  type Box,
+} from '@/utils/map-labels';
 import { formatScaleDistance } from '@/utils/map-scale';
-import { pointIn, positionIn, ZOOM, type MapView } from '@/utils/map-view';
+import { pointIn, positionIn, type MapView } from '@/utils/map-view';
 import type { Spot, SurfaceProps } from '../map-props';
 import { boxOf, LEVELS } from '../spots';
 import { getControlBoxes } from './controls.web';
@@ -20,9 +26,10 @@ export const RING_NUMBERS = [1, 2, 3];
 const RING_LABEL_BEARINGS = [135, 225, 45, 315, 90, 270, 180, 0];
 const MIN_CITY_POPULATION = 300_000;
 const DOT_SIZE = 5;
-
-/** The vertical offsets that a name tries. Only a city's name moves far enough to clear a marker. */
-const NAME_OFFSETS = { city: [14, -14, 36, -36, 58, -58], town: [13, -13], district: [0, 16, -16] };
+/** The distance from a town's centre to its name, around its dot or around a marker on top of it. */
+const NAME_GAP = { dot: 0, marker: 26 };
+/** Vertical space around a name, which also keeps other names off its dot. */
+const NAME_MARGIN = 4;
 
 const TEXT_PROPS = {
   city: { variant: 'label', weight: 'semibold' },
@@ -46,17 +53,42 @@ interface Label {
   dotPosition?: Position;
 }
 
-function createTownLabel(town: MapTown, view: MapView): Label {
+/** Copies of `box` below, above, right and left of its own centre, each `gap` away from it. */
+function getAdjacentBoxes(box: Box, gap: number): Box[] {
+  const offsetX = box.width / 2 + gap;
+  const offsetY = box.height / 2 + gap;
+  return [
+    { ...box, y: box.y + offsetY },
+    { ...box, y: box.y - offsetY },
+    { ...box, x: box.x + offsetX },
+    { ...box, x: box.x - offsetX },
+  ];
+}
+
+function createTownLabel(town: MapTown, view: MapView, markerBoxes: readonly Box[]): Label {
   const kind = town.kind === 'town' && town.population >= MIN_CITY_POPULATION ? 'city' : town.kind;
+  const label = { id: `town ${town.id}`, kind, text: town.name } as const;
   const { x, y } = pointIn(view, town);
-  const size = { width: estimateLabelWidth(town.name), height: LABEL_HEIGHT };
-  return {
-    id: `town ${town.id}`,
-    kind,
-    text: town.name,
-    candidates: NAME_OFFSETS[kind].map((offset) => ({ ...size, x, y: y + offset })),
-    dotPosition: kind === 'district' ? undefined : town,
+  const centred = {
+    x,
+    y,
+    width: estimateLabelWidth(town.name),
+    height: LABEL_HEIGHT + 2 * NAME_MARGIN,
   };
+  if (kind === 'district')
+    return {
+      ...label,
+      candidates: [
+        { ...centred, height: LABEL_HEIGHT },
+        ...getAdjacentBoxes(centred, NAME_GAP.dot),
+      ],
+    };
+
+  const dotBox = { x, y, width: DOT_SIZE, height: DOT_SIZE };
+  if (markerBoxes.some((box) => areOverlapping(box, dotBox))) {
+    return { ...label, candidates: getAdjacentBoxes(centred, NAME_GAP.marker) };
+  }
+  return { ...label, candidates: getAdjacentBoxes(centred, NAME_GAP.dot), dotPosition: town };
 }
 
 function createRingLabels({ centre, km, length }: Rings, view: MapView, formats: Formats): Label[] {
@@ -90,24 +122,23 @@ export function BaseLabels({ map, rings, towns, spots, ...layout }: BaseLabelsPr
   const { view } = layout;
   const formats = useFormats();
   const styles = useStyles();
+  const markerBoxes = spots.map((spot) => boxOf(spot, view));
   const labels = [
-    ...towns
-      .filter(({ kind }) => kind === 'town' || view.zoom >= ZOOM.town)
-      .map((town) => createTownLabel(town, view)),
+    ...towns.map((town) => createTownLabel(town, view, markerBoxes)),
     ...(rings ? createRingLabels(rings, view, formats) : []),
   ].map((label) => ({
     ...label,
     candidates: label.candidates.filter((box) => isInsideView(box, view)),
   }));
-  const obstacles = [...spots.map((spot) => boxOf(spot, view)), ...getControlBoxes(layout)];
+  const obstacles = [...markerBoxes, ...getControlBoxes(layout)];
   const placed = placeLabels(labels, obstacles);
 
   const texts = placed.map(({ id, kind, text, box }): Spot => ({
     id,
     position: positionIn(view, box),
     width: box.width,
-    height: box.height,
-    anchor: box.height / 2,
+    height: LABEL_HEIGHT,
+    anchor: LABEL_HEIGHT / 2,
     level: LEVELS.ground,
     drawing: (
       <Text

@@ -13,9 +13,12 @@ import { formatScaleDistance, roundDistance } from '@/utils/map-scale';
 import { getAreaNames } from '@/utils/map-towns';
 import { ZOOM } from '@/utils/map-view';
 import type { SurfaceProps } from '../map-props';
+import { CLOSEST_OUTLINE_ZOOM } from './outline-layer.web';
 import { useMapTowns } from './use-map-towns.web';
 
 const MAX_SCALE_WIDTH = 80;
+/** With less of the map uncovered, the controls would hide the chosen marker. */
+const MIN_UNCOVERED_HEIGHT = 200;
 /** With their margins. */
 const LEGEND_SIZE = { width: 150, height: 56 };
 const ZOOM_BUTTONS_SIZE = { width: 60, height: 104 };
@@ -51,6 +54,8 @@ export function Controls({ map, view, covered, still, credit }: ControlsProps): 
   const formats = useFormats();
   const styles = useStyles();
   const scale = roundDistance(view, MAX_SCALE_WIDTH);
+  if (view.height - (covered.bottom ?? 0) < MIN_UNCOVERED_HEIGHT) return null;
+
   return (
     <View style={[styles.edge, { bottom: covered.bottom ?? 0 }]}>
       <View style={styles.legend}>
@@ -92,7 +97,7 @@ export function Controls({ map, view, covered, still, credit }: ControlsProps): 
 /** Names the area at the centre, because a close view without streets may contain no label. */
 function AreaName({ view }: Pick<Layout, 'view'>): ReactNode {
   const names = getAreaNames(useMapTowns(view), view.centre);
-  if (view.zoom <= ZOOM.town || names.length === 0) return null;
+  if (view.zoom <= CLOSEST_OUTLINE_ZOOM || names.length === 0) return null;
   return (
     <Text variant="caption" weight="semibold" numberOfLines={1}>
       {dotted(...names)}
