@@ -1,9 +1,9 @@
 import { cardFacts, isPlace, type ProfileCard } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { RatingLine, Tag, Text, Touchable } from '@/components/ui';
-import { FLOATING_SHADOW, radius, space } from '@/constants/layout';
+import { FLOATING_SHADOW, radius, SMALL_PHONE_WIDTH, space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
 import { useFormats } from '@/hooks/use-formats';
 import { useLanguage } from '@/hooks/use-language';
@@ -11,8 +11,6 @@ import { dotted } from '@/utils/formats';
 import { CardPicture } from './card-picture';
 import { Distance } from './distance';
 import { OpenLine } from './open-line';
-
-const CARD_PICTURE = 88;
 
 interface ResultCardProps {
   profile: ProfileCard & { distance_km?: number | null };
@@ -33,12 +31,17 @@ export function ResultCard({ profile, onPress, action, elevated }: ResultCardPro
   const address = [profile.address, profile.city].filter(Boolean).join(', ');
   const km = profile.distance_km ?? null;
   const isUnmapped = onPress !== undefined && isPlace(profile.type) && profile.lat === null;
+  const pictureSize = useWindowDimensions().width < SMALL_PHONE_WIDTH ? 64 : 88;
   const cardStyle = [styles.card, elevated && styles.elevated];
 
   const content = (
     <>
       <View style={styles.main}>
-        <CardPicture profile={profile} size="small" style={styles.picture} />
+        <CardPicture
+          profile={profile}
+          size="small"
+          style={[styles.picture, { width: pictureSize, height: pictureSize }]}
+        />
         <View style={styles.words}>
           <Text weight="semibold" numberOfLines={2} style={action ? styles.besideAction : null}>
             {profile.display_name}
@@ -50,7 +53,7 @@ export function ResultCard({ profile, onPress, action, elevated }: ResultCardPro
             </Text>
           </View>
           {address ? (
-            <Text variant="detail" tone="muted" numberOfLines={2}>
+            <Text variant="detail" tone="muted" numberOfLines={elevated ? 1 : 2}>
               {address}
             </Text>
           ) : null}
@@ -86,7 +89,7 @@ const useStyles = themedStyles((colors) => ({
   card: { gap: 10, padding: 12, borderRadius: radius.xl, backgroundColor: colors.containerLow },
   elevated: { backgroundColor: colors.background, boxShadow: FLOATING_SHADOW },
   main: { flexDirection: 'row', gap: 12 },
-  picture: { width: CARD_PICTURE, minHeight: CARD_PICTURE, borderRadius: radius.lg },
+  picture: { borderRadius: radius.lg },
   words: { flex: 1, justifyContent: 'center', gap: 1 },
   besideAction: { marginRight: space.xl },
   standing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },

@@ -65,5 +65,5 @@ export function FilterSheet({
 const styles = StyleSheet.create({
   controls: { gap: 20, paddingHorizontal: space.md, paddingVertical: 12 },
   buttons: { flexDirection: 'row', gap: space.sm },
-  show: { flex: 1 },
+  show: { flex: 1, paddingHorizontal: space.sm },
 });

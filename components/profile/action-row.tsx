@@ -70,5 +70,5 @@ const useStyles = themedStyles((colors) => ({
   buttons: { flexDirection: 'row', gap: space.sm },
   wide: { flex: 1 },
   // Translucent, so that it takes on the tint that the cover casts behind it.
-  neutral: { backgroundColor: translucent(colors.text, 0.12) },
+  neutral: { backgroundColor: translucent(colors.outline, 0.22) },
 }));

@@ -65,7 +65,7 @@ export const discover: Translated<typeof en.discover> = {
   show_one: 'Ver {{shown}} resultado',
   show_other: 'Ver {{shown}} resultados',
   order: {
-    distance: 'Primero lo más cercano',
+    distance: 'Por cercanía',
     city: 'Primero {{city}}, luego por valoración',
     alphabetical: 'Por ciudad y por valoración',
   },
@@ -93,7 +93,7 @@ export const discover: Translated<typeof en.discover> = {
   },
   map: {
     label: 'Mapa de resultados',
-    searchArea: 'Buscar en esta zona',
+    searchArea: 'Buscar aquí',
     showAll: 'Ver todos los resultados',
     partial: 'Solo ves los más cercanos. Mueve el mapa para encontrar más.',
     here: '{{shown}} en este punto',

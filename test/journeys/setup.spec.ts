@@ -1,6 +1,7 @@
 import { expect, test } from '../browser';
 import { button, checkbox, group, textbox } from '../browser/locators';
 import { addPictures, chooseTown, chooseTypes, preview, unfold } from '../browser/profile-form';
+import { submitCredentials } from '../browser/sign-in';
 import { canvas } from '../support/media';
 
 const EMPTY_FEED = 'Follow profiles or publish your first post';
@@ -11,20 +12,12 @@ async function saveAs(page, name, action) {
   await button(page, action).click();
 }
 
-async function enterByEmail(page, tab, email, password) {
-  await page.getByRole('button', { name: /e-mail/i }).click();
-  await page.getByRole('radio', { name: tab }).click();
-  await textbox(page, 'E-mail').fill(email);
-  await textbox(page, 'Password').fill(password);
-  await textbox(page, 'Password').press('Enter');
-}
-
 test('acceptance check 1: a new member sets up a band and a DJ, and lands on an empty feed', async ({
   open,
   server,
 }) => {
   const page = await open('/');
-  await enterByEmail(page, 'Sign up', 'ane@example.org', 'four on the floor');
+  await submitCredentials(page, 'Sign up', 'ane@example.org', 'four on the floor');
   await chooseTypes(page, 'Band', 'DJ');
   await saveAs(page, 'Las Mareas', 'Save and continue');
   await expect(page.getByText('2 of 2')).toBeVisible();
@@ -83,14 +76,14 @@ test('an unfinished setup waits for its own account alone', async ({ open, peopl
   await button(page, 'Back').click();
   await button(page, 'Sign out').click();
 
-  await enterByEmail(page, 'Sign in', jon.user.email, jon.password);
+  await submitCredentials(page, 'Sign in', jon.user.email, jon.password);
   await expect(checkbox(page, 'Band')).not.toBeChecked();
   await chooseTypes(page, 'Band');
   await expect(textbox(page, 'Name')).toHaveValue('');
   await button(page, 'Back').click();
   await button(page, 'Sign out').click();
 
-  await enterByEmail(page, 'Sign in', ane.user.email, ane.password);
+  await submitCredentials(page, 'Sign in', ane.user.email, ane.password);
   await chooseTypes(page);
   await expect(textbox(page, 'Name')).toHaveValue('Las Mareas');
 });

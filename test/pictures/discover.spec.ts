@@ -76,3 +76,14 @@ test('discover, saved places', async ({ people, open, picture }) => {
   await expect(page.getByRole('article').first()).toBeVisible();
   await picture(page, 'saved');
 });
+
+test('discover, offline', async ({ people, open, picture, t, allow }) => {
+  const page = await open('/discover', { as: await people.signIn(TEST_LOGINS.member) });
+  await expect(button(page, t('common.seeAll')).first()).toBeAttached();
+
+  allow.offline();
+  await page.context().setOffline(true);
+  await button(page, t('discover.tiles.studio')).click();
+  await expect(page.getByText(t('states.offlineHint'))).toBeVisible();
+  await picture(page, 'discover-offline');
+});
