@@ -15,6 +15,7 @@ import { useActingProfile } from '@/contexts/member';
 import { useServices } from '@/contexts/services';
 import type { ApiOutput } from '@/services/api';
 import { BY_CURSOR } from '@/utils/pages';
+import { useOnline } from './use-online';
 
 // These keys can hold the member's position, so none of these reads is kept offline.
 const DISCOVER_KEY = ['discover'] as const;
@@ -26,6 +27,11 @@ function useKey(read: string, search: Search): QueryKey {
   return [...DISCOVER_KEY, useActingProfile().id, read, search];
 }
 
+/** Offline, no response replaces the previous results, so they would pass for the new search's. */
+function usePlaceholderData(): typeof keepPreviousData | undefined {
+  return useOnline() ? keepPreviousData : undefined;
+}
+
 /** Each search has its own key, so a late answer cannot win. The last one shows meanwhile. */
 export function useResults(search: Search, enabled = true): Results {
   const { api } = useServices();
@@ -34,7 +40,7 @@ export function useResults(search: Search, enabled = true): Results {
     queryKey: useKey('results', search),
     queryFn: ({ pageParam, signal }) =>
       api.searchProfiles({ query: { ...search, cursor: pageParam || undefined }, signal }),
-    placeholderData: keepPreviousData,
+    placeholderData: usePlaceholderData(),
     enabled,
   });
 }
@@ -44,7 +50,7 @@ export function useResultCount(search: Search, enabled = true): number | undefin
   return useQuery({
     queryKey: useKey('count', search),
     queryFn: ({ signal }) => api.countProfiles({ query: search, signal }),
-    placeholderData: keepPreviousData,
+    placeholderData: usePlaceholderData(),
     enabled,
   }).data?.count;
 }
@@ -54,7 +60,7 @@ export function useMarkers(search: Search): UseQueryResult<ApiOutput<'listMarker
   return useQuery({
     queryKey: useKey('markers', search),
     queryFn: ({ signal }) => api.listMarkers({ query: search, signal }),
-    placeholderData: keepPreviousData,
+    placeholderData: usePlaceholderData(),
   });
 }
 

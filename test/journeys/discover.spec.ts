@@ -144,6 +144,24 @@ test('the last results stay while an answer is slow, and a stale answer never wi
   await expectCards(page, ['Liebre']);
 });
 
+test('offline, a new search does not show the results of the previous one', async ({
+  people,
+  open,
+  allow,
+}) => {
+  await addPlaces(people, 'studio', { Cinta: {}, Bobina: {} });
+  const page = await open('/discover?q=cinta', { as: await people.member() });
+  await expectCards(page, ['Cinta']);
+
+  allow.offline();
+  await page.context().setOffline(true);
+  await searchField(page).fill('bobina');
+  await expectCards(page, []);
+
+  await page.context().setOffline(false);
+  await expectCards(page, ['Bobina']);
+});
+
 test('a saved place is on its owner’s shortlist alone, and taking it off can be undone', async ({
   people,
   open,
