@@ -50,7 +50,7 @@ export function TypesStep({ isFirst, chosen, onToggle, onContinue }: TypesStepPr
             <Text variant="section" role="heading" aria-level={2} style={styles.title}>
               {t(`setup.groups.${name}`)}
             </Text>
-            <Grid narrowest={102}>
+            <Grid narrowest={100}>
               {types.map((type) => (
                 <TypeTile
                   key={type}

@@ -86,7 +86,11 @@ function createTownLabel(town: MapTown, view: MapView, markerBoxes: readonly Box
 
   const dotBox = { x, y, width: DOT_SIZE, height: DOT_SIZE };
   if (markerBoxes.some((box) => areOverlapping(box, dotBox))) {
-    return { ...label, candidates: getAdjacentBoxes(centred, NAME_GAP.marker) };
+    // Several towns can lie under one marker, and a small one's name would mislabel it.
+    return {
+      ...label,
+      candidates: kind === 'city' ? getAdjacentBoxes(centred, NAME_GAP.marker) : [],
+    };
   }
   return { ...label, candidates: getAdjacentBoxes(centred, NAME_GAP.dot), dotPosition: town };
 }
