@@ -1,0 +1,69 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import { aProfile } from '../stand-ins/records';
+import { findNativeMap, HAS_NATIVE_MAP } from './native-map';
+import { openApp } from './open-app';
+
+const VENUE = aProfile({
+  type: 'venue',
+  display_name: 'Zubia',
+  address: 'Calle Ledesma 4',
+  approximate: false,
+  show_address: true,
+  details: { phone: '+34 944 12 34 56' },
+});
+
+const openVenue = (answers) =>
+  openApp(`/profile/${VENUE.id}`, { answers: { getProfile: () => VENUE, ...answers } });
+
+test('Call dials the number of the place', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await openVenue();
+  fireEvent.press(await screen.findByLabelText('Call'));
+
+  expect(openURL).toHaveBeenLastCalledWith('tel:+34944123456');
+});
+
+test('"Open in maps" opens the maps app of the platform', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await openVenue();
+  fireEvent.press(await screen.findByText('Open in maps'));
+
+  const expected = Platform.select({
+    ios: 'https://maps.apple.com/?ll=43.26,-2.93&q=Zubia',
+    android: 'geo:0,0?q=43.26,-2.93',
+  });
+  expect(openURL).toHaveBeenLastCalledWith(expected);
+});
+
+test('Follow shows as Following before the server responds', async () => {
+  await openVenue({ followProfile: () => new Promise(() => undefined) });
+  fireEvent.press(await screen.findByText('Follow'));
+
+  expect(await screen.findByText('Following')).toBeOnTheScreen();
+});
+
+test('a profile that does not exist offers a way back', async () => {
+  await openApp(`/profile/${VENUE.id}`);
+
+  expect(await screen.findByText('Go back')).toBeOnTheScreen();
+});
+
+if (HAS_NATIVE_MAP) {
+  test('the map of a place shows its pin and does not capture scrolling', async () => {
+    await openVenue();
+
+    expect(await findNativeMap('Map of where Zubia is')).toHaveProp('scrollEnabled', false);
+    expect(screen.getByLabelText('Pin')).toHaveProp('coordinate', {
+      latitude: 43.26,
+      longitude: -2.93,
+    });
+  });
+} else {
+  test('without a maps key, a place shows its address and no map', async () => {
+    await openVenue();
+
+    expect(await screen.findByText('Calle Ledesma 4')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Map of where Zubia is')).toBeNull();
+  });
+}
