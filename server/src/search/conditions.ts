@@ -12,7 +12,7 @@ export interface Condition {
 }
 
 /** Reading this many index entries costs about as much as fetching and checking one row. */
-const ENTRIES_PER_ROW = 25;
+export const ENTRIES_PER_ROW = 25;
 
 function join(conditions: readonly Condition[], operator: string): string {
   return `(${conditions.map(({ tsquery }) => tsquery).join(operator)})`;

@@ -8,8 +8,8 @@ import { compare, haversine, matches, profileOf, profiles, searches } from './br
 // So few profiles would always get the same plan, while every plan has to give the same answer.
 const forced = vi.hoisted(() => ({ plan: {} }));
 vi.mock('../../../server/src/discover/finding/plan', async (importOriginal) => {
-  const { planFor } = await importOriginal();
-  return { planFor: (...inputs) => ({ ...planFor(...inputs), ...forced.plan }) };
+  const { createPlan } = await importOriginal();
+  return { createPlan: (...inputs) => ({ ...createPlan(...inputs), ...forced.plan }) };
 });
 const plans = fc.constantFrom(
   {},

@@ -1,6 +1,7 @@
 import {
   allOf,
   anyOf,
+  ENTRIES_PER_ROW,
   holds,
   rarestOf,
   textConditions,
@@ -45,31 +46,37 @@ function toQuery(conditions: readonly Condition[]): string | null {
   return conditions.length > 0 ? allOf(conditions).tsquery : null;
 }
 
-export function planFor(criteria: Criteria, wanted: number, byPoint: boolean): Plan {
+export function createPlan(criteria: Criteria, limit: number, byPoint: boolean): Plan {
   const { dictionary, fields, town, unmapped } = criteria;
-  const holdsAny = (...labels: string[]): Condition =>
-    anyOf(labels.map((label) => labelCondition(label, criteria)));
-  const shareOf = (all: readonly Condition[]): number =>
-    all.reduce((share, { rows }) => share * Math.min(rows / dictionary.rows, 1), 1);
+  const getSelectivity = (conditions: readonly Condition[]): number =>
+    conditions.reduce((share, { rows }) => share * Math.min(rows / dictionary.rows, 1), 1);
 
   const text = textConditions(criteria.words, dictionary);
-  const answers = fields.flatMap((test) => test.labels).map((group) => holdsAny(...group));
-  const labels = [...answers];
-  if (town) labels.push(holdsAny(townLabel(town.id)));
-  if (unmapped) labels.push(holdsAny(UNMAPPED_LABEL));
-  const rarest = rarestOf([...text, ...labels, holdsAny(scopeLabel(criteria.scope))]);
+  const scope = labelCondition(scopeLabel(criteria.scope), criteria);
+  const answers = fields
+    .flatMap((test) => test.labels)
+    .map((group) => anyOf(group.map((label) => holds(label, dictionary))));
+  const location: Condition[] = [];
+  if (town) location.push(labelCondition(townLabel(town.id), criteria));
+  if (unmapped) location.push(labelCondition(UNMAPPED_LABEL, criteria));
 
-  const blind = dictionary === NO_DICTIONARY;
-  const candidates = blind ? Infinity : dictionary.rows * shareOf(rarest);
+  // Answers correlate with each other and with the type, so they are estimated as one condition.
+  const scopeAndAnswers = allOf(rarestOf([scope, ...answers]));
+  const rarest = rarestOf([...text, ...location, scopeAndAnswers]);
+  const hasCounts = dictionary !== NO_DICTIONARY;
+  const candidates = hasCounts ? dictionary.rows * getSelectivity(rarest) : Infinity;
   const affordable = Math.floor(candidates / (byPoint ? WALK_COST.byPoint : WALK_COST.byRow));
-  // Every walk keeps to its scope and town, and one by point steps over other answers too.
-  const steps = wanted / shareOf(byPoint ? text : [...text, ...answers]);
+
+  // Every walk keeps to its scope and town. A walk by point skips other answers inside the index.
+  const rowsPerAnswer = scope.rows / scopeAndAnswers.rows;
+  const stepsPerAnswer = byPoint ? Math.max(rowsPerAnswer / ENTRIES_PER_ROW, 1) : rowsPerAnswer;
+  const steps = (limit * stepsPerAnswer) / getSelectivity(text);
   const budget = steps < affordable ? affordable : 0;
 
   return {
-    words: toQuery([...text, ...labels]),
-    labels: toQuery(labels),
-    budget: blind ? BLIND_BUDGET : budget,
+    words: toQuery([...text, ...answers, ...location]),
+    labels: toQuery([...answers, ...location]),
+    budget: hasCounts ? budget : BLIND_BUDGET,
     gatherBy: candidates > FEW_CANDIDATES && areaOf(criteria).km < SMALL_AREA_KM ? 'area' : 'words',
     rarest: allOf(rarest).tsquery,
   };

@@ -4,7 +4,7 @@ import type { Criteria } from '../criteria';
 import { answersPath } from '../reading/field-tests';
 import { numbersOf } from '../scopes';
 import { areaOf, toChord } from './area';
-import { planFor } from './plan';
+import { createPlan } from './plan';
 import type { Statements, Values } from './statements';
 
 /** Keeps points on the very edge of an area inside it, whatever the rounding. */
@@ -60,7 +60,7 @@ export async function runPlan<Row>(
     ? { ...question.criteria, scope: 'places' }
     : question.criteria;
 
-  const plan = planFor(criteria, limit, from !== null);
+  const plan = createPlan(criteria, limit, from !== null);
   const values = Object.assign(
     valuesOf(criteria, from),
     numbersOf(criteria.scope),

@@ -43,7 +43,7 @@ function defaultCurrency(searched: TownRow | null, { currency }: Surroundings): 
   return (!searched && currency) || currencyOfCountry(searched?.country);
 }
 
-/** Understands a search. One by position and filters alone needs no query for that. */
+/** Parses a search into criteria. One with only a position and a type needs no query for that. */
 export async function readSearch(pool: Pool, caller: Caller, search: Search): Promise<Reading> {
   const typed = typedWords(search.q ?? '');
   const position = positionOf(search);
@@ -55,11 +55,12 @@ export async function readSearch(pool: Pool, caller: Caller, search: Search): Pr
   const needsCurrency = comparePrices(fields) && !search.currency;
   const needsTowns =
     !position || townNames.length > 0 || search.near || search.town_id || needsCurrency;
+  const needsDictionary = typed.length > 0 || fields.length > 0;
   const likelyScope = mentionedType(typed, search.type)?.meaning ?? widestScope;
   const labels = [scopeLabel(likelyScope), ...fields.flatMap((test) => test.labels.flat())];
   const [surroundings, dictionary] = await Promise.all([
     needsTowns ? loadSurroundings(pool, caller.profile_id, search, townNames) : NO_SURROUNDINGS,
-    typed.length > 0 ? lookUp(pool, PROFILES, tellingWords(typed), labels) : NO_DICTIONARY,
+    needsDictionary ? lookUp(pool, PROFILES, tellingWords(typed), labels) : NO_DICTIONARY,
   ]);
 
   const text = await readText(pool, typed, { search, position, towns, surroundings, dictionary });
