@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Fact } from '@/components/trade/fact';
+import { PostCover } from '@/components/trade/post-cover';
 import { PostLink } from '@/components/trade/post-link';
 import { Tag, Text } from '@/components/ui';
 import { radius, space } from '@/constants/layout';
@@ -10,7 +11,7 @@ import { deepened, gradientOf } from '@/utils/colors';
 import { getVenueClock } from '@/utils/concerts';
 import { dotted } from '@/utils/formats';
 import { getPictures } from '@/utils/posts';
-import { ConcertStatusTag, Poster } from './concert-parts';
+import { ConcertStatusTag } from './concert-parts';
 
 /** A poster with its time and place, on a dark shade of the poster's main colour. */
 export function ConcertCard({ post, concert }: { post: Post; concert: Concert }): ReactNode {
@@ -20,7 +21,7 @@ export function ConcertCard({ post, concert }: { post: Post; concert: Concert })
   return (
     <View role="article" aria-label={dotted(name, concert.venue_name)} style={styles.cell}>
       <PostLink postId={post.id} style={[styles.card, { backgroundColor }]}>
-        <Poster
+        <PostCover
           post={post}
           size="small"
           style={[styles.poster, concert.cancelled && styles.cancelled]}

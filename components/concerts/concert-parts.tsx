@@ -1,34 +1,13 @@
-import type { Concert, PictureSize, Post } from '@tarima/contract';
+import type { Concert } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { Artwork, Tag, Text } from '@/components/ui';
-import { KIND_ICONS } from '@/constants/icons';
+import { View } from 'react-native';
+import { Tag, Text } from '@/components/ui';
 import { radius, space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
 import { useFormats } from '@/hooks/use-formats';
 import { useMinute } from '@/hooks/use-minute';
 import { getConcertStatus, getVenueClock } from '@/utils/concerts';
-import { getPictures } from '@/utils/posts';
-
-interface PosterProps {
-  post: Post;
-  size: PictureSize;
-  style?: StyleProp<ViewStyle>;
-}
-
-export function Poster({ post, size, style }: PosterProps): ReactNode {
-  return (
-    <Artwork
-      picture={getPictures(post)[0]}
-      size={size}
-      seed={post.id}
-      icon={KIND_ICONS.concert}
-      iconSize={40}
-      style={[useStyles().poster, style]}
-    />
-  );
-}
 
 export function DateBlock({ concert }: { concert: Concert }): ReactNode {
   const formats = useFormats();
@@ -60,7 +39,6 @@ export function ConcertStatusTag({ concert }: { concert: Concert }): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  poster: { aspectRatio: 4 / 5, borderRadius: radius.lg },
   dateBlock: {
     minWidth: 56,
     alignItems: 'center',

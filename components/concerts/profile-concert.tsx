@@ -2,6 +2,7 @@ import type { Post } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PostCover } from '@/components/trade/post-cover';
 import { PostLink } from '@/components/trade/post-link';
 import { IconButton, Text } from '@/components/ui';
 import { radius, space } from '@/constants/layout';
@@ -9,7 +10,7 @@ import { useFormats } from '@/hooks/use-formats';
 import { useOverlay } from '@/hooks/use-overlay';
 import { getVenueClock } from '@/utils/concerts';
 import { dotted } from '@/utils/formats';
-import { ConcertStatusTag, DateBlock, Poster } from './concert-parts';
+import { ConcertStatusTag, DateBlock } from './concert-parts';
 import { UnlinkVenueDialog, useIsVenueOwner } from './unlink-venue';
 
 /** A date on a profile. On the author's profile it names the venue, and on the venue's the author. */
@@ -35,7 +36,7 @@ export function ProfileConcert({ post, profileId }: { post: Post; profileId: str
           </Text>
           <ConcertStatusTag concert={concert} />
         </View>
-        <Poster post={post} size="small" style={styles.poster} />
+        <PostCover post={post} size="small" style={styles.poster} />
       </PostLink>
       {isHosted && isVenueOwner && <UnlinkButton key={post.id} postId={post.id} />}
     </View>

@@ -1,13 +1,12 @@
-import type { Listing, PictureSize, Post } from '@tarima/contract';
+import type { Listing, Post } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { PostCover } from '@/components/trade/post-cover';
 import { Price } from '@/components/trade/price';
-import { Artwork, Tag } from '@/components/ui';
-import { KIND_ICONS } from '@/constants/icons';
-import { radius, space } from '@/constants/layout';
+import { Tag } from '@/components/ui';
+import { space } from '@/constants/layout';
 import type { TextVariant } from '@/constants/typography';
-import { getPictures } from '@/utils/posts';
 
 interface ListingProps {
   listing: Listing;
@@ -28,25 +27,6 @@ export function ListingStateTag({ listing: { state } }: ListingProps): ReactNode
   return state === 'sold' && <Tag look="danger" icon="sell" label={label} />;
 }
 
-interface ListingPictureProps {
-  post: Post;
-  size: PictureSize;
-  style: StyleProp<ViewStyle>;
-}
-
-export function ListingPicture({ post, size, style }: ListingPictureProps): ReactNode {
-  return (
-    <Artwork
-      picture={getPictures(post)[0]}
-      size={size}
-      seed={post.id}
-      icon={KIND_ICONS.marketplace}
-      iconSize={40}
-      style={[styles.picture, style]}
-    />
-  );
-}
-
 interface ListingCoverProps extends ListingProps {
   post: Post;
   aspectRatio: number;
@@ -58,7 +38,7 @@ export function ListingCover({ post, listing, aspectRatio }: ListingCoverProps):
   const pictureCount = post.media.length;
   return (
     <View>
-      <ListingPicture post={post} size="medium" style={{ aspectRatio }} />
+      <PostCover post={post} size="medium" style={{ aspectRatio }} />
       <View style={styles.tags}>
         <ListingStateTag listing={listing} />
         {listing.deal === 'rent' && <Tag look="onArtwork" label={t('trade.deal.rent')} />}
@@ -73,7 +53,6 @@ export function ListingCover({ post, listing, aspectRatio }: ListingCoverProps):
 }
 
 const styles = StyleSheet.create({
-  picture: { borderRadius: radius.lg },
   tags: {
     position: 'absolute',
     top: space.sm,

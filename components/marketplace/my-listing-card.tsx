@@ -4,11 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PostStatus } from '@/components/posts/post-status';
+import { PostCover } from '@/components/trade/post-cover';
 import { PostLink } from '@/components/trade/post-link';
 import { Card, IconButton, Text } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { useFormats } from '@/hooks/use-formats';
-import { ListingPicture, ListingPrice } from './listing-parts';
+import { ListingPrice } from './listing-parts';
 import { ListingStateControl } from './listing-state-control';
 
 export function MyListingCard({ post }: { post: Post }): ReactNode {
@@ -21,7 +22,7 @@ export function MyListingCard({ post }: { post: Post }): ReactNode {
     <Card role="article" aria-label={listing.title} style={styles.card}>
       <View style={styles.top}>
         <PostLink postId={post.id} style={styles.link}>
-          <ListingPicture post={post} size="small" style={styles.picture} />
+          <PostCover post={post} size="small" style={styles.picture} />
           <View style={styles.details}>
             <ListingPrice listing={listing} />
             <Text variant="label" numberOfLines={2}>
@@ -49,6 +50,6 @@ const styles = StyleSheet.create({
   card: { marginHorizontal: space.md, marginVertical: space.xs, padding: space.sm },
   top: { flexDirection: 'row' },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  picture: { width: 88, height: 88 },
+  picture: { width: 88 },
   details: { flex: 1, gap: 2 },
 });

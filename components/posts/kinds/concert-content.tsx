@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ConcertStatusTag, DateBlock, Poster } from '@/components/concerts/concert-parts';
+import { ConcertStatusTag, DateBlock } from '@/components/concerts/concert-parts';
 import { useDayFormatter } from '@/components/concerts/use-day-formatter';
 import { Fact } from '@/components/trade/fact';
+import { PostCover } from '@/components/trade/post-cover';
 import { Text } from '@/components/ui';
 import { getVenueClock } from '@/utils/concerts';
 import { dotted } from '@/utils/formats';
@@ -24,7 +25,7 @@ export function ConcertContent({ post, expanded }: PostContentProps): ReactNode 
       {expanded ? (
         <PostPictures pictures={getPictures(post)} expanded />
       ) : (
-        <Poster post={post} size="medium" />
+        <PostCover post={post} size="medium" />
       )}
       <View style={styles.summary}>
         <DateBlock concert={concert} />
