@@ -79,7 +79,8 @@ export function useOutboxSender(): void {
       storePost(client, result.post);
       void invalidatePosts(client);
       deleteDraft(draftId);
-      toast.success(t('outbox.sent'));
+      // An edit that changes nothing leaves an approved post as it is.
+      toast.success(t(result.post.status === 'approved' ? 'outbox.published' : 'outbox.sent'));
     } else {
       updateDraft(draftId, result);
       toast.error(t('outbox.failureToast'), { description: formatDraftFailure(result.failure) });

@@ -14,7 +14,7 @@ import { applyValues, useDraftForm } from '@/hooks/use-post-form';
 import { queueDraft } from '@/store/outbox';
 import { createDraft, type Draft } from '@/utils/draft';
 import { goBack } from '@/utils/navigation';
-import type { PostFormValues } from '@/utils/post-form';
+import { listAttachments, type PostFormValues } from '@/utils/post-form';
 import { createNextListingValues } from '@/utils/post-form-defaults';
 import { DraftGuard } from './draft-guard';
 import { KindFields } from './fields/kind-fields';
@@ -48,9 +48,11 @@ function DraftForm({ draft, onNextDraft }: DraftFormProps): ReactNode {
   // An effect, because `DraftGuard` must have rendered as inactive before the screen is left.
   useEffect(() => {
     if (!isQueued) return;
-    if (editedPost) goBack();
+    // An edit returns to where it began, unless it has uploads, whose progress Feed shows.
+    const hasUploads = listAttachments(form.getValues()).some(({ source }) => source === 'device');
+    if (editedPost && !hasUploads) goBack();
     else router.dismissTo('/');
-  }, [isQueued, editedPost]);
+  }, [isQueued, editedPost, form]);
 
   function queueValues(values: PostFormValues): void {
     queueDraft(applyValues(draft, { ...values, profile_id: profile.id }));

@@ -1,9 +1,9 @@
 import type { PostKind } from '@tarima/contract';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  Artwork,
   Grid,
   Icon,
   Row,
@@ -16,7 +16,8 @@ import {
 } from '@/components/ui';
 import { KIND_ICONS } from '@/constants/icons';
 import { space } from '@/constants/layout';
-import { KindArtwork } from './kind-artwork';
+import { gradientOf } from '@/utils/colors';
+import { getGradientSeed, KindArtwork } from './kind-artwork';
 
 const SHARED_KINDS = ['photo', 'video', 'audio', 'text', 'link', 'playlist'] as const;
 const ADVERTISED_KINDS = ['concert', 'marketplace', 'lesson', 'offer'] as const;
@@ -40,14 +41,14 @@ export function KindPicker({ onChoose }: { onChoose: (kind: PostKind) => void })
                   onPress={() => onChoose(kind)}
                   style={styles.tile}
                 >
-                  <Artwork
-                    picture={null}
-                    size="small"
-                    seed={kind}
-                    icon={KIND_ICONS[kind]}
-                    iconSize={36}
-                    style={StyleSheet.absoluteFill}
-                  />
+                  <LinearGradient
+                    colors={gradientOf(getGradientSeed(kind))}
+                    start={[0, 0]}
+                    end={[1, 1]}
+                    style={[StyleSheet.absoluteFill, styles.artwork]}
+                  >
+                    <Icon name={KIND_ICONS[kind]} size={32} tone="onArtwork" />
+                  </LinearGradient>
                 </Tile>
               ))}
             </Grid>
@@ -74,4 +75,5 @@ const styles = StyleSheet.create({
   body: { gap: 0, paddingTop: 0, paddingHorizontal: 0 },
   inset: { paddingHorizontal: space.md },
   tile: { aspectRatio: 1 },
+  artwork: { padding: space.sm },
 });

@@ -1,11 +1,12 @@
 import type { Profile } from '@tarima/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { PostAuthor } from '@/components/posts/post-author';
 import { PostContent } from '@/components/posts/post-content';
 import { Card, IconButton, Sheet, Text } from '@/components/ui';
 import { space } from '@/constants/layout';
+import { themedStyles } from '@/contexts/theme';
 import { useAttachmentMedia } from '@/hooks/use-attachment-media';
 import { useOverlay } from '@/hooks/use-overlay';
 import { usePostForm } from '@/hooks/use-post-form';
@@ -39,6 +40,7 @@ export function PreviewButton({ profile }: { profile: Profile }): ReactNode {
 
 function PreviewCard({ values, profile }: { values: PostFormValues; profile: Profile }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const media = useAttachmentMedia(listAttachments(values));
   const post = buildPreviewPost(values, profile, media);
   return (
@@ -58,9 +60,9 @@ function PreviewCard({ values, profile }: { values: PostFormValues; profile: Pro
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   body: { gap: space.md, paddingHorizontal: space.md },
-  card: { gap: 12 },
+  card: { gap: 12, borderWidth: 1, borderColor: colors.containerHigh },
   // A video plays in place. Every other control of a card would lead out of the Composer.
   inert: { pointerEvents: 'none' },
-});
+}));

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { getGradientSeed } from '@/components/composer/kind-artwork';
 import { Artwork } from '@/components/ui';
 import { KIND_ICONS } from '@/constants/icons';
 import { useAttachmentMedia } from '@/hooks/use-attachment-media';
@@ -17,7 +18,7 @@ export function AttachmentThumbnail({ attachment, style }: AttachmentThumbnailPr
     <Artwork
       picture={media?.type === 'image' ? media : null}
       size="small"
-      seed={kind}
+      seed={getGradientSeed(kind)}
       icon={KIND_ICONS[kind]}
       iconSize={24}
       style={style}

@@ -60,7 +60,7 @@ export const composer = {
       video: 'Up to {{minutes}} minutes and {{size}}',
       audio: 'MP3, M4A, AAC, WAV, FLAC or Ogg, up to {{size}}',
     },
-    orderHint: 'The first one leads the post. Tap a photo to move or remove it.',
+    orderHint: 'Tap a photo to move or remove it.',
     item: {
       image: 'Photo {{number}}',
       video: 'Video {{number}}',

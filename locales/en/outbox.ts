@@ -7,6 +7,7 @@ export const outbox = {
   sending: 'Sending…',
   uploading: 'Uploading {{name}}',
   sent: 'Sent for review',
+  published: 'Your post is already published',
   notSent: 'Not sent',
   failureToast: 'Your post was not sent',
   fileMissing: 'This file is no longer available. Remove it, or add it again',

@@ -63,7 +63,7 @@ export const composer: Translated<typeof en.composer> = {
       video: 'Hasta {{minutes}} minutos y {{size}}',
       audio: 'MP3, M4A, AAC, WAV, FLAC u Ogg, hasta {{size}}',
     },
-    orderHint: 'La primera encabeza la publicación. Toca una foto para moverla o quitarla.',
+    orderHint: 'Toca una foto para moverla o quitarla.',
     item: {
       image: 'Foto {{number}}',
       video: 'Vídeo {{number}}',

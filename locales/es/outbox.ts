@@ -10,6 +10,7 @@ export const outbox: Translated<typeof en.outbox> = {
   sending: 'Enviando…',
   uploading: 'Subiendo {{name}}',
   sent: 'Enviado a revisión',
+  published: 'Ya está publicada',
   notSent: 'Sin enviar',
   failureToast: 'Tu publicación no se ha enviado',
   fileMissing: 'Este archivo ya no está disponible. Quítalo o añádelo de nuevo',

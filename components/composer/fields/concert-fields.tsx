@@ -11,6 +11,7 @@ import { TextField } from '@/components/form/text-field';
 import { TownField } from '@/components/form/town-picker';
 import type { CityChoice } from '@/components/form/town-sheet';
 import { LINK_INPUT } from '@/components/profile-form/link-list';
+import { TYPE_ICONS } from '@/constants/icons';
 import { useOverlay } from '@/hooks/use-overlay';
 import { usePostForm, type PostForm } from '@/hooks/use-post-form';
 import type { VenueValues } from '@/utils/post-form';
@@ -102,7 +103,7 @@ function VenueProfileField(): ReactNode {
         <Field ref={ref} label={label} hint={t('composer.concert.venueProfileHint')} error={error}>
           <PickerBox
             label={label}
-            icon={venueId ? 'verified' : 'search'}
+            icon={venueId ? TYPE_ICONS.venue : 'search'}
             text={venueId && venueName}
             placeholder={t('composer.concert.findVenue')}
             invalid={Boolean(error)}

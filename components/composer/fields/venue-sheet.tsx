@@ -18,7 +18,6 @@ export function VenueSheet({ overlay, onChoose }: VenueSheetProps): ReactNode {
   const [query, setQuery] = useState('');
   const [text, setText] = useTyping(query, setQuery);
   const results = useResults({ type: 'venue', q: query || undefined }, overlay.isOpen);
-  const title = t('composer.concert.findVenue');
 
   function chooseVenue(venue: ProfileCard): void {
     overlay.close();
@@ -27,7 +26,7 @@ export function VenueSheet({ overlay, onChoose }: VenueSheetProps): ReactNode {
 
   const searchField = (
     <SearchField
-      label={title}
+      label={t('composer.concert.venueName')}
       maxLength={SEARCH_TEXT_LIMIT.max}
       value={text}
       onChangeText={setText}
@@ -35,7 +34,7 @@ export function VenueSheet({ overlay, onChoose }: VenueSheetProps): ReactNode {
     />
   );
   return (
-    <Sheet tall overlay={overlay} title={title} header={searchField}>
+    <Sheet tall overlay={overlay} title={t('composer.concert.findVenue')} header={searchField}>
       <Loaded query={results}>
         {({ pages: [firstPage] }) =>
           firstPage?.items.length ? (
