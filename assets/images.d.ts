@@ -1,4 +1,4 @@
-// Metro turns an imported picture into a source for `Image`.
+// Metro turns an imported image or font into an asset id.
 
 declare module '*.png' {
   const source: number;
@@ -6,6 +6,11 @@ declare module '*.png' {
 }
 
 declare module '*.webp' {
+  const source: number;
+  export default source;
+}
+
+declare module '*.ttf' {
   const source: number;
   export default source;
 }

@@ -1,10 +1,9 @@
-import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { PostKind, ProfileType } from '@tarima/contract';
+import type communityGlyphs from '@/assets/icons/MaterialCommunityIcons.json';
+import type materialGlyphs from '@/assets/icons/MaterialIcons.json';
 
-/** A name from Material Icons or, for instruments and whatever else that lacks, its community set. */
-export type IconName =
-  keyof typeof MaterialIcons.glyphMap | keyof typeof MaterialCommunityIcons.glyphMap;
+/** A glyph of Material Icons or its community set. Run `npm run icons` after using a new one. */
+export type IconName = keyof typeof materialGlyphs | keyof typeof communityGlyphs;
 
 export const TYPE_ICONS: Record<ProfileType, IconName> = {
   musician: 'microphone-variant',

@@ -2,13 +2,12 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { ICON_FONTS } from '@/components/ui';
 import { ServicesContext } from '@/contexts/services';
 import { ChosenTheme } from '@/contexts/theme';
 import { useLanguage } from '@/hooks/use-language';
@@ -29,8 +28,7 @@ const FONTS = {
   Inter_500Medium,
   Inter_600SemiBold,
   Inter_700Bold,
-  ...MaterialIcons.font,
-  ...MaterialCommunityIcons.font,
+  ...ICON_FONTS,
 };
 
 /** All that surrounds the routes. The splash stays until the first screen can be drawn whole. */
