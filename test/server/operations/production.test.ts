@@ -1,14 +1,19 @@
 import { execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
+import { createServer } from 'node:net';
 import { promisify } from 'node:util';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { startTcpProxy } from '../../../bench/drills/faults/tcp-proxy';
 import { startChildServer } from '../../../bench/harness/child-server';
 import { createDatabase, dropDatabase, scratchDatabaseUrl } from '../../../dev/databases';
 import { freePort } from '../../../dev/free-port';
 import { bundleServer } from '../../../scripts/lib/bundles';
 import { withClient } from '../../../server/src/database/connect';
 import { migrations } from '../../../server/src/migrations';
+import { newEmail, PASSWORD } from '../../support/accounts';
+import { apiClient } from '../../support/client';
 
 const directory = `var/production-${process.pid}`;
 const mainPath = `${directory}/main.js`;
@@ -28,7 +33,8 @@ afterAll(async () => {
   await rm(directory, { recursive: true });
 });
 
-const startServer = () => startChildServer([mainPath], settings, onTestFinished);
+const startServer = (overrides) =>
+  startChildServer([mainPath], { ...settings, ...overrides }, onTestFinished);
 
 function runServerToExit(overrides) {
   const env = { ...process.env, ...settings, PUBLIC_URL: 'http://127.0.0.1', ...overrides };
@@ -47,6 +53,25 @@ test('two servers that start together on an empty database run each migration on
 test('a server exits with code 0 on SIGTERM', async () => {
   const server = await startServer();
   expect(await server.kill('SIGTERM')).toBe(0);
+});
+
+test('a server survives losing the database while it runs a job', async () => {
+  const database = await startTcpProxy(settings.DATABASE_URL, 5432, onTestFinished);
+  // An SMTP server that sends no greeting keeps the mail job running.
+  const smtp = createServer().listen(new URL(settings.SMTP_URL).port, '127.0.0.1');
+  onTestFinished(() => void smtp.close());
+  const smtpConnection = once(smtp, 'connection');
+  const guest = apiClient((await startServer({ DATABASE_URL: database.url })).url);
+  const getReadinessStatus = async () => (await guest.raw('getReadiness')).status;
+
+  await guest.register({ body: { email: newEmail(), password: PASSWORD } });
+  const [smtpSocket] = await smtpConnection;
+  await database.startOutage();
+  smtpSocket.resetAndDestroy();
+  await expect.poll(getReadinessStatus).toBe(503);
+
+  await database.endOutage();
+  await expect.poll(getReadinessStatus).toBe(200);
 });
 
 test('a server names every missing setting in one line', async () => {
