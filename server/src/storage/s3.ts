@@ -6,6 +6,10 @@ import type { Storage } from './storage';
 /** Each member who watches a video holds a connection, so the SDK's fifty would run out. */
 const AGENT = { keepAlive: true, maxSockets: Infinity };
 
+/** Without a logger the SDK prints plain text on a failed upload, which callers log as JSON. */
+const discardLine = (): void => undefined;
+const LOGGER = { debug: discardLine, info: discardLine, warn: discardLine, error: discardLine };
+
 /** Reads `https://ACCESS_KEY:SECRET@host/bucket?region=REGION`. */
 export function connectToBucket(address: string): { s3: S3; Bucket: string } {
   const { origin, username, password, pathname, searchParams } = new URL(address);
@@ -17,6 +21,7 @@ export function connectToBucket(address: string): { s3: S3; Bucket: string } {
       secretAccessKey: decodeURIComponent(password),
     },
     forcePathStyle: true,
+    logger: LOGGER,
     // Stores other than Amazon's may not read the chunked bodies that checksums bring.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
