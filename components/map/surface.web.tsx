@@ -12,7 +12,7 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 import { useAbout } from '@/hooks/account';
 import { useLatest } from '@/hooks/use-latest';
-import { beside, ZOOM } from '@/utils/map-view';
+import { beside, ZOOM, type Camera } from '@/utils/map-view';
 import { BaseMap } from './browser/base-map.web';
 import { Controls } from './browser/controls.web';
 import { SpotMarkers } from './browser/spot-markers.web';
@@ -21,6 +21,10 @@ import type { SurfaceProps } from './map-props';
 
 // The z-index keeps Leaflet's own, which reach 1000, from rising over the rest of the screen.
 const FILL: CSSProperties = { position: 'absolute', inset: 0, zIndex: 0, background: 'none' };
+
+function moveCamera(map: LeafletMap, { centre, zoom }: Camera, animate: boolean): void {
+  map.setView(beside(map.getCenter(), centre), zoom, animate ? {} : { animate });
+}
 
 /** Without streets, it takes the towns around a pin to tell where it is. */
 export function usePinZoom(): number {
@@ -34,6 +38,9 @@ export function Surface({ ref, ...props }: SurfaceProps): ReactNode {
   const animate = !useReducedMotion();
   const element = useRef<HTMLDivElement>(null);
   const latest = useLatest(props);
+  // Leaflet ignores `setView` during a zoom animation, so a move requested then is deferred.
+  const isZooming = useRef(false);
+  const deferredCamera = useRef<Camera>(null);
   const [map, setMap] = useState<LeafletMap>();
 
   useEffect(() => {
@@ -51,9 +58,16 @@ export function Surface({ ref, ...props }: SurfaceProps): ReactNode {
       inertia: animate,
     });
     created.on('click', ({ latlng }) => latest.current.onPress(latlng));
-    created.on('moveend', () =>
-      latest.current.onRest({ centre: created.getCenter(), zoom: created.getZoom() }),
-    );
+    created.on('zoomanim', () => {
+      isZooming.current = true;
+    });
+    created.on('moveend', () => {
+      const deferred = deferredCamera.current;
+      isZooming.current = false;
+      deferredCamera.current = null;
+      if (deferred) moveCamera(created, deferred, false);
+      else latest.current.onRest({ centre: created.getCenter(), zoom: created.getZoom() });
+    });
     setMap(created);
     return () => void created.remove();
   }, [animate, latest]);
@@ -61,8 +75,10 @@ export function Surface({ ref, ...props }: SurfaceProps): ReactNode {
   useEffect(() => void map?.invalidateSize(), [map, view.width, view.height]);
 
   useImperativeHandle(ref, () => ({
-    moveTo: ({ centre, zoom }) =>
-      map?.setView(beside(view.centre, centre), zoom, animate ? {} : { animate }),
+    moveTo(camera) {
+      if (isZooming.current) deferredCamera.current = camera;
+      else if (map) moveCamera(map, camera, animate);
+    },
   }));
 
   return (

@@ -26,8 +26,8 @@ export const RING_NUMBERS = [1, 2, 3];
 const RING_LABEL_BEARINGS = [135, 225, 45, 315, 90, 270, 180, 0];
 const MIN_CITY_POPULATION = 300_000;
 const DOT_SIZE = 5;
-/** The distance from a town's centre to its name, around its dot or around a marker on top of it. */
-const NAME_GAP = { dot: 0, marker: 26 };
+/** The distance from a town's centre to its name when a marker lies on that centre. */
+const MARKER_GAP = 26;
 /** Vertical space around a name, which also keeps other names off its dot. */
 const NAME_MARGIN = 4;
 
@@ -68,31 +68,18 @@ function getAdjacentBoxes(box: Box, gap: number): Box[] {
 function createTownLabel(town: MapTown, view: MapView, markerBoxes: readonly Box[]): Label {
   const kind = town.kind === 'town' && town.population >= MIN_CITY_POPULATION ? 'city' : town.kind;
   const label = { id: `town ${town.id}`, kind, text: town.name } as const;
-  const { x, y } = pointIn(view, town);
-  const centred = {
-    x,
-    y,
-    width: estimateLabelWidth(town.name),
-    height: LABEL_HEIGHT + 2 * NAME_MARGIN,
-  };
-  if (kind === 'district')
-    return {
-      ...label,
-      candidates: [
-        { ...centred, height: LABEL_HEIGHT },
-        ...getAdjacentBoxes(centred, NAME_GAP.dot),
-      ],
-    };
+  const point = pointIn(view, town);
+  const textBox = { ...point, width: estimateLabelWidth(town.name), height: LABEL_HEIGHT };
+  const marginBox = { ...textBox, height: LABEL_HEIGHT + 2 * NAME_MARGIN };
+  const adjacentBoxes = getAdjacentBoxes(marginBox, 0);
+  if (kind === 'district') return { ...label, candidates: [textBox, ...adjacentBoxes] };
 
-  const dotBox = { x, y, width: DOT_SIZE, height: DOT_SIZE };
-  if (markerBoxes.some((box) => areOverlapping(box, dotBox))) {
-    // Several towns can lie under one marker, and a small one's name would mislabel it.
-    return {
-      ...label,
-      candidates: kind === 'city' ? getAdjacentBoxes(centred, NAME_GAP.marker) : [],
-    };
-  }
-  return { ...label, candidates: getAdjacentBoxes(centred, NAME_GAP.dot), dotPosition: town };
+  const dotBox = { ...point, width: DOT_SIZE, height: DOT_SIZE };
+  const isUnderMarker = markerBoxes.some((box) => areOverlapping(box, dotBox));
+  if (!isUnderMarker) return { ...label, candidates: adjacentBoxes, dotPosition: town };
+
+  // Several towns can lie under one marker, and a small one's name would mislabel it.
+  return { ...label, candidates: kind === 'city' ? getAdjacentBoxes(marginBox, MARKER_GAP) : [] };
 }
 
 function createRingLabels({ centre, km, length }: Rings, view: MapView, formats: Formats): Label[] {
