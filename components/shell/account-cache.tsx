@@ -20,5 +20,12 @@ export function AccountCache({ children }: PropsWithChildren): ReactNode {
     return () => cache.client.clear();
   }, [cache, userId]);
 
-  return <PersistQueryClientProvider {...cache}>{children}</PersistQueryClientProvider>;
+  // Saves are throttled, so restored data may lack the last changes, however recent it is.
+  const invalidateRestoredData = (): void => void cache.client.invalidateQueries();
+
+  return (
+    <PersistQueryClientProvider {...cache} onSuccess={invalidateRestoredData}>
+      {children}
+    </PersistQueryClientProvider>
+  );
 }
