@@ -18,7 +18,7 @@ export interface ServerEvents {
   'message:read': (receipt: ReadReceipt) => void;
   /** A block was made or lifted. */
   'conversation:blocked': (change: BlockChange) => void;
-  /** A notification was made, or an unread one has grown. */
+  /** A notification was made, or an unread one has grown. For a message, only `message:new` is sent. */
   'notification:new': (notice: Pick<AppNotification, 'id' | 'kind' | 'ref_id'>) => void;
   /** Notifications were read or withdrawn. */
   'notification:changed': () => void;

@@ -32,10 +32,6 @@ async function deliver(
   } else {
     live.to([sender, peer]).emit('message:new', message);
   }
-  if (stored.notification_id) {
-    const ref_id = message.conversation_id;
-    live.to(peer).emit('notification:new', { id: stored.notification_id, kind: 'message', ref_id });
-  }
   return message;
 }
 

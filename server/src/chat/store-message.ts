@@ -12,7 +12,6 @@ import { isSideSql } from './sides';
 export interface StoredMessage {
   readonly message: MessageColumns;
   readonly peer_id: string;
-  readonly notification_id: string | null;
 }
 
 // One statement, since this is the server's busiest write. Numbering locks the conversation until
@@ -39,9 +38,7 @@ const STORE = `
       profile_id = turn.peer_profile_id, peer_profile_id = turn.profile_id
     FROM turn WHERE ${isSideSql('side', 'turn.peer_id', '$1')}
   ), notification AS (${raiseNotificationSql('message', 'SELECT peer_id, $1 FROM turn')})
-  SELECT ${messageJson('message')} AS message, turn.peer_id,
-    (SELECT id FROM notification) AS notification_id
-  FROM message, turn`;
+  SELECT ${messageJson('message')} AS message, turn.peer_id FROM message, turn`;
 
 function accepted([stored]: StoredMessage[]): StoredMessage {
   if (!stored) throw new Refusal('cannot_message');

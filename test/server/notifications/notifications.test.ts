@@ -45,7 +45,9 @@ test('each kind arrives live, with what it takes to show it and open its subject
     { kind: 'post_rejected', post: { reject_reason: 'Off topic' } },
     { kind: 'post_removed', ...onPost },
   ]);
-  const events = items.map(({ id, kind, ref_id }) => ({ id, kind, ref_id }));
+  const events = items
+    .filter(({ kind }) => kind !== 'message')
+    .map(({ id, kind, ref_id }) => ({ id, kind, ref_id }));
   await expect.poll(() => new Set(ben.phone.heard('notification:new'))).toEqual(new Set(events));
   expect(await ben.getNotification(at(items[3]))).toEqual(items[3]);
   expect(await ben.countUnreadNotifications()).toEqual({ unread_count: 9 });
