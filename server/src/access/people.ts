@@ -19,6 +19,12 @@ export function isActiveSql(user: string): string {
     WHERE standing.id = ${user}) IS TRUE)`;
 }
 
+/** For counting many rows of users who are not deleted: it can be planned as one anti-join. */
+export function buildNotSuspendedSql(user: string): string {
+  return `NOT EXISTS (SELECT 1 FROM users suspended
+    WHERE suspended.id = ${user} AND suspended.status = 'suspended')`;
+}
+
 /** `actor` may message, follow, rate, answer or notify `other`. */
 export function canReachSql(actor: string, other: string): string {
   return `(${isActiveSql(actor)} AND ${isActiveSql(other)} AND ${noBlockSql(actor, other)})`;

@@ -25,7 +25,10 @@ function hashCode(settings: Settings, scope: CodeScope, code: string): Buffer {
 }
 
 /** Makes a new code, which replaces the one before it. */
-export async function issueCode({ db, settings }: Context, scope: CodeScope): Promise<string> {
+export async function issueCode(
+  { db, settings }: Pick<Context, 'db' | 'settings'>,
+  scope: CodeScope,
+): Promise<string> {
   const { digits, minutes, tries } = MAILED_CODE;
   const code = String(randomInt(10 ** digits)).padStart(digits, '0');
   const row: MailedCodeRow = {

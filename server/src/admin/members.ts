@@ -1,33 +1,34 @@
 import type { Member, MembersQuery, Page } from '@tarima/contract';
-import { In, Not } from 'typeorm';
 import { UserRow } from '../accounts/user.entity';
 import type { Context } from '../context';
 import { pageByTime } from '../database/paging';
+import { prepared } from '../database/prepared';
 import { PROFILES } from '../discover/labels';
-import { ProfileRow } from '../profiles/profile.entity';
 import { presentSummary, summaryJson, type SummaryColumns } from '../profiles/summaries';
 import { matchText } from '../search/match-text';
 
 /** A search stops at this many addresses and this many names: past that, type more. */
 const MOST_MATCHES = 200;
 
+// A prepared statement uses the index for a prefix only when it is written as a range.
 const MATCHES = `ARRAY(
-  (SELECT id FROM users WHERE email ^@ :start LIMIT ${MOST_MATCHES})
+  (SELECT id FROM users WHERE email ~>=~ :start AND email ~<~ (:start || chr(1114111))
+   ORDER BY email USING ~<~ LIMIT ${MOST_MATCHES})
   UNION
   (SELECT (SELECT user_id FROM profiles WHERE id = profile_id) FROM profile_search
    WHERE words @@ CAST(:rarest AS tsquery) AND ts_match_vq(name_words, CAST(:words AS tsquery))
    LIMIT ${MOST_MATCHES}))`;
 
+const PROFILES_BY_USER = `
+  SELECT ${summaryJson('profile')} AS summary FROM profiles profile
+  WHERE profile.user_id = ANY($1) ORDER BY profile.created_at`;
+
 export async function presentMembers(
-  { db, settings }: Context,
+  { pool, settings }: Context,
   users: readonly UserRow[],
 ): Promise<Member[]> {
-  const rows = await db
-    .createQueryBuilder(ProfileRow, 'profile')
-    .select(summaryJson('profile'), 'summary')
-    .where({ user_id: In(users.map(({ id }) => id)) })
-    .orderBy('profile.created_at')
-    .getRawMany<{ summary: SummaryColumns }>();
+  const userIds = users.map(({ id }) => id);
+  const rows = await prepared<{ summary: SummaryColumns }>(pool, PROFILES_BY_USER, [userIds]);
   const profiles = rows.map(({ summary }) => presentSummary(settings, summary));
 
   return users.map(({ id, email, role, status, created_at }) => ({
@@ -46,7 +47,7 @@ export async function listMembers(
 ): Promise<Page<Member>> {
   const users = context.db
     .createQueryBuilder(UserRow, 'member')
-    .where({ status: suspended ? 'suspended' : Not('deleted') });
+    .where(suspended ? `status = 'suspended'` : `status <> 'deleted'`);
   if (q) {
     const name = await matchText(context.pool, PROFILES, q);
     users.andWhere(`member.id = ANY(${MATCHES})`, {
@@ -55,6 +56,6 @@ export async function listMembers(
       words: name?.tsquery ?? null,
     });
   }
-  const page = await pageByTime(users, paging);
+  const page = await pageByTime(context.pool, users, paging);
   return { ...page, items: await presentMembers(context, page.items) };
 }

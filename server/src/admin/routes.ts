@@ -5,7 +5,7 @@ import { summariseConsole } from './summary';
 
 export const adminConsole = defineFeature(consoleRoutes, {
   handlers: (context) => ({
-    getConsoleSummary: () => summariseConsole(context.db),
+    getConsoleSummary: () => summariseConsole(context),
     listMembers: ({ query }) => listMembers(context, query),
   }),
 });

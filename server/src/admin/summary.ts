@@ -1,28 +1,26 @@
 import type { Backlog, ConsoleSummary } from '@tarima/contract';
-import type { EntityManager, EntityTarget } from 'typeorm';
-import { UserRow } from '../accounts/user.entity';
-import { ReportCaseRow } from '../reports/report-case.entity';
+import type { Pool } from 'pg';
+import type { Context } from '../context';
+import { prepared } from '../database/prepared';
+import { found } from '../refusal';
 import { summariseQueue } from '../review/queue';
-import { TicketRow } from '../support/ticket.entity';
 
-async function backlogOf(
-  db: EntityManager,
-  table: EntityTarget<ReportCaseRow | TicketRow>,
-): Promise<Backlog> {
-  const open = await db
-    .createQueryBuilder(table, 'item')
-    .select(['count(*)::integer AS count', 'min(created_at) AS oldest_at'])
-    .where({ status: 'open' })
-    .getRawOne<{ count: number; oldest_at: Date | null }>();
-  return { count: open?.count ?? 0, oldest_at: open?.oldest_at?.toISOString() ?? null };
+const SUSPENDED_COUNT = `SELECT count(*)::integer FROM users WHERE status = 'suspended'`;
+
+async function getBacklog(pool: Pool, table: 'report_cases' | 'support_tickets'): Promise<Backlog> {
+  const sql = `SELECT count(*)::integer, min(created_at) AS oldest_at FROM ${table} WHERE status = 'open'`;
+  const [row] = await prepared<{ count: number; oldest_at: Date | null }>(pool, sql, []);
+  const { count, oldest_at } = found(row);
+  return { count, oldest_at: oldest_at?.toISOString() ?? null };
 }
 
-export async function summariseConsole(db: EntityManager): Promise<ConsoleSummary> {
-  const [{ count, oldest_at }, reports, tickets, suspended_count] = await Promise.all([
-    summariseQueue(db),
-    backlogOf(db, ReportCaseRow),
-    backlogOf(db, TicketRow),
-    db.countBy(UserRow, { status: 'suspended' }),
+export async function summariseConsole(context: Context): Promise<ConsoleSummary> {
+  const { pool } = context;
+  const [{ count, oldest_at }, reports, tickets, [suspended]] = await Promise.all([
+    summariseQueue(context),
+    getBacklog(pool, 'report_cases'),
+    getBacklog(pool, 'support_tickets'),
+    prepared<{ count: number }>(pool, SUSPENDED_COUNT, []),
   ]);
-  return { posts: { count, oldest_at }, reports, tickets, suspended_count };
+  return { posts: { count, oldest_at }, reports, tickets, suspended_count: found(suspended).count };
 }

@@ -1,7 +1,9 @@
 import { id, PAGE_SIZE, timestamp, type Page, type PageQuery } from '@tarima/contract';
+import type { Pool } from 'pg';
 import type { ObjectLiteral, SelectQueryBuilder } from 'typeorm';
 import { z } from 'zod';
 import { Refusal } from '../refusal';
+import { selectPrepared } from './prepared';
 
 export function writeCursor(position: unknown): string {
   return Buffer.from(JSON.stringify(position)).toString('base64url');
@@ -50,8 +52,13 @@ interface TimeOrder<Row> {
   readonly direction?: 'ASC' | 'DESC';
 }
 
-/** Pages a query by time, newest first unless told otherwise. Its joins must not multiply rows. */
+/**
+ * Pages a query by time, newest first unless told otherwise. One plan serves all values, so write
+ * the condition of a partial index as a literal, and test other tables in scalar subqueries: a join
+ * planned for the average short list would sort the whole of a long one.
+ */
 export async function pageByTime<Row extends ObjectLiteral>(
+  pool: Pool,
   query: SelectQueryBuilder<Row>,
   { cursor, limit }: PageQuery,
   { time = 'created_at', tie = 'id', direction = 'DESC' }: TimeOrder<Row> = {},
@@ -67,10 +74,11 @@ export async function pageByTime<Row extends ObjectLiteral>(
       pageTie,
     });
   }
-  const rows = await query
+  query
+    .select(`${query.alias}.*`)
     .orderBy(timeColumn, direction)
     .addOrderBy(tieColumn, direction)
-    .limit(limit + 1)
-    .getMany();
+    .limit(rowsToRead(limit));
+  const rows = await selectPrepared<Row>(pool, query);
   return toPage(rows, limit, (row) => [row[time], row[tie]]);
 }

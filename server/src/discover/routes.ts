@@ -32,10 +32,12 @@ export const discover = defineFeature(discoverRoutes, {
         items: await listShelves(context, caller, query),
       }),
       listSavedPlaces: async ({ caller, query }) => {
-        const { items, next_cursor } = await pageSavedPlaces(db, caller.user_id, query);
+        const { items, next_cursor } = await pageSavedPlaces(context, caller.user_id, query);
         return { items: presentResults(settings, items, positionOf(query)), next_cursor };
       },
-      listSavedPlaceIds: async ({ caller }) => ({ ids: await savedPlaceIds(db, caller.user_id) }),
+      listSavedPlaceIds: async ({ caller }) => ({
+        ids: await savedPlaceIds(context, caller.user_id),
+      }),
       savePlace: ({ caller, params }) =>
         savePlace(db, { user_id: caller.user_id, profile_id: params.id }),
       unsavePlace: ({ caller, params }) =>

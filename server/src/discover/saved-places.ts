@@ -1,7 +1,9 @@
 import { MAX_SAVED_PLACES, type Page, type PageQuery } from '@tarima/contract';
 import type { EntityManager, SelectQueryBuilder } from 'typeorm';
 import { UserRow } from '../accounts/user.entity';
+import type { Context } from '../context';
 import { pageByTime } from '../database/paging';
+import { selectPrepared } from '../database/prepared';
 import { transaction } from '../database/transaction';
 import { cardJson, type CardColumns } from '../profiles/cards';
 import { ProfileRow } from '../profiles/profile.entity';
@@ -13,29 +15,32 @@ type Saved = Pick<SavedPlaceRow, 'user_id' | 'profile_id'>;
 function shortlistOf(db: EntityManager, userId: string): SelectQueryBuilder<SavedPlaceRow> {
   return db
     .createQueryBuilder(SavedPlaceRow, 'saved')
-    .innerJoin(ProfileRow, 'profile', 'profile.id = saved.profile_id AND NOT profile.hidden')
-    .where('saved.user_id = :userId', { userId });
+    .where('saved.user_id = :userId', { userId })
+    .andWhere('(SELECT NOT hidden FROM profiles WHERE profiles.id = saved.profile_id)');
 }
 
-export async function savedPlaceIds(db: EntityManager, userId: string): Promise<string[]> {
-  const saved = await shortlistOf(db, userId).getMany();
+export async function savedPlaceIds({ db, pool }: Context, userId: string): Promise<string[]> {
+  const saved = await selectPrepared<{ profile_id: string }>(
+    pool,
+    shortlistOf(db, userId).select('profile_id'),
+  );
   return saved.map(({ profile_id }) => profile_id);
 }
 
 export async function pageSavedPlaces(
-  db: EntityManager,
+  { db, pool }: Context,
   userId: string,
   page: PageQuery,
 ): Promise<Page<CardColumns>> {
-  const { items, next_cursor } = await pageByTime(shortlistOf(db, userId), page, {
+  const { items, next_cursor } = await pageByTime(pool, shortlistOf(db, userId), page, {
     tie: 'profile_id',
   });
-  const cards = await db
+  const cardsInOrder = db
     .createQueryBuilder(ProfileRow, 'profile')
     .select(cardJson('profile'), 'card')
     .where('profile.id = ANY(:ids)', { ids: items.map(({ profile_id }) => profile_id) })
-    .orderBy('array_position(:ids, profile.id)')
-    .getRawMany<{ card: CardColumns }>();
+    .orderBy('array_position(:ids, profile.id)');
+  const cards = await selectPrepared<{ card: CardColumns }>(pool, cardsInOrder);
   return { items: cards.map(({ card }) => card), next_cursor };
 }
 

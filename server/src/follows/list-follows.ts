@@ -3,7 +3,6 @@ import { noBlockSql } from '../access/people';
 import type { Context } from '../context';
 import { pageByTime } from '../database/paging';
 import { ownerOf } from '../profiles/owner';
-import { ProfileRow } from '../profiles/profile.entity';
 import { loadSummaries } from '../profiles/summaries';
 import { FollowRow } from './follow.entity';
 
@@ -28,11 +27,14 @@ export async function listFollows(
   const { given, listed } = ENDS[list];
   const follows = context.db
     .createQueryBuilder(FollowRow, 'follow')
-    .innerJoin(ProfileRow, 'listed', `listed.id = follow.${listed} AND NOT listed.hidden`)
     .where({ [given]: profileId })
-    .andWhere(noBlockSql(':viewerId', 'listed.user_id'), { viewerId });
+    .andWhere(
+      `(SELECT NOT listed.hidden AND ${noBlockSql(':viewerId', 'listed.user_id')}
+        FROM profiles listed WHERE listed.id = follow.${listed})`,
+      { viewerId },
+    );
 
-  const page = await pageByTime(follows, pageQuery, { tie: listed });
+  const page = await pageByTime(context.pool, follows, pageQuery, { tie: listed });
   const ids = page.items.map((row) => row[listed]);
   const summaries = await loadSummaries(context, ids);
   return { ...page, items: ids.flatMap((id) => summaries.get(id) ?? []) };

@@ -2,6 +2,7 @@ import { type Page, type PageQuery, type Post } from '@tarima/contract';
 import type { ObjectLiteral, SelectQueryBuilder } from 'typeorm';
 import type { z } from 'zod';
 import { isSharedSql, isVisibleSql, type Viewer } from '../access/posts';
+import type { Context } from '../context';
 import { readCursor, rowsToRead, timePosition, toPage } from '../database/paging';
 import { prepared } from '../database/prepared';
 import { loadPosts, type Reading } from './load-posts';
@@ -51,7 +52,7 @@ export async function showPage(
 
 /** A page of the candidates that the viewer sees, in two queries: which posts, then their content. */
 export async function pagePosts(
-  reading: Reading,
+  context: Context,
   viewer: Viewer,
   { candidates, idColumn, order, withUnapproved, plannedEachTime }: PostList,
   { cursor, limit }: PageQuery,
@@ -79,7 +80,7 @@ export async function pagePosts(
     WHERE (SELECT ${isShown} FROM posts post WHERE post.id = candidate.id)
     LIMIT ${rowsToRead(limit)}`;
   const rows = plannedEachTime
-    ? (await reading.pool.query<Placed>(sql, values)).rows
-    : await prepared<Placed>(reading.pool, sql, values);
-  return showPage(reading, viewer, rows, limit);
+    ? await context.db.query<Placed[]>(sql, values)
+    : await prepared<Placed>(context.pool, sql, values);
+  return showPage(context, viewer, rows, limit);
 }

@@ -1,9 +1,10 @@
 import type { ProfileSummary } from '@tarima/contract';
-import type { EntityManager } from 'typeorm';
+import type { Context } from '../context';
 import { jsonOf, type SqlByName } from '../database/json';
+import { prepared } from '../database/prepared';
 import { pictureJson, presentPicture, type PictureColumns } from '../media/present';
 import type { Settings } from '../settings';
-import { ProfileRow } from './profile.entity';
+import type { ProfileRow } from './profile.entity';
 
 export type SummaryColumns = Omit<ProfileSummary, 'avatar'> & { avatar: PictureColumns | null };
 
@@ -36,16 +37,15 @@ export function presentSummary(settings: Settings, columns: SummaryColumns): Pro
   return { ...columns, avatar: columns.avatar && presentPicture(settings, columns.avatar) };
 }
 
+const SUMMARIES_BY_ID = `
+  SELECT ${summaryJson('profile')} AS summary FROM profiles profile WHERE profile.id = ANY($1)`;
+
 /** Summaries by id, in one query. Hidden profiles are included: the caller decides who sees what. */
 export async function loadSummaries(
-  { db, settings }: { readonly db: EntityManager; readonly settings: Settings },
+  { pool, settings }: Pick<Context, 'pool' | 'settings'>,
   ids: readonly string[],
 ): Promise<Map<string, ProfileSummary>> {
   if (ids.length === 0) return new Map();
-  const rows = await db
-    .createQueryBuilder(ProfileRow, 'profile')
-    .select(summaryJson('profile'), 'summary')
-    .where('profile.id = ANY(:ids)', { ids })
-    .getRawMany<{ summary: SummaryColumns }>();
+  const rows = await prepared<{ summary: SummaryColumns }>(pool, SUMMARIES_BY_ID, [ids]);
   return new Map(rows.map(({ summary }) => [summary.id, presentSummary(settings, summary)]));
 }

@@ -2,7 +2,6 @@ import type { Page, PageQuery, ProfileSummary, Rating } from '@tarima/contract';
 import type { Context } from '../context';
 import { pageByTime } from '../database/paging';
 import { ownerOf } from '../profiles/owner';
-import { ProfileRow } from '../profiles/profile.entity';
 import { loadSummaries } from '../profiles/summaries';
 import { RatingRow } from './rating.entity';
 
@@ -26,10 +25,10 @@ export async function listRatings(
   await ownerOf(context.db, profileId);
   const ratings = context.db
     .createQueryBuilder(RatingRow, 'rating')
-    .innerJoin(ProfileRow, 'author', 'author.id = rating.rater_profile_id AND NOT author.hidden')
-    .where({ rated_profile_id: profileId });
+    .where({ rated_profile_id: profileId })
+    .andWhere('(SELECT NOT hidden FROM profiles WHERE profiles.id = rating.rater_profile_id)');
 
-  const page = await pageByTime(ratings, pageQuery);
+  const page = await pageByTime(context.pool, ratings, pageQuery);
   const authorIds = page.items.map((row) => row.rater_profile_id);
   const authors = await loadSummaries(context, authorIds);
   const items = page.items.flatMap((row) => {

@@ -5,6 +5,7 @@ import { approvedPost, isHeardSql, visiblePost, type Viewer } from '../access/po
 import type { ActingCaller } from '../accounts/caller';
 import type { Context } from '../context';
 import { pageByTime } from '../database/paging';
+import { findRows } from '../database/prepared';
 import { transaction } from '../database/transaction';
 import type { Live } from '../live/live';
 import { notify } from '../notifications/notify';
@@ -25,7 +26,7 @@ export async function presentComments(context: Context, rows: CommentRow[]): Pro
 }
 
 export async function loadComment(context: Context, id: string): Promise<Comment> {
-  const [comment] = await presentComments(context, await context.db.findBy(CommentRow, { id }));
+  const [comment] = await presentComments(context, await findRows(context, CommentRow, 'id', [id]));
   return found(comment);
 }
 
@@ -40,7 +41,9 @@ export async function listComments(
     .createQueryBuilder(CommentRow, 'comment')
     .where({ post_id })
     .andWhere(isHeardSql('comment.user_id', ':viewerId'), { viewerId: viewer.user_id });
-  const { items, next_cursor } = await pageByTime(heard, paging, { direction: 'ASC' });
+  const { items, next_cursor } = await pageByTime(context.pool, heard, paging, {
+    direction: 'ASC',
+  });
   return { items: await presentComments(context, items), next_cursor };
 }
 

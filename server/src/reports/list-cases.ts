@@ -1,11 +1,10 @@
 import type { Page, PageQuery, ReportCase } from '@tarima/contract';
-import { In, type EntityManager } from 'typeorm';
 import { UserRow } from '../accounts/user.entity';
 import type { Context } from '../context';
 import { pageByTime } from '../database/paging';
+import { findRows, prepared } from '../database/prepared';
 import { loadSummaries } from '../profiles/summaries';
 import { ReportCaseRow } from './report-case.entity';
-import { ReportRow } from './report.entity';
 import { loadReportedContent } from './reported-content';
 
 const REASONS_SHOWN = 10;
@@ -16,31 +15,23 @@ interface Tally {
   count: number;
 }
 
-function tallyReasons(db: EntityManager, caseIds: string[]): Promise<Tally[]> {
-  return db
-    .createQueryBuilder(ReportRow, 'report')
-    .select(['case_id', 'reason', 'count(*)::integer AS count'])
-    .where({ case_id: In(caseIds) })
-    .groupBy('case_id, reason')
-    .orderBy({ count: 'DESC', reason: 'ASC' })
-    .getRawMany<Tally>();
-}
+const TALLIES = `
+  SELECT case_id, reason, count(*)::integer FROM reports WHERE case_id = ANY($1)
+  GROUP BY case_id, reason ORDER BY count DESC, reason`;
 
 export async function listCases(context: Context, paging: PageQuery): Promise<Page<ReportCase>> {
-  const { db } = context;
-  const open = db.createQueryBuilder(ReportCaseRow, 'open_case').where({ status: 'open' });
-  const { items: rows, next_cursor } = await pageByTime(open, paging, { direction: 'ASC' });
+  const { db, pool } = context;
+  const open = db.createQueryBuilder(ReportCaseRow, 'open_case').where(`status = 'open'`);
+  const { items: rows, next_cursor } = await pageByTime(pool, open, paging, { direction: 'ASC' });
 
   const caseIds = rows.map(({ id }) => id);
   const authorIds = rows.flatMap(({ author_id }) => author_id ?? []);
+  const memberIds = rows.map(({ member_id }) => member_id);
   const [contents, authors, tallies, members] = await Promise.all([
     loadReportedContent(context, rows),
     loadSummaries(context, authorIds),
-    tallyReasons(db, caseIds),
-    db.find(UserRow, {
-      select: { id: true, status: true },
-      where: { id: In(rows.map(({ member_id }) => member_id)) },
-    }),
+    prepared<Tally>(pool, TALLIES, [caseIds]),
+    findRows(context, UserRow, 'id', memberIds),
   ]);
 
   const items = rows.flatMap(({ id, target_id, member_id, author_id, created_at }) => {
@@ -53,7 +44,7 @@ export async function listCases(context: Context, paging: PageQuery): Promise<Pa
       id,
       target_id,
       content,
-      member,
+      member: { id: member.id, status: member.status },
       author: authors.get(author_id ?? '') ?? null,
       report_count: reasons.reduce((sum, { count }) => sum + count, 0),
       reasons: reasons.slice(0, REASONS_SHOWN).map(({ reason, count }) => ({ reason, count })),

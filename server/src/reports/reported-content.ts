@@ -1,7 +1,7 @@
 import type { Picture, ReportedContent, ReportTarget } from '@tarima/contract';
-import { In, type FindOperator } from 'typeorm';
 import { MessageRow } from '../chat/message.entity';
 import type { Context } from '../context';
+import { findRows } from '../database/prepared';
 import { MediaRow } from '../media/media.entity';
 import { presentPicture } from '../media/present';
 import { CONSOLE, loadPosts } from '../posts/load-posts';
@@ -15,24 +15,22 @@ export async function loadReportedContent(
   context: Context,
   cases: readonly ReportCaseRow[],
 ): Promise<Map<string, ReportedContent>> {
-  const { db, settings } = context;
-  const idsOf = (type: ReportTarget): string[] => cases.flatMap((row) => row[`${type}_id`] ?? []);
-  const reported = (type: ReportTarget): { id: FindOperator<string> } => ({ id: In(idsOf(type)) });
+  const { settings } = context;
+  const getTargetIds = (type: ReportTarget): string[] =>
+    cases.flatMap((row) => row[`${type}_id`] ?? []);
 
   const [posts, comments, profiles, messages, ratings] = await Promise.all([
-    loadPosts(context, CONSOLE, idsOf('post')),
-    db.findBy(CommentRow, reported('comment')),
-    db.findBy(ProfileRow, reported('profile')),
-    db.findBy(MessageRow, reported('message')),
-    db.findBy(RatingRow, reported('rating')),
+    loadPosts(context, CONSOLE, getTargetIds('post')),
+    findRows(context, CommentRow, 'id', getTargetIds('comment')),
+    findRows(context, ProfileRow, 'id', getTargetIds('profile')),
+    findRows(context, MessageRow, 'id', getTargetIds('message')),
+    findRows(context, RatingRow, 'id', getTargetIds('rating')),
   ]);
-  const files = await db.findBy(MediaRow, {
-    id: In([
-      ...profiles.flatMap(({ cover_id }) => cover_id ?? []),
-      ...messages.flatMap(({ image_id }) => image_id ?? []),
-    ]),
-  });
-  function pictureOf(id: string | null): Picture | null {
+  const files = await findRows(context, MediaRow, 'id', [
+    ...profiles.flatMap(({ cover_id }) => cover_id ?? []),
+    ...messages.flatMap(({ image_id }) => image_id ?? []),
+  ]);
+  function findPicture(id: string | null): Picture | null {
     const file = files.find((candidate) => candidate.id === id);
     return file ? presentPicture(settings, file) : null;
   }
@@ -41,10 +39,10 @@ export async function loadReportedContent(
   for (const post of posts) content.set(post.id, { type: 'post', post });
   for (const { id, body, post_id } of comments) content.set(id, { type: 'comment', body, post_id });
   for (const { id, bio, cover_id } of profiles) {
-    content.set(id, { type: 'profile', bio, cover: pictureOf(cover_id) });
+    content.set(id, { type: 'profile', bio, cover: findPicture(cover_id) });
   }
   for (const { id, body, image_id } of messages) {
-    content.set(id, { type: 'message', body, image: pictureOf(image_id) });
+    content.set(id, { type: 'message', body, image: findPicture(image_id) });
   }
   for (const { id, stars, text, rated_profile_id } of ratings) {
     content.set(id, { type: 'rating', stars, text, rated_profile_id });

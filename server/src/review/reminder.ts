@@ -40,14 +40,14 @@ const LETTERS: Record<Language, (backlog: Backlog) => Letter> = {
 
 export const reminderMail = defineMail({
   name: 'mail_review_reminder',
-  async write({ db, settings }, user) {
-    const { count, oldest_at, concerts_soon } = await summariseQueue(db);
+  async write(context, user) {
+    const { count, oldest_at, concerts_soon } = await summariseQueue(context);
     if (count === 0 || user.role !== 'admin') return null;
     return LETTERS[user.language]({
       posts: count,
       hours: dayjs().diff(oldest_at, 'hour'),
       concerts: concerts_soon,
-      url: `${webAppUrl(settings)}/admin/queue`,
+      url: `${webAppUrl(context.settings)}/admin/queue`,
     });
   },
 });

@@ -17,7 +17,7 @@ export const reviewQueue = defineFeature(reviewRoutes, {
     const show = (id: string): Promise<Post> => loadPost(context, CONSOLE, id);
     return {
       listQueue: ({ query }) => listQueue(context, query),
-      getQueueSummary: () => summariseQueue(db),
+      getQueueSummary: () => summariseQueue(context),
       getPostAsAdmin: ({ params }) => show(params.id),
       approvePosts: ({ caller, body }) => approveAll(reviewer(caller), body.posts),
       approvePost: async ({ caller, params: { id }, body: { revision } }) => {
@@ -32,7 +32,7 @@ export const reviewQueue = defineFeature(reviewRoutes, {
         await removePost(reviewer(caller), id, body.reason);
         return show(id);
       },
-      listAdminActions: ({ query }) => listActions(db, query),
+      listAdminActions: ({ query }) => listActions(context, query),
     };
   },
 });

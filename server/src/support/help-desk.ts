@@ -1,10 +1,11 @@
 import type { Page, PageQuery, Ticket, TicketStatus, TicketWithMember } from '@tarima/contract';
-import { In, type EntityManager } from 'typeorm';
+import type { EntityManager } from 'typeorm';
 import { UserRow } from '../accounts/user.entity';
 import { presentMembers } from '../admin/members';
 import { recordAction } from '../admin/record';
 import type { Context } from '../context';
 import { pageByTime } from '../database/paging';
+import { findRows } from '../database/prepared';
 import { transaction } from '../database/transaction';
 import { notify } from '../notifications/notify';
 import { found, Refusal } from '../refusal';
@@ -16,10 +17,13 @@ export async function listTickets(
   context: Context,
   { status, ...paging }: PageQuery & { status: TicketStatus },
 ): Promise<Page<TicketWithMember>> {
-  const { db } = context;
+  const { db, pool } = context;
   const tickets = db.createQueryBuilder(TicketRow, 'ticket').where({ status });
-  const page = await pageByTime(tickets, paging, { direction: status === 'open' ? 'ASC' : 'DESC' });
-  const users = await db.findBy(UserRow, { id: In(page.items.map(({ user_id }) => user_id)) });
+  const page = await pageByTime(pool, tickets, paging, {
+    direction: status === 'open' ? 'ASC' : 'DESC',
+  });
+  const userIds = page.items.map(({ user_id }) => user_id);
+  const users = await findRows(context, UserRow, 'id', userIds);
   const members = await presentMembers(context, users);
 
   const items = page.items.flatMap((ticket) => {

@@ -2,6 +2,7 @@ import type { Page, PageQuery, Ticket, TicketInput } from '@tarima/contract';
 import type { EntityManager } from 'typeorm';
 import type { Caller } from '../accounts/caller';
 import { lockCaller } from '../accounts/users';
+import type { Context } from '../context';
 import { pageByTime } from '../database/paging';
 import { found } from '../refusal';
 import { presentTicket } from './present';
@@ -23,11 +24,11 @@ export async function loadTicket(db: EntityManager, id: string): Promise<Ticket>
 }
 
 export async function listOwnTickets(
-  db: EntityManager,
+  { db, pool }: Context,
   user_id: string,
   paging: PageQuery,
 ): Promise<Page<Ticket>> {
   const own = db.createQueryBuilder(TicketRow, 'ticket').where({ user_id });
-  const page = await pageByTime(own, paging);
+  const page = await pageByTime(pool, own, paging);
   return { ...page, items: page.items.map(presentTicket) };
 }

@@ -9,7 +9,7 @@ export const support = defineFeature(supportRoutes, {
   handlers: (context) => ({
     createTicket: async ({ caller, body, once }) =>
       loadTicket(context.db, await once((tx) => openTicket(tx, caller, body))),
-    listOwnTickets: ({ caller, query }) => listOwnTickets(context.db, caller.user_id, query),
+    listOwnTickets: ({ caller, query }) => listOwnTickets(context, caller.user_id, query),
     listTickets: ({ query }) => listTickets(context, query),
     replyToTicket: ({ caller, params, body }) =>
       replyToTicket({ ...context, adminId: caller.user_id }, params.id, body.admin_reply),
