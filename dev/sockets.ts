@@ -19,7 +19,10 @@ export function connectSocket(
   return new Promise((resolve, reject) => {
     socket.once('connect', () => resolve(socket)).once('connect_error', reject);
     // A server that cannot admit a socket for the moment closes it without an error packet.
-    if (!options.reconnection) socket.io.once('close', (reason) => reject(new Error(reason)));
+    // After an error packet the client forces the close, and only then emits `connect_error`.
+    socket.io.once('close', (reason) => {
+      if (!options.reconnection && reason !== 'forced close') reject(new Error(reason));
+    });
   });
 }
 
