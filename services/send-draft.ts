@@ -15,7 +15,7 @@ interface SendOptions {
   readonly onProgress: (attachmentId: string, progress: number) => void;
 }
 
-export type SendResult =
+type SendResult =
   | { readonly status: 'sent'; readonly post: Post }
   | { readonly status: 'failed' | 'refused'; readonly failure: DraftFailure };
 

@@ -2,12 +2,13 @@ import { PROFILE_LIMITS, type Picture } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Bind } from '@/components/form/bind';
 import { Field } from '@/components/form/field';
+import { PictureBadge } from '@/components/form/picture-badge';
 import { PictureSourceSheet } from '@/components/form/picture-source-sheet';
-import { Grid, IconDisc, MenuSheet, Photo, Touchable } from '@/components/ui';
-import { radius, space } from '@/constants/layout';
+import { Grid, MenuSheet, Photo, Touchable } from '@/components/ui';
+import { radius } from '@/constants/layout';
 import { useOverlay } from '@/hooks/use-overlay';
 import { usePicturePicker } from '@/hooks/use-picture-picker';
 import { fillIn, useEnclosingForm, type ProfileUploads } from '@/hooks/use-profile-form';
@@ -92,13 +93,7 @@ function GalleryPhoto({
     <>
       <Touchable aria-label={name} onPress={menu.open} style={styles.fill}>
         {picture && <Photo picture={picture} size="small" style={styles.fill} />}
-        <View style={styles.mark}>
-          <IconDisc
-            icon={isRefused ? 'error-outline' : 'more-horiz'}
-            look={isRefused ? 'danger' : 'onArtwork'}
-            size={32}
-          />
-        </View>
+        <PictureBadge isRefused={isRefused} />
       </Touchable>
       <MenuSheet
         overlay={menu}
@@ -124,5 +119,4 @@ function GalleryPhoto({
 const styles = StyleSheet.create({
   frame: { aspectRatio: 1, overflow: 'hidden', borderRadius: radius.lg },
   fill: { flex: 1 },
-  mark: { position: 'absolute', right: space.sm, bottom: space.sm },
 });

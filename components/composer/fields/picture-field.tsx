@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Field } from '@/components/form/field';
+import { PictureBadge } from '@/components/form/picture-badge';
 import { PictureSourceSheet } from '@/components/form/picture-source-sheet';
 import { AttachmentThumbnail } from '@/components/outbox/attachment-thumbnail';
-import { Grid, IconDisc, Touchable } from '@/components/ui';
-import { radius, space } from '@/constants/layout';
+import { Grid, Touchable } from '@/components/ui';
+import { radius } from '@/constants/layout';
 import { useOverlay } from '@/hooks/use-overlay';
 import type { Draft } from '@/utils/draft';
 import type { Attachment } from '@/utils/post-form';
@@ -84,13 +85,7 @@ function PictureTile({ attachment, isRefused, ...item }: PictureTileProps): Reac
     <>
       <Touchable aria-label={item.name} onPress={menu.open} style={styles.tile}>
         <AttachmentThumbnail attachment={attachment} style={styles.tile} />
-        <View style={styles.badge}>
-          <IconDisc
-            icon={isRefused ? 'error-outline' : 'more-horiz'}
-            look={isRefused ? 'danger' : 'onArtwork'}
-            size={32}
-          />
-        </View>
+        <PictureBadge isRefused={isRefused} />
       </Touchable>
       <ItemMenu overlay={menu} {...item} />
     </>
@@ -100,5 +95,4 @@ function PictureTile({ attachment, isRefused, ...item }: PictureTileProps): Reac
 const styles = StyleSheet.create({
   cell: { aspectRatio: 1 },
   tile: { flex: 1, borderRadius: radius.lg },
-  badge: { position: 'absolute', right: space.sm, bottom: space.sm },
 });
