@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Screen, ScreenHead, TopBar } from '@/components/ui';
 import { useWideLayout } from './use-wide-layout';
 
@@ -15,11 +16,24 @@ export function AdminPage({
   children,
 }: PropsWithChildren<AdminPageProps>): ReactNode {
   const isWide = useWideLayout();
-  const Header = isWide ? ScreenHead : TopBar;
   return (
     <Screen width={isWide ? 'wide' : 'readable'}>
-      <Header title={title}>{headerAction}</Header>
+      {isWide ? (
+        <ScreenHead title={title}>
+          <View style={styles.headAction}>{headerAction}</View>
+        </ScreenHead>
+      ) : (
+        <TopBar title={title}>
+          <View style={styles.barAction}>{headerAction}</View>
+        </TopBar>
+      )}
       {children}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // As high as a button, so that the page does not shift when `headerAction` renders one.
+  headAction: { minHeight: 48 },
+  barAction: { marginRight: 12 },
+});

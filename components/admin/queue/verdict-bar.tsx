@@ -76,5 +76,5 @@ const useStyles = themedStyles((colors) => ({
   },
   reasonsLabel: { alignSelf: 'center' },
   buttons: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
-  verdicts: { flex: 1 },
+  verdicts: { flex: 1, marginHorizontal: space.xs },
 }));
