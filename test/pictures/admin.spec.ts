@@ -112,6 +112,17 @@ for (const [name, apiPath, titleKey] of [
   });
 }
 
+test('admin overview, failed', async ({ newDevice, allow, picture, t }) => {
+  allow.refusal(500, '/admin/summary');
+  const page = await (await newDevice({ as: admin })).newPage();
+  await page.route(matchApiPath('/admin/summary'), (route) =>
+    route.fulfill({ status: 500, json: { error: { code: 'internal', message: '' } } }),
+  );
+  await page.goto('/app/admin');
+  await expect(page.getByText(t('states.failed'))).toBeVisible();
+  await picture(page, 'admin-overview-failed');
+});
+
 test('admin queue, offline', async ({ open, allow, picture, t }) => {
   allow.offline();
   const page = await open('/admin', { as: admin });
