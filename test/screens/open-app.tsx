@@ -34,7 +34,11 @@ export async function openApp(
     media: standInMedia(),
     notifier: createNotifier(),
     player: createPlayer(createAudioEngine),
-    sharing: { share: jest.fn(async () => 'offered'), shareFile: jest.fn(async () => undefined) },
+    sharing: {
+      share: jest.fn(async () => 'offered'),
+      shareFile: jest.fn(async () => undefined),
+      shareText: jest.fn(async () => undefined),
+    },
   };
 
   await AsyncStorage.clear();

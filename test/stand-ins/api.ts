@@ -24,7 +24,7 @@ export function standInApi(store, answers = {}) {
   const callOf = (name, route) =>
     jest.fn(async (input) => {
       const answer = handlers[name] ? await handlers[name](input) : answerWithNothing(route);
-      return route.output?.parse(answer);
+      return route.produces ? answer : route.output?.parse(answer);
     });
   return Object.fromEntries(
     Object.entries(routes).map(([name, route]) => [name, callOf(name, route)]),

@@ -1,0 +1,100 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import { ApiError } from '@/services/api-error';
+import { buildMedia, buildPost } from '../stand-ins/posts';
+import { aPage } from '../stand-ins/records';
+import { openApp } from './open-app';
+
+const CITY = { city: 'Santa Cruz de Tenerife', town_id: null };
+
+const listingPost = buildPost({
+  kind: 'marketplace',
+  media: [buildMedia('image')],
+  listing: {
+    deal: 'sale',
+    category: 'instrument',
+    title: 'Timple',
+    condition: 'used',
+    price: '180.00',
+    currency: 'EUR',
+    rent_period: null,
+    seller_kind: 'private',
+    state: 'available',
+    ...CITY,
+  },
+});
+
+const poster = buildMedia('image');
+const concertPost = buildPost({
+  kind: 'concert',
+  media: [poster],
+  concert: {
+    venue_name: 'Aguere',
+    venue_profile_id: null,
+    address: 'Calle Herradores 47',
+    lat: 28.48,
+    lng: -16.31,
+    starts_at: '2099-04-03T20:00:00.000Z',
+    local_starts_at: '2099-04-03T21:00',
+    time_zone: 'Atlantic/Canary',
+    poster_media_id: poster.id,
+    ticket_url: null,
+    cancelled: false,
+    ...CITY,
+  },
+});
+
+test('a Marketplace link with an invalid filter keeps its valid ones', async () => {
+  const listMarketplace = () => ({ ...aPage([listingPost]), corrected: null });
+  const { api } = await openApp('/marketplace?condition=used&price_max=cheap', {
+    answers: { listMarketplace },
+  });
+
+  expect(await screen.findByText('Timple')).toBeOnTheScreen();
+  expect(api.listMarketplace.mock.lastCall[0].query).toEqual({ condition: 'used', cursor: '' });
+});
+
+test('a listing returns to its previous state if marking it sold fails', async () => {
+  let rejectRequest;
+  const { api } = await openApp('/my-listings', {
+    answers: {
+      listMyListings: () => aPage([listingPost]),
+      setListingState: () => new Promise((_resolve, reject) => (rejectRequest = reject)),
+    },
+  });
+
+  const states = within(await screen.findByLabelText('Availability'));
+  const getStateControl = (name) => states.getByRole('radio', { name });
+
+  fireEvent.press(getStateControl('Sold'));
+  await waitFor(() => expect(getStateControl('Sold')).toBeChecked());
+  await waitFor(() => expect(api.setListingState).toHaveBeenCalled());
+  rejectRequest(new ApiError('unreachable'));
+
+  await waitFor(() => expect(getStateControl('Available')).toBeChecked());
+});
+
+test('Add to calendar hands the calendar file to the share sheet', async () => {
+  const text = 'BEGIN:VCALENDAR\r\nEND:VCALENDAR';
+  const { sharing } = await openApp(`/post/${concertPost.id}`, {
+    answers: { getPost: () => concertPost, getConcertCalendar: () => text },
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Add to calendar' }));
+
+  const expected = { name: 'concert.ics', mimeType: 'text/calendar', text };
+  await waitFor(() => expect(sharing.shareText).toHaveBeenCalledWith(expected));
+});
+
+test("a concert's venue opens in the platform's maps", async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await openApp(`/post/${concertPost.id}`, { answers: { getPost: () => concertPost } });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Show on a map' }));
+
+  const expected = Platform.select({
+    ios: 'https://maps.apple.com/?ll=28.48,-16.31&q=Aguere',
+    android: 'geo:0,0?q=28.48,-16.31',
+  });
+  expect(openUrl).toHaveBeenCalledWith(expected);
+});
