@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConcertActions } from '@/components/concerts/concert-actions';
 import { BuyerActions, SellerActions } from '@/components/marketplace/listing-actions';
 import { useMe } from '@/contexts/member';
+import { useProfile } from '@/hooks/profiles';
 import { AuthorContact } from './author-contact';
 
 /** What Post Detail offers under a listing, a concert, a lesson or an offer, with side margins. */
@@ -16,5 +17,12 @@ export function TradePostActions({ post }: { post: Post }): ReactNode {
   if (isAuthor) return listing && <SellerActions postId={post.id} listing={listing} />;
   if (listing) return <BuyerActions post={post} listing={listing} />;
   if (lesson) return <AuthorContact post={post} messageLabel={t('lessons.messageTeacher')} />;
-  return offer && <AuthorContact post={post} />;
+  return offer && <OfferContact post={post} />;
+}
+
+/** Unlike a listing or a lesson, an offer accepts messages only if its author has `contact_in_app`. */
+function OfferContact({ post }: { post: Post }): ReactNode {
+  const { t } = useTranslation();
+  const acceptsMessages = useProfile(post.profile_id).data?.contact_in_app;
+  return <AuthorContact post={post} messageLabel={acceptsMessages ? t('chat.start') : undefined} />;
 }

@@ -61,3 +61,18 @@ test('a profile shows its adverts, and the offers that have not expired', async 
   await expect(group(page, 'Lesson adverts').getByRole('button')).toHaveCount(3);
   await expect(group(page, 'Offers').getByRole('button')).toHaveText([/First lesson free/]);
 });
+
+for (const [kind, buttonName] of [
+  ['lesson', 'Message teacher'],
+  ['offer', 'Message'],
+]) {
+  test(`the ${kind} detail opens a chat with its author`, async ({ people, open }) => {
+    const { publish } = await createReviewer(people);
+    const post = await publish(await people.member({ type: 'teacher' }), kind);
+    const page = await open(`/post/${post.id}`, { as: await people.member() });
+
+    await button(page, buttonName).click();
+
+    await expect(page).toHaveURL(/\/chat\//);
+  });
+}
