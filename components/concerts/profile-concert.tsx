@@ -32,7 +32,7 @@ export function ProfileConcert({ post, profileId }: { post: Post; profileId: str
             {title}
           </Text>
           <Text variant="detail" tone="muted" numberOfLines={2}>
-            {dotted(`${formats.date(date, 'ddd')} ${time}`, concert.city)}
+            {dotted(`${formats.date(date, 'ddd')} ${time}`, !isHosted && concert.city)}
           </Text>
           <ConcertStatusTag concert={concert} />
         </View>
