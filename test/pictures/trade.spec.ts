@@ -1,6 +1,7 @@
 import { TEST_LOGINS } from '../../dev/sample/logins';
 import { expect, test } from '../browser';
 import { button, checkbox, group, radio } from '../browser/locators';
+import { pendingPost } from '../support/posts';
 
 const getFirstCard = (scope) => scope.getByRole('article').first();
 const scrollToTop = (locator) => locator.evaluate((node) => node.scrollIntoView());
@@ -79,7 +80,7 @@ test('lessons', async ({ people, open, picture, t }) => {
   await picture(page, 'lesson');
 
   await page.goto(`/app/profile/${teacher.id}`);
-  await scrollToCenter(group(page, t('lessons.title')));
+  await scrollToCenter(group(page, t('lessons.adverts')));
   await picture(page, 'profile-lessons');
 });
 
@@ -123,4 +124,46 @@ test("concerts and offers on a venue's profile", async ({ people, open, picture,
   await group(page, t('offers.title')).getByRole('button').first().click();
   await expect(page).toHaveURL(/\/post\//);
   await picture(page, 'offer');
+});
+
+test('marketplace, failed and empty', async ({ people, open, allow, picture, t }) => {
+  const page = await open('/my-listings', { as: await people.signIn(TEST_LOGINS.admin) });
+  await expect(page.getByText(t('marketplace.mine.empty'))).toBeVisible();
+  await picture(page, 'my-listings-empty');
+
+  const isListRequest = ({ pathname }) => pathname === '/marketplace';
+  const error = { code: 'internal', message: 'Internal error' };
+  allow.refusal(500, '/marketplace');
+  await page.route(isListRequest, (route) => route.fulfill({ status: 500, json: { error } }));
+  await page.goto('/app/marketplace');
+  await expect(page.getByText(t('states.failed'))).toBeVisible();
+  await picture(page, 'marketplace-failed');
+
+  const json = { items: [], next_cursor: null, corrected: null };
+  await page.route(isListRequest, (route) => route.fulfill({ json }));
+  await button(page, t('common.retry')).click();
+  await expect(page.getByText(t('marketplace.empty'))).toBeVisible();
+  await picture(page, 'marketplace-empty');
+});
+
+test('trade cards in the feed, with the longest values', async ({ people, open, picture }) => {
+  const author = await people.member({ display_name: 'Agrupación Musical '.repeat(3).trim() });
+  const city = 'Santa Cruz de Tenerife';
+  const title = 'Piano de cola restaurado, con banqueta, funda, afinación y transporte incluidos';
+  const changesByKind = {
+    marketplace: {
+      listing: { title, city, price: '999999.99', deal: 'rent', rent_period: 'week' },
+    },
+    concert: { concert: { venue_name: 'Auditorio de Tenerife Adán Martín, Sala Sinfónica', city } },
+    lesson: { lesson: { subject: 'ear_training', mode: 'both', city } },
+    offer: { offer: { title, valid_until: '2020-01-31' } },
+  };
+  for (const [kind, changes] of Object.entries(changesByKind)) {
+    const post = await pendingPost(author, kind, changes);
+    const page = await open('/', { as: author });
+    await scrollToCenter(getFirstCard(page));
+    await picture(page, `card-${kind}`);
+    // The sample world is shared with the pictures of the review queue.
+    await author.deletePost({ params: post });
+  }
 });
