@@ -32,11 +32,6 @@ export async function chooseTown(page, name) {
 
 export async function addPictures(page, slot, ...buffers) {
   await button(page, `Add: ${slot}`).click();
-  await choosePictures(page, ...buffers);
-}
-
-/** Answers the open sheet of picture sources with JPEG files from the library. */
-export async function choosePictures(page, ...buffers) {
   const chooser = page.waitForEvent('filechooser');
   await leaveSheetBy(page, 'Choose from library');
   const files = buffers.map((buffer, index) => ({

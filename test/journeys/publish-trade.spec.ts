@@ -1,24 +1,14 @@
 import { expect, test } from '../browser';
+import { addPhoto, listOwnPosts, submitPost } from '../browser/composer';
 import { card, expectCards } from '../browser/discover';
 import { button, group, radio, textbox } from '../browser/locators';
 import { createReviewer } from '../browser/posts';
-import { choosePictures, leaveSheetBy } from '../browser/profile-form';
-import { canvas } from '../support/media';
+import { leaveSheetBy } from '../browser/profile-form';
 
-async function addPicture(page, buttonName) {
-  await button(page, buttonName).click();
-  await choosePictures(page, await canvas().jpeg().toBuffer());
-  await expect(button(page, 'Photo 1')).toBeVisible();
-}
-
-/** Submits the Composer, and returns the post that the server created. */
-async function sendForReview(page) {
-  const [response] = await Promise.all([
-    page.waitForResponse((answer) => answer.url().endsWith('/posts')),
-    button(page, 'Send for review').click(),
-  ]);
-  await expect(page.getByText('Sent for review')).toBeVisible();
-  return response.json();
+/** Submits the Composer, and returns the author's new post. */
+async function sendForReview(page, author) {
+  await submitPost(page);
+  return (await listOwnPosts(author))[0];
 }
 
 async function filterByCity(page, name) {
@@ -36,19 +26,22 @@ test('a used guitar is listed, approved, found by filters and marked sold', asyn
   people,
   open,
 }) => {
-  const { approve, publish } = await createReviewer(people);
+  const { admin, publish } = await createReviewer(people);
   await publish(await people.member(), 'marketplace', { listing: { title: 'Madrid Strat' } });
   const sellerPage = await open('/marketplace', { as: await people.member({ city: 'Bilbao' }) });
   await button(sellerPage, 'List an item').click();
-  await addPicture(sellerPage, 'Add photos');
+  await addPhoto(sellerPage);
   await textbox(sellerPage, 'Title').fill('Alhambra 4P');
   await textbox(sellerPage, 'Price').fill('320,50');
   await radio(sellerPage, 'Used').click();
-  const post = await sendForReview(sellerPage);
+  await submitPost(sellerPage);
 
   const buyerPage = await open('/marketplace', { as: await people.member() });
   await expectCards(buyerPage, ['Madrid Strat']);
-  await approve(post);
+  const adminPage = await open('/admin/queue', { as: admin });
+  await button(adminPage, 'Approve').click();
+  await expect(button(sellerPage, 'Notifications, 1 unread')).toBeVisible();
+
   await button(buyerPage, 'Filters').click();
   await radio(buyerPage, 'Used').click();
   await filterByCity(buyerPage, 'Bilbao');
@@ -74,7 +67,7 @@ test('a lesson is advertised, approved and found by subject and city', async ({ 
   await textbox(teacherPage, 'Price per hour (optional)').fill('25');
   await button(teacherPage, 'Subject').click();
   await radio(teacherPage, 'Cello').click();
-  await approve(await sendForReview(teacherPage));
+  await approve(await sendForReview(teacherPage, teacher));
 
   const page = await open('/', { as: await people.member() });
   await button(page, 'Lessons').click();
@@ -106,13 +99,13 @@ test("a concert at a venue is found by city and date, and on the venue's profile
 
   const bandPage = await open('/concerts', { as: band });
   await button(bandPage, 'Announce').click();
-  await addPicture(bandPage, 'Add the poster');
+  await addPhoto(bandPage, 'Add the poster');
   await bandPage.getByLabel('Date', { exact: true }).fill('2099-04-03');
   await bandPage.getByLabel('Time', { exact: true }).fill('21:00');
   await button(bandPage, 'Venue on Tarima (optional)').click();
   await leaveSheetBy(bandPage, /^Aguere/);
   await expect(textbox(bandPage, 'Address')).toHaveValue('Calle Herradores 47');
-  const post = await sendForReview(bandPage);
+  const post = await sendForReview(bandPage, band);
   expect(post.concert.starts_at).toBe('2099-04-03T20:00:00.000Z');
   await approve(post);
 
@@ -137,7 +130,7 @@ test('a new listing starts from a sold one, and is available', async ({ people, 
   const page = await open('/my-listings?state=sold', { as: seller });
 
   await button(page, 'List a similar item').click();
-  const copy = await sendForReview(page);
+  const copy = await sendForReview(page, seller);
 
   expect(copy.id).not.toBe(original.id);
   expect(copy.listing).toEqual({ ...original.listing, state: 'available' });
@@ -150,7 +143,7 @@ test('another date of a concert keeps its venue and time', async ({ people, open
 
   await button(page, 'Add another date').click();
   await page.getByLabel('Date', { exact: true }).fill('2099-05-01');
-  const copy = await sendForReview(page);
+  const copy = await sendForReview(page, band);
 
   expect(copy.concert).toMatchObject({
     venue_name: original.concert.venue_name,
