@@ -54,8 +54,13 @@ function getHistoryOptions(api: Api, client: QueryClient, id: string): UseQueryO
 export function useHistory(conversationId: string): UseQueryResult<Message[]> {
   const { api } = useServices();
   const client = useQueryClient();
+  const history = useQuery({
+    ...getHistoryOptions(api, client, conversationId),
+    refetchOnMount: 'always',
+  });
+  // After `useQuery`, whose subscription protects this thread from eviction.
   useEffect(() => evictOldThreads(client), [client]);
-  return useQuery({ ...getHistoryOptions(api, client, conversationId), refetchOnMount: 'always' });
+  return history;
 }
 
 /** Caches the latest conversations, so that they open at once and can be read offline. */

@@ -56,6 +56,7 @@ export function MessageList({
         keyExtractor={(item) => item.key}
         renderItem={({ item }) => <TimelineRow item={item}>{renderBubble(item)}</TimelineRow>}
         ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
         ListFooterComponent={footer}
         maintainVisibleContentPosition={ANCHORED_AT_END}
         onStartReached={onStartReached}
@@ -78,6 +79,8 @@ export function MessageList({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  // Reserves the height of the header's spinner or button, so that neither shifts the messages.
+  header: { minHeight: 56, justifyContent: 'center' },
   jumpButton: {
     position: 'absolute',
     right: space.md,
