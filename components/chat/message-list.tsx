@@ -35,17 +35,31 @@ export function MessageList({
   const { t } = useTranslation();
   const list = useRef<FlashListRef<TimelineItem>>(null);
   const [isNearEnd, setNearEnd] = useState(true);
+  const [isLoaded, setLoaded] = useState(false);
+  const isFollowing = useRef(true);
+  const lastScroll = useRef({ offset: 0, contentHeight: 0 });
 
-  const lastItem = items.at(-1);
-  const lastQueuedKey = lastItem?.type === 'queued' ? lastItem.key : null;
+  // FlashList stops following when a burst or a catch-up adds more than FOLLOW_THRESHOLD at once.
+  const lastKey = items.at(-1)?.key;
+  const isLastQueued = items.at(-1)?.type === 'queued';
   useEffect(() => {
-    if (lastQueuedKey) list.current?.scrollToEnd({ animated: false });
-  }, [lastQueuedKey]);
+    if (!isLoaded) return;
+    if (isFollowing.current || isLastQueued) list.current?.scrollToEnd({ animated: false });
+  }, [isLastQueued, isLoaded, lastKey]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const { contentOffset, contentSize, layoutMeasurement: viewport } = nativeEvent;
-    const distanceToEnd = contentSize.height - contentOffset.y - viewport.height;
-    setNearEnd(distanceToEnd <= viewport.height * FOLLOW_THRESHOLD);
+    const offset = nativeEvent.contentOffset.y;
+    const contentHeight = nativeEvent.contentSize.height;
+    const viewportHeight = nativeEvent.layoutMeasurement.height;
+    const isWithinThreshold =
+      contentHeight - offset - viewportHeight <= viewportHeight * FOLLOW_THRESHOLD;
+
+    // The offset also falls when rows measure smaller than estimated, but then the content shrinks.
+    const shrinkage = Math.max(0, lastScroll.current.contentHeight - contentHeight);
+    const hasScrolledUp = lastScroll.current.offset - offset > shrinkage + 1;
+    isFollowing.current = isWithinThreshold || (isFollowing.current && !hasScrolledUp);
+    lastScroll.current = { offset, contentHeight };
+    setNearEnd(isWithinThreshold);
   }
 
   return (
@@ -61,6 +75,7 @@ export function MessageList({
         maintainVisibleContentPosition={ANCHORED_AT_END}
         onStartReached={onStartReached}
         onStartReachedThreshold={0.5}
+        onLoad={() => setLoaded(true)}
         onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
       />

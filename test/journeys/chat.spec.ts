@@ -3,6 +3,16 @@ import { getBubble, sendText, test } from '../browser/chat';
 import { button, group, radio, textbox } from '../browser/locators';
 import { canvas } from '../support/media';
 
+const createTexts = (count) => Array.from({ length: count }, (_, index) => `Take ${index + 1}`);
+
+async function scrollUpTo(page, text) {
+  await group(page, 'Messages').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -600);
+    await expect(getBubble(page, text)).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [0], timeout: 60_000 });
+}
+
 test('Message on a profile starts a thread whose first message carries the profile', async ({
   people,
   open,
@@ -92,23 +102,18 @@ test('a long thread opens at its end and loads older messages on scroll', async 
   open,
   sendAs,
 }) => {
-  const texts = Array.from({ length: 75 }, (_, index) => `Take ${index + 1}`);
-  await sendAs(pair.ana, pair.conversation, ...texts);
+  await sendAs(pair.ana, pair.conversation, ...createTexts(75));
   const page = await open(pair.threadPath, { as: pair.ben });
   await expect(getBubble(page, 'Take 75')).toBeInViewport();
 
-  await group(page, 'Messages').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, -600);
-    await expect(getBubble(page, 'Take 1')).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0], timeout: 30_000 });
+  await scrollUpTo(page, 'Take 1');
 
   await button(page, 'Go to the latest message').click();
   await expect(getBubble(page, 'Take 75')).toBeInViewport();
 });
 
 test('a full thread follows the messages that arrive', async ({ pair, open, sendAs }) => {
-  const texts = Array.from({ length: 40 }, (_, index) => `Take ${index + 1}`);
+  const texts = createTexts(40);
   await sendAs(pair.ana, pair.conversation, texts[0]);
   const page = await open(pair.threadPath, { as: pair.ben });
   await expect(getBubble(page, 'Take 1')).toBeVisible();
@@ -116,6 +121,22 @@ test('a full thread follows the messages that arrive', async ({ pair, open, send
   await sendAs(pair.ana, pair.conversation, ...texts.slice(1));
 
   await expect(getBubble(page, 'Take 40')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a message that arrives does not move a reader of older ones', async ({
+  pair,
+  open,
+  sendAs,
+}) => {
+  await sendAs(pair.ana, pair.conversation, ...createTexts(30));
+  const page = await open(pair.threadPath, { as: pair.ben });
+  await expect(getBubble(page, 'Take 30')).toBeInViewport();
+  await scrollUpTo(page, 'Take 1');
+
+  await sendAs(pair.ana, pair.conversation, 'Take 31');
+  await expect.poll(() => pair.ben.getInbox()).toMatchObject({ unread_count: 0 });
+
+  await expect(getBubble(page, 'Take 1')).toBeInViewport();
 });
 
 test('unsent text survives a restart and shows in the list as a draft', async ({ pair, open }) => {

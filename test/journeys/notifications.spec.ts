@@ -15,6 +15,7 @@ test('acceptance check 4: an approved post reaches its follower’s Feed and not
   const author = await people.member();
   const follower = await people.member();
   await followMember(follower, author);
+  await author.readNotifications({ body: {} });
   await pendingPost(author, 'photo', { body: 'Live at the harbour' });
   const authorPage = await open('/', { as: author });
   await expect(authorPage.getByText('In review', { exact: true })).toBeVisible();
