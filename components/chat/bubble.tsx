@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ImageStyle } from 'react-native';
+import { View, type ImageStyle, type ViewStyle } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import { radius, space, TOUCH_TARGET } from '@/constants/layout';
@@ -17,6 +17,9 @@ export function getPictureStyle({ width, height }: { width: number; height: numb
   const aspectRatio = Math.min(max, Math.max(min, width / height));
   return { width: ATTACHMENT_WIDTH, height: Math.round(ATTACHMENT_WIDTH / aspectRatio) };
 }
+
+/** For the parent of a `BubbleText` without text: it puts the time over the picture's corner. */
+export const OVER_PICTURE: ViewStyle = { position: 'absolute', right: 0, bottom: 0 };
 
 interface BubbleProps {
   isOwn: boolean;
@@ -53,7 +56,8 @@ export function BubbleText({ text, createdAt, status }: BubbleTextProps): ReactN
   const { t } = useTranslation();
   const styles = useStyles();
   const formats = useFormats();
-  const metadataTone = status ? 'onPrimaryContainer' : 'muted';
+  const toneOnBubble = status ? 'onPrimaryContainer' : 'muted';
+  const metadataTone = text ? toneOnBubble : 'onArtwork';
   return (
     <View style={styles.content}>
       {text ? (
@@ -61,7 +65,7 @@ export function BubbleText({ text, createdAt, status }: BubbleTextProps): ReactN
           {text}
         </Text>
       ) : null}
-      <View style={styles.metadata}>
+      <View style={[styles.metadata, !text && styles.scrim]}>
         <Text variant="caption" weight="regular" tone={metadataTone}>
           {formats.time(createdAt)}
         </Text>
@@ -70,7 +74,7 @@ export function BubbleText({ text, createdAt, status }: BubbleTextProps): ReactN
             <Icon
               name={STATUS_ICONS[status]}
               size={16}
-              tone={status === 'read' ? 'success' : metadataTone}
+              tone={status === 'read' && text ? 'success' : metadataTone}
             />
           </View>
         )}
@@ -95,5 +99,11 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.sm,
   },
   text: { flexShrink: 1, lineHeight: 22 },
+  scrim: {
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.full,
+    backgroundColor: colors.scrim,
+  },
   metadata: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginLeft: 'auto' },
 }));

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useReportAction } from '@/components/report/use-report-action';
-import { Card, Menu, Sheet, Text, type MenuAction } from '@/components/ui';
+import { Menu, Sheet, Text, type MenuAction } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { useMe } from '@/contexts/member';
 import { useFormats } from '@/hooks/use-formats';
@@ -35,9 +35,9 @@ export function MessageMenu({
   return (
     <Sheet overlay={overlay} title={dotted(formats.date(created_at), formats.time(created_at))}>
       {body ? (
-        <Card style={styles.card}>
-          <Text selectable>{body}</Text>
-        </Card>
+        <Text selectable style={styles.text}>
+          {body}
+        </Text>
       ) : null}
       <Menu overlay={overlay} actions={[...links, canReport && report]} />
     </Sheet>
@@ -45,5 +45,5 @@ export function MessageMenu({
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: space.md, marginBottom: space.sm },
+  text: { marginHorizontal: space.md, marginBottom: space.sm },
 });

@@ -6,7 +6,7 @@ import { Button, Text } from '@/components/ui';
 import { useMe } from '@/contexts/member';
 import { recheckConnection } from '@/services/connection';
 import { dequeueMessage, retryMessages, type QueuedMessage } from '@/store/unsent-messages';
-import { Bubble, BubbleText, getPictureStyle } from './bubble';
+import { Bubble, BubbleText, getPictureStyle, OVER_PICTURE } from './bubble';
 
 export function QueuedBubble({ message }: { message: QueuedMessage }): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +29,9 @@ export function QueuedBubble({ message }: { message: QueuedMessage }): ReactNode
             style={getPictureStyle(picture)}
           />
         )}
-        <BubbleText text={body} createdAt={createdAt} status={failure ? 'failed' : 'sending'} />
+        <View style={!body && OVER_PICTURE}>
+          <BubbleText text={body} createdAt={createdAt} status={failure ? 'failed' : 'sending'} />
+        </View>
       </Bubble>
       {failure && (
         <View style={styles.failure}>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Photo, Touchable } from '@/components/ui';
-import { ATTACHMENT_WIDTH, Bubble, BubbleText, getPictureStyle } from './bubble';
+import { ATTACHMENT_WIDTH, Bubble, BubbleText, getPictureStyle, OVER_PICTURE } from './bubble';
 import { TopicCard } from './topic-card';
 
 interface StoredBubbleProps {
@@ -43,7 +43,12 @@ export function StoredBubble({
             <Photo picture={image} size="medium" style={getPictureStyle(image)} />
           </Touchable>
         )}
-        <Touchable accessibilityHint={t('common.more')} onPress={openMenu} onLongPress={openMenu}>
+        <Touchable
+          accessibilityHint={t('common.more')}
+          onPress={openMenu}
+          onLongPress={openMenu}
+          style={image && !body && OVER_PICTURE}
+        >
           <BubbleText
             text={body || image ? body : t('chat.unavailable')}
             createdAt={created_at}

@@ -80,6 +80,6 @@ export function NotificationsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: space.md },
+  notice: { marginHorizontal: space.sm },
   period: { paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.sm },
 });
