@@ -14,6 +14,7 @@ import {
   PAGE_SIZE,
   type Conversation,
   type Message,
+  type Reading,
 } from '@tarima/contract';
 import { useEffect } from 'react';
 import { useServices } from '@/contexts/services';
@@ -120,7 +121,10 @@ export function useMarkRead(conversation: Conversation, seq: number, fetchedAt: 
   const { chat } = useServices();
   const isScreenFocused = useIsFocused();
   const isForeground = useForeground();
-  const { mutate: markRead } = useMutation({ mutationFn: chat.markRead, meta: { quiet: true } });
+  const { mutate: markRead } = useMutation({
+    mutationFn: (reading: Reading) => chat.markRead(reading),
+    meta: { quiet: true },
+  });
   const { id, unread_count } = conversation;
   const shouldMark = isScreenFocused && isForeground && unread_count > 0;
 

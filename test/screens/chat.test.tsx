@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { ApiError } from '@/services/api-error';
 import { endSession } from '@/store/session';
+import { enqueueMessage } from '@/store/unsent-messages';
 import { createMessage, createNotification, createThread } from '../stand-ins/chat-records';
 import { aPage } from '../stand-ins/records';
 import { openApp } from './open-app';
@@ -70,11 +71,11 @@ test('Retry resends with the same client_id', async () => {
 });
 
 test('a failed upload sends no message', async () => {
-  const { chat, media } = await openThread();
+  const { chat, media, store, thread } = await openThread();
   media.upload.mockRejectedValue(new ApiError('storage_unavailable'));
 
-  fireEvent.press(screen.getByRole('button', { name: 'Send a photo' }));
-  fireEvent.press(await screen.findByText('Choose from library'));
+  const [picture] = await media.pickPictures();
+  await act(async () => enqueueMessage(store.user.id, { conversationId: thread.id, picture }));
 
   expect(await screen.findByText(/Files are unavailable/)).toBeOnTheScreen();
   expect(chat.sendMessage).not.toHaveBeenCalled();
