@@ -98,7 +98,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: 14,
     paddingVertical: space.sm,
   },
-  text: { flexShrink: 1, lineHeight: 22 },
+  text: { flexShrink: 1, minWidth: 0, lineHeight: 22 },
   scrim: {
     paddingHorizontal: space.sm,
     paddingVertical: 2,

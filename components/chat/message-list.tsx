@@ -47,6 +47,11 @@ export function MessageList({
     if (isFollowing.current || isLastQueued) list.current?.scrollToEnd({ animated: false });
   }, [isLastQueued, isLoaded, lastKey]);
 
+  /** The keyboard and a growing send box both shrink the viewport. */
+  function handleResize(): void {
+    if (isLoaded && isFollowing.current) list.current?.scrollToEnd({ animated: false });
+  }
+
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const offset = nativeEvent.contentOffset.y;
     const contentHeight = nativeEvent.contentSize.height;
@@ -63,7 +68,12 @@ export function MessageList({
   }
 
   return (
-    <View role="group" aria-label={t('chat.messages')} style={styles.container}>
+    <View
+      role="group"
+      aria-label={t('chat.messages')}
+      onLayout={handleResize}
+      style={styles.container}
+    >
       <FlashList
         ref={list}
         data={items}

@@ -139,6 +139,16 @@ test('a message that arrives does not move a reader of older ones', async ({
   await expect(getBubble(page, 'Take 1')).toBeInViewport();
 });
 
+test('the latest message stays in view when the send box grows', async ({ pair, open, sendAs }) => {
+  await sendAs(pair.ana, pair.conversation, ...createTexts(3));
+  const page = await open(pair.threadPath, { as: pair.ana });
+  await expect(getBubble(page, 'Take 3')).toBeInViewport();
+
+  await textbox(page, 'Write a message').fill('Drums\nBass\nGuitar\nKeys\nVocals');
+
+  await expect(getBubble(page, 'Take 3')).toBeInViewport({ ratio: 0.9 });
+});
+
 test('unsent text survives a restart and shows in the list as a draft', async ({ pair, open }) => {
   const page = await open(pair.threadPath, { as: pair.ana });
   await textbox(page, 'Write a message').fill('About the fee');
