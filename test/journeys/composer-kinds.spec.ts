@@ -9,6 +9,7 @@ import {
 } from '../browser/composer';
 import { button, group, radio, textbox } from '../browser/locators';
 import { createReviewer } from '../browser/posts';
+import { leaveSheetBy } from '../browser/profile-form';
 import { fixturePath } from '../support/media';
 import { inDays } from '../support/posts';
 
@@ -60,8 +61,10 @@ const CASES = {
       await textbox(page, 'Title (optional)').fill('Side A');
       await button(page, 'Add a track').click();
       await textbox(group(page, 'Track 2'), 'Link').fill('example.org/b');
+      await button(page, 'Options: Track 2').click();
+      await leaveSheetBy(page, 'Move earlier');
     },
-    expected: { links: [{ url: 'https://example.org/a' }, { url: 'https://example.org/b' }] },
+    expected: { links: [{ url: 'https://example.org/b' }, { url: 'https://example.org/a' }] },
     visibleText: 'Side A',
   },
   offer: {
