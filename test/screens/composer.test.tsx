@@ -1,0 +1,80 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fieldProblem, MEDIA_LIMITS } from '@tarima/contract';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ApiError } from '@/services/api-error';
+import { forgetAccount } from '@/store/forget-account';
+import { useOutbox } from '@/store/outbox';
+import { fileUris } from './mocks/expo-file-system';
+import { openApp } from './open-app';
+
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./mocks/bottom-sheet'));
+jest.mock('expo-file-system', () => jest.requireActual('./mocks/expo-file-system'));
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const readStoredOutbox = async () => JSON.parse(await AsyncStorage.getItem('tarima.outbox'));
+
+async function addPhoto() {
+  await pressButton('Add photos');
+  await pressButton('Choose from library');
+  await screen.findByRole('button', { name: 'Photo 1' });
+  await screen.findByRole('button', { name: 'Send for review', disabled: false });
+}
+
+beforeEach(() => {
+  fileUris.clear();
+  useOutbox.setState({ drafts: [] });
+});
+
+test('a photo is uploaded from the document directory, and kept while its post is unsent', async () => {
+  const createPost = () => Promise.reject(new ApiError('unreachable'));
+  const { media } = await openApp('/compose?kind=photo', { answers: { createPost } });
+  await addPhoto();
+  await pressButton('Send for review');
+
+  expect(await screen.findByText('Not sent')).toBeOnTheScreen();
+  const [{ uri }] = media.upload.mock.lastCall;
+  expect(uri).toMatch(/^file:\/\/\/documents\/drafts\/.+\.jpg$/);
+  expect([...fileUris]).toEqual([uri]);
+});
+
+test('a video over 100 MB is refused before it is stored', async () => {
+  const { media } = await openApp('/compose?kind=video');
+  const size_bytes = MEDIA_LIMITS.video.bytes + 1;
+  media.pickVideos.mockResolvedValue([{ uri: 'file:///cache/gig.mp4', size_bytes }]);
+  await pressButton('Add a video');
+  await pressButton('Use the camera');
+
+  expect(await screen.findByText('A video can be up to 100 MB')).toBeOnTheScreen();
+  expect(fileUris.size).toBe(0);
+});
+
+test("a refused draft opens with the server's problem at its field", async () => {
+  const refusal = new ApiError('invalid', { 'offer.title': fieldProblem('too_long', 5) });
+  await openApp('/compose?kind=offer', { answers: { createPost: () => Promise.reject(refusal) } });
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Half price');
+  await pressButton('Send for review');
+  await pressButton('Fix');
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Half price');
+  expect(await screen.findByRole('alert', { name: 'Use at most 5 characters' })).toBeOnTheScreen();
+});
+
+test('typed text is stored at once, with the version of the draft format', async () => {
+  await openApp('/compose?kind=text');
+  fireEvent.changeText(await screen.findByLabelText('Your post'), 'Half a thought');
+
+  expect(await readStoredOutbox()).toMatchObject({
+    version: 1,
+    state: { drafts: [{ status: 'editing', values: { body: 'Half a thought' } }] },
+  });
+});
+
+test("a deleted account's drafts and files leave the device", async () => {
+  const { store } = await openApp('/compose?kind=photo');
+  await addPhoto();
+  expect(fileUris.size).toBe(1);
+  await act(async () => forgetAccount(store.user.id));
+
+  expect((await readStoredOutbox()).state.drafts).toEqual([]);
+  expect(fileUris.size).toBe(0);
+});
