@@ -105,7 +105,7 @@ export const composer: Translated<typeof en.composer> = {
   },
   lesson: {
     subject: 'Materia',
-    chooseSubject: 'Un instrumento o teoría musical',
+    chooseSubject: 'Instrumento o teoría',
     mode: 'Dónde enseñas',
     price: 'Precio por hora (opcional)',
   },
