@@ -43,7 +43,7 @@ test('acceptance check 2: Continue is disabled while no type is chosen', async (
   await expect(button(page, 'Continue')).toBeDisabled();
 });
 
-test('closing the app or going back loses nothing', async ({ open, people, server }) => {
+test('restarting the app or going back loses nothing', async ({ open, people, server }) => {
   const page = await open('/', { as: await people.account() });
   await chooseTypes(page, 'Band', 'DJ');
   await saveAs(page, 'Las Maeras', 'Save and continue');
@@ -51,14 +51,15 @@ test('closing the app or going back loses nothing', async ({ open, people, serve
   await textbox(page, 'Name').fill('DJ Resaca');
   await unfold(page, 'Prices and booking');
   await textbox(page, 'Fee from').fill('1.250');
-  await expect(page.getByText('Read as €1,250')).toBeVisible();
+  // Without a city, the currency is that of the device's region, which is en-GB here.
+  await expect(page.getByText('Read as £1,250')).toBeVisible();
 
   await page.reload();
   await expect(textbox(page, 'Name')).toHaveValue('DJ Resaca');
   await button(page, 'Back').click();
   await expect(textbox(page, 'Name')).toHaveValue('Las Maeras');
   await saveAs(page, 'Las Mareas', 'Save and continue');
-  await expect(preview(page)).toContainText('from €1,250');
+  await expect(preview(page)).toContainText('from £1,250');
   await button(page, 'Finish').click();
 
   await expect(page.getByText(EMPTY_FEED)).toBeVisible();
