@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 // Jest has no native side. These are the mocks that the libraries ship for it.
@@ -29,3 +30,10 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: jest.requireActual('node:crypto').randomUUID,
 }));
+
+// On Android alone, the date picker requires its native modules as soon as it is imported.
+if (Platform.OS === 'android') {
+  jest.doMock('@react-native-community/datetimepicker', () => ({
+    DateTimePickerAndroid: { open: jest.fn() },
+  }));
+}
