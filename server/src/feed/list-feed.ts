@@ -7,8 +7,8 @@ import { pageMerged } from './merge';
 const FEED = {
   forEach: '(SELECT id FROM profiles WHERE user_id = $1) mine',
   streams: [
-    'SELECT post_id AS id, published_at AS place FROM feed_entries WHERE reader_id = mine.id',
-    `SELECT id, ${POSTED_AT} AS place FROM posts WHERE profile_id = mine.id`,
+    'SELECT post_id AS id, published_at AS sort_key FROM feed_entries WHERE reader_id = mine.id',
+    `SELECT id, ${POSTED_AT} AS sort_key FROM posts WHERE profile_id = mine.id`,
   ],
   isShown: isVisibleSql,
 };

@@ -14,7 +14,7 @@ import { pageMerged } from './merge';
 type Route = typeof feedRoutes.listNearbyPosts;
 type Query = ParsedInput<Route>['query'];
 
-const BY_OTHERS = 'SELECT id, published_at AS place FROM posts WHERE user_id <> $1';
+const BY_OTHERS = 'SELECT id, published_at AS sort_key FROM posts WHERE user_id <> $1';
 
 const AROUND = {
   forEach: 'unnest((SELECT $4::integer[])) near',

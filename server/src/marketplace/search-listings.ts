@@ -51,12 +51,15 @@ export async function searchListings(
   }
   if (price_min) candidates.andWhere('price_cents >= :min', { min: toCents(price_min) });
   if (price_max) candidates.andWhere('price_cents <= :max', { max: toCents(price_max) });
-  if (text) candidates.andWhere('words @@ CAST(:words AS tsquery)', { words: text.tsquery });
 
+  // One plan serves all values unless two indexes compete for the query.
+  const plannedEachTime = text
+    ? Boolean(city_key ?? currency)
+    : Boolean(currency) && sort === 'newest';
   const page = await pagePosts(
     context,
     viewer,
-    { candidates, idColumn: 'post_id', order: ORDERS[sort], plannedEachTime: true },
+    { candidates, idColumn: 'post_id', order: ORDERS[sort], text, plannedEachTime },
     query,
   );
   return { ...page, corrected: text?.corrected ?? null };
