@@ -5,6 +5,7 @@ import { pageByTime } from '../database/paging';
 import { prepared } from '../database/prepared';
 import { PROFILES } from '../discover/labels';
 import { presentSummary, summaryJson, type SummaryColumns } from '../profiles/summaries';
+import { LAST_CHARACTER } from '../search/corpus';
 import { matchText } from '../search/match-text';
 
 /** A search stops at this many addresses and this many names: past that, type more. */
@@ -12,7 +13,7 @@ const MOST_MATCHES = 200;
 
 // A prepared statement uses the index for a prefix only when it is written as a range.
 const MATCHES = `ARRAY(
-  (SELECT id FROM users WHERE email ~>=~ :start AND email ~<~ (:start || chr(1114111))
+  (SELECT id FROM users WHERE email ~>=~ :start AND email ~<~ :end
    ORDER BY email USING ~<~ LIMIT ${MOST_MATCHES})
   UNION
   (SELECT (SELECT user_id FROM profiles WHERE id = profile_id) FROM profile_search
@@ -52,6 +53,7 @@ export async function listMembers(
     const name = await matchText(context.pool, PROFILES, q);
     users.andWhere(`member.id = ANY(${MATCHES})`, {
       start: q.toLowerCase(),
+      end: q.toLowerCase() + LAST_CHARACTER,
       rarest: name?.rarest ?? null,
       words: name?.tsquery ?? null,
     });
