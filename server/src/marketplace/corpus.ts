@@ -1,7 +1,7 @@
 import { isSharedSql } from '../access/posts';
 import type { Corpus } from '../search/corpus';
 
-/** The rows that the Marketplace's indexes hold. */
+/** The rows that the Marketplace's ordered indexes hold. */
 export const ON_SALE = `published_at IS NOT NULL AND state <> 'sold'`;
 
 export const listingCorpus: Corpus = {

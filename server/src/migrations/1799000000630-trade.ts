@@ -39,8 +39,8 @@ export class Trade1799000000630 extends ForwardMigration {
       INCLUDE (published_at, deal, category, condition) WHERE ${ON_SALE};
     CREATE INDEX listings_by_city_and_price ON listings (city_key, currency, price_cents, post_id)
       INCLUDE (published_at, deal, category, condition) WHERE ${ON_SALE};
-    CREATE INDEX listings_by_words ON listings USING gin (words) WITH (fastupdate = off)
-      WHERE ${ON_SALE};
+    -- Not partial: deleting an account looks for its words in sold and pending listings too.
+    CREATE INDEX listings_by_words ON listings USING gin (words) WITH (fastupdate = off);
 
     CREATE TABLE lessons (
       post_id uuid PRIMARY KEY REFERENCES posts ON DELETE CASCADE,
