@@ -7,10 +7,10 @@ import {
 } from '@tanstack/react-query';
 import type { Comment } from '@tarima/contract';
 import { useServices } from '@/contexts/services';
-import { BY_CURSOR, editItems, itemsOf, type Pages } from '@/utils/pages';
+import { BY_CURSOR, editItems, type Pages } from '@/utils/pages';
 import { postKeys } from './posts';
 
-const getCommentsKey = (postId: string): string[] => ['comments', postId];
+export const getCommentsKey = (postId: string): string[] => ['comments', postId];
 
 /** At the end of the thread or, while that end is not loaded, at its top. */
 function insertComment(data: Pages<Comment>, comment: Comment): Pages<Comment> | undefined {

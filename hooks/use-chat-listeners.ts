@@ -12,6 +12,7 @@ import { endSession } from '@/store/session';
 import { retryMessages } from '@/store/unsent-messages';
 import { getSubjectPath, type NotificationTarget } from '@/utils/notifications';
 import { accountKeys } from './account';
+import { getCommentsKey } from './comments';
 import { notificationKeys } from './notifications';
 import { postKeys } from './posts';
 import { profileKeys } from './profiles';
@@ -26,8 +27,11 @@ function invalidateSubject(client: QueryClient, { kind, ref_id }: NotificationTa
     case 'post_removed':
       void client.invalidateQueries({ queryKey: postKeys.all });
       break;
-    case 'like':
     case 'comment':
+      void client.invalidateQueries({ queryKey: postKeys.one(ref_id) });
+      void client.invalidateQueries({ queryKey: getCommentsKey(ref_id) });
+      break;
+    case 'like':
     case 'repost':
       void client.invalidateQueries({ queryKey: postKeys.one(ref_id) });
       break;

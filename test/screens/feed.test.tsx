@@ -2,7 +2,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { ApiError } from '@/services/api-error';
-import { buildPost, buildRepost } from '../stand-ins/posts';
+import { createNotification } from '../stand-ins/chat-records';
+import { buildComment, buildPost, buildRepost } from '../stand-ins/posts';
 import { aPage } from '../stand-ins/records';
 import { openApp } from './open-app';
 
@@ -96,4 +97,16 @@ test('a comment that failed is sent again with the same idempotency key', async 
   const [[first], [second]] = api.createComment.mock.calls;
   expect(first.idempotencyKey).toEqual(expect.any(String));
   expect(second).toEqual(first);
+});
+
+test("a comment's notification adds it to the open thread", async () => {
+  const post = buildPost();
+  const { api, chat } = await openApp(`/post/${post.id}`, { answers: { getPost: () => post } });
+  await screen.findByText(/^No comments yet/);
+
+  api.listComments.mockResolvedValue(aPage([buildComment(post, 'See you there')]));
+  const notification = createNotification({ kind: 'comment', ref_id: post.id });
+  await act(async () => chat.emit('notification:new', notification));
+
+  expect(await screen.findByText('See you there')).toBeOnTheScreen();
 });

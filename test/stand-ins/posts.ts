@@ -54,3 +54,15 @@ export function buildPost({
 export function buildRepost(original) {
   return buildPost({ body: '', is_repost: true, repost_of: original.id, original });
 }
+
+export function buildComment(post, body) {
+  const author = aProfile();
+  return {
+    id: randomUUID(),
+    post_id: post.id,
+    profile_id: author.id,
+    author,
+    body,
+    created_at: PUBLISHED_AT,
+  };
+}
