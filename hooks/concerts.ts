@@ -25,7 +25,7 @@ export function useProfileConcerts(id: string): PostListQuery {
   const { api } = useServices();
   return useInfiniteQuery({
     ...BY_CURSOR,
-    queryKey: postKeys.list('profile-concerts', id),
+    queryKey: [...postKeys.byProfile(id), 'concerts'],
     queryFn: ({ pageParam, signal }) =>
       api.listProfileConcerts({ params: { id }, query: { cursor: pageParam }, signal }),
   });

@@ -41,7 +41,7 @@ export function useProfilePosts(id: string): UseInfiniteQueryResult<Pages<Post>>
   const { api } = useServices();
   return useInfiniteQuery({
     ...BY_CURSOR,
-    queryKey: postKeys.byProfile(id),
+    queryKey: [...postKeys.byProfile(id), 'all'],
     queryFn: ({ pageParam: cursor, signal }) =>
       api.listProfilePosts({ params: { id }, query: { cursor, limit: TILE_PAGE_SIZE }, signal }),
   });

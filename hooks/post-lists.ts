@@ -33,7 +33,7 @@ export function useCurrentPosts(profileId: string, kind: PostKind): PostListQuer
   const { api } = useServices();
   return useInfiniteQuery({
     ...BY_CURSOR,
-    queryKey: postKeys.list('current', profileId, kind),
+    queryKey: [...postKeys.byProfile(profileId), 'current', kind],
     queryFn: ({ pageParam, signal }) =>
       api.listProfilePosts({
         params: { id: profileId },

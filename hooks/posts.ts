@@ -17,6 +17,7 @@ export const postKeys = {
   /** For an infinite query of posts. Likes, edits and deletions reach every such list. */
   list: (name: string, ...params: unknown[]) => ['posts', 'list', name, ...params],
   feed: ['posts', 'list', 'feed'],
+  /** The prefix of every list that a profile's screen shows. */
   byProfile: (id: string) => ['posts', 'list', 'profile', id],
   one: (id: string) => ['posts', 'one', id],
 } as const;

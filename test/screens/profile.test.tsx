@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
-import { aProfile } from '../stand-ins/records';
+import { Linking, Platform, RefreshControl } from 'react-native';
+import { buildPost } from '../stand-ins/posts';
+import { aPage, aProfile } from '../stand-ins/records';
 import { findNativeMap, HAS_NATIVE_MAP } from './native-map';
 import { openApp } from './open-app';
 
@@ -41,6 +42,20 @@ test('Follow shows as Following before the server responds', async () => {
   fireEvent.press(await screen.findByText('Follow'));
 
   expect(await screen.findByText('Following')).toBeOnTheScreen();
+});
+
+test('pulling down shows an offer that was published meanwhile', async () => {
+  const posts = [];
+  await openVenue({
+    listProfilePosts: ({ query }) => aPage(posts.filter(({ kind }) => kind === query.kind)),
+  });
+  await screen.findByText('Follow');
+
+  const offer = { title: 'Free Mondays', valid_until: null, expired: false };
+  posts.push(buildPost({ author: VENUE, kind: 'offer', offer }));
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText('Free Mondays')).toBeOnTheScreen();
 });
 
 test('a profile that does not exist offers a way back', async () => {
