@@ -11,22 +11,24 @@ import { DraftEditor } from './draft-editor';
 import { ExistingPostEditor } from './existing-post-editor';
 import { KindPicker } from './kind-picker';
 
-const PARAM_RULES = { kind: postKindSchema, draft: id, edit: id, copy: id };
+const PARAM_RULES = { kind: postKindSchema, profile: id, draft: id, edit: id, copy: id };
 
 export function ComposerScreen(): ReactNode {
-  const [{ kind, draft, edit, copy }, changeParams] = useRouteParams(PARAM_RULES);
+  const [{ kind, profile, draft, edit, copy }, changeParams] = useRouteParams(PARAM_RULES);
   if (draft) return <StoredDraftEditor key={draft} draftId={draft} />;
   if (edit) return <ExistingPostEditor key={`edit ${edit}`} postId={edit} mode="edit" />;
   if (copy) return <ExistingPostEditor key={`copy ${copy}`} postId={copy} mode="copy" />;
-  if (kind) return <NewPostEditor key={kind} kind={kind} />;
+  if (kind) return <NewPostEditor key={kind} kind={kind} profileId={profile} />;
   return <KindPicker onChoose={(chosen) => changeParams({ kind: chosen })} />;
 }
 
-function NewPostEditor({ kind }: { kind: PostKind }): ReactNode {
-  const userId = useMe().user.id;
-  const profile = useActingProfile();
+/** Starts as the member's profile `profileId`, or else as the acting profile. */
+function NewPostEditor({ kind, profileId }: { kind: PostKind; profileId?: string }): ReactNode {
+  const { user, profiles } = useMe();
+  const actingProfile = useActingProfile();
+  const profile = profiles.find((own) => own.id === profileId) ?? actingProfile;
   const [draft] = useState(() =>
-    createDraft({ id: randomUUID(), userId, values: createEmptyValues(kind, profile) }),
+    createDraft({ id: randomUUID(), userId: user.id, values: createEmptyValues(kind, profile) }),
   );
   return <DraftEditor initialDraft={draft} />;
 }

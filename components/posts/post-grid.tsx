@@ -31,7 +31,10 @@ export function PostGrid({ profile }: ProfileProps): ReactNode {
           <Notice
             icon="add-photo-alternate"
             message={t('posts.grid.empty')}
-            action={{ label: t('posts.grid.publish'), onPress: () => router.push('/compose') }}
+            action={{
+              label: t('posts.grid.publish'),
+              onPress: () => router.push(`/compose?profile=${profile.id}`),
+            }}
           />
         )}
         {posts.length > 0 && (

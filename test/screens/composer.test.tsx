@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ApiError } from '@/services/api-error';
 import { forgetAccount } from '@/store/forget-account';
 import { useOutbox } from '@/store/outbox';
+import { aProfile, aUser } from '../stand-ins/records';
 import { fileUris } from './mocks/expo-file-system';
 import { openApp } from './open-app';
 
@@ -57,6 +58,26 @@ test("a refused draft opens with the server's problem at its field", async () =>
 
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Half price');
   expect(await screen.findByRole('alert', { name: 'Use at most 5 characters' })).toBeOnTheScreen();
+});
+
+test('Publish on an own profile posts as that profile, not as the acting one', async () => {
+  const user = aUser();
+  const venue = aProfile({ user_id: user.id, own: true, type: 'venue' });
+  const studio = aProfile({
+    user_id: user.id,
+    own: true,
+    type: 'studio',
+    display_name: 'Tape Room',
+  });
+  await openApp(`/profile/${studio.id}`, {
+    user,
+    profiles: [venue, studio],
+    answers: { getProfile: () => studio },
+  });
+  await pressButton('Publish');
+  await pressButton('Text');
+
+  expect(await screen.findByLabelText('Posting as: Tape Room')).toBeOnTheScreen();
 });
 
 test('typed text is stored at once, with the version of the draft format', async () => {
