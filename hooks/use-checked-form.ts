@@ -47,6 +47,9 @@ function hasField(values: FieldValues, path: string): boolean {
   return holder instanceof Object && path.slice(cut + 1) in holder;
 }
 
+/** The `control` of each form that is saving. A busy button ignores presses, but Enter does not. */
+const submittingControls = new WeakSet<object>();
+
 /**
  * The action of a form's main button. What the server says of a field appears at that field, and
  * any other failure in `FormFailure`. Either way the form keeps what was typed.
@@ -68,5 +71,10 @@ export function submitWith<Values extends FieldValues, Clean>(
     form.setError('root', { type, message: failureText(error) });
   }
 
-  return () => void form.handleSubmit((values) => save(values).catch(showFailure))();
+  const submit = form.handleSubmit((values) => save(values).catch(showFailure));
+  return () => {
+    if (submittingControls.has(form.control)) return;
+    submittingControls.add(form.control);
+    void submit().finally(() => submittingControls.delete(form.control));
+  };
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { ApiError } from '@/services/api-error';
 import { PASSWORD, TOKEN } from '../stand-ins/auth';
@@ -34,6 +34,16 @@ test('signing in keeps what was typed after a refusal, and puts the token in the
   await enter('ane@example.org', PASSWORD, 'Sign in');
   expect(await screen.findByText(EMPTY_FEED)).toBeOnTheScreen();
   expect(keep.mock.lastCall[1]).toContain(TOKEN);
+});
+
+test('Enter does not submit a form again while it is saving', async () => {
+  const { auth } = await openApp('/email', { signedIn: false });
+  auth.signUp.mockReturnValue(new Promise(() => undefined));
+  await enter('ane@example.org', PASSWORD, 'Create account');
+
+  await act(async () => fireEvent(screen.getByLabelText('Password'), 'submitEditing'));
+
+  expect(auth.signUp).toHaveBeenCalledTimes(1);
 });
 
 test('signing out returns to Welcome', async () => {
