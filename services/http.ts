@@ -26,7 +26,10 @@ function toApiError(failure: unknown): unknown {
   // A late answer to an earlier sign-in says nothing about the present one.
   if (failure.config?.headers.Authorization === bearer()) {
     if (refusal.code === 'signed_out') endSession();
-    if (refusal.code === 'not_your_profile') actAs(null);
+    // A draft is sent as its own profile, whose refusal says nothing about the acting one.
+    const isActingProfile =
+      failure.config?.headers['X-Profile-Id'] === useSession.getState().profileId;
+    if (refusal.code === 'not_your_profile' && isActingProfile) actAs(null);
   }
   return new ApiError(refusal.code, refusal.fields);
 }
