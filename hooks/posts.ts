@@ -9,6 +9,7 @@ import {
 import type { Post } from '@tarima/contract';
 import { useServices } from '@/contexts/services';
 import { failedWith } from '@/services/api-error';
+import { deleteDraft, findUnsentEdit } from '@/store/outbox';
 import { applyPostUpdate, findPost, type CachedPosts, type PostUpdate } from '@/utils/post-cache';
 
 export const postKeys = {
@@ -93,6 +94,8 @@ export function useDeletePost(): UseMutationResult<void, Error, Post> {
     mutationFn: ({ id }) => api.deletePost({ params: { id } }),
     onSuccess(_output, { id, is_repost }) {
       updateCachedPost(client, id, () => null);
+      const unsentEdit = findUnsentEdit(id);
+      if (unsentEdit) deleteDraft(unsentEdit.id);
       // The original's `repost_count` has changed.
       if (is_repost) void invalidatePosts(client);
     },

@@ -63,6 +63,10 @@ export function deleteDraft(id: string): void {
   void deleteDraftFiles(id);
 }
 
+export function findUnsentEdit(postId: string): Draft | undefined {
+  return useOutbox.getState().drafts.find(({ editedPost }) => editedPost?.id === postId);
+}
+
 export function requeueFailedDrafts(userId: string): void {
   for (const draft of listDrafts(userId)) {
     if (draft.status === 'failed') queueDraft(draft);

@@ -6,7 +6,7 @@ import { NotFoundScreen } from '@/components/shell/not-found-screen';
 import { BlankSlate, NotLoaded, Screen, TopBar } from '@/components/ui';
 import { useMe } from '@/contexts/member';
 import { usePost } from '@/hooks/posts';
-import { listDrafts } from '@/store/outbox';
+import { findUnsentEdit } from '@/store/outbox';
 import { createDraft, type Draft } from '@/utils/draft';
 import { goBack } from '@/utils/navigation';
 import { createCopyValues, createEditValues } from '@/utils/post-form-defaults';
@@ -27,9 +27,9 @@ function getInitialDraft({ post, profile, mode }: SourcePost): Draft {
 
   const { id, reject_reason, concert } = post;
   const editedPost = { id, reject_reason, concert };
-  const unsentEdit = listDrafts(identity.userId).find((draft) => draft.editedPost?.id === id);
   return (
-    unsentEdit ?? createDraft({ ...identity, editedPost, values: createEditValues(post, profile) })
+    findUnsentEdit(id) ??
+    createDraft({ ...identity, editedPost, values: createEditValues(post, profile) })
   );
 }
 

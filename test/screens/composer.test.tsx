@@ -1,9 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fieldProblem, MEDIA_LIMITS } from '@tarima/contract';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ApiError } from '@/services/api-error';
 import { forgetAccount } from '@/store/forget-account';
-import { useOutbox } from '@/store/outbox';
+import { saveDraft, useOutbox } from '@/store/outbox';
+import { createDraft } from '@/utils/draft';
+import { createEditValues } from '@/utils/post-form-defaults';
+import { buildPost } from '../stand-ins/posts';
 import { aProfile, aUser } from '../stand-ins/records';
 import { fileUris } from './mocks/expo-file-system';
 import { openApp } from './open-app';
@@ -88,6 +91,22 @@ test('typed text is stored at once, with the version of the draft format', async
     version: 1,
     state: { drafts: [{ status: 'editing', values: { body: 'Half a thought' } }] },
   });
+});
+
+test('deleting a post discards its unsent edit', async () => {
+  const user = aUser();
+  const author = aProfile({ user_id: user.id, own: true });
+  const post = buildPost({ author });
+  await openApp(`/post/${post.id}`, { user, profiles: [author], answers: { getPost: () => post } });
+  await pressButton('More options');
+  const values = createEditValues(post, author);
+  act(() => saveDraft(createDraft({ id: 'edit', userId: user.id, editedPost: post, values })));
+
+  await pressButton('Delete');
+  await screen.findByText('Delete this post?');
+  await pressButton('Delete');
+
+  await waitFor(() => expect(useOutbox.getState().drafts).toEqual([]));
 });
 
 test("a deleted account's drafts and files leave the device", async () => {
