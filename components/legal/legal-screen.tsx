@@ -4,7 +4,6 @@ import {
   type LegalName,
   type LegalSection,
 } from '@tarima/contract/legal';
-import { openURL } from 'expo-linking';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +15,7 @@ import { space } from '@/constants/layout';
 import { useAbout } from '@/hooks/account';
 import { useFormats } from '@/hooks/use-formats';
 import { useLanguage } from '@/hooks/use-language';
+import { openLink } from '@/services/open-link';
 
 const PAGES: readonly LegalName[] = ['terms', 'privacy', 'credits'];
 
@@ -75,7 +75,7 @@ function Clause({ heading, paragraphs = [], items = [], links }: LegalSection): 
       {links && (
         <ChipGroup>
           {links.map(({ label, url }) => (
-            <Chip key={url} icon="open-in-new" label={label} onPress={() => openURL(url)} />
+            <Chip key={url} icon="open-in-new" label={label} onPress={() => openLink(url)} />
           ))}
         </ChipGroup>
       )}
