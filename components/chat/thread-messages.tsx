@@ -7,7 +7,7 @@ import { PictureViewer } from '@/components/viewer/picture-viewer';
 import { space } from '@/constants/layout';
 import { useMe } from '@/contexts/member';
 import { useCatchUp, useLoadOlderMessages, useMarkRead } from '@/hooks/messages';
-import { useOverlay } from '@/hooks/use-overlay';
+import { useItemOverlay } from '@/hooks/use-item-overlay';
 import { useMessageQueue } from '@/store/unsent-messages';
 import { MessageList } from './message-list';
 import { MessageMenu } from './message-menu';
@@ -44,8 +44,7 @@ export function ThreadMessages({ thread, fetchedAt, history }: ThreadMessagesPro
   const { t } = useTranslation();
   const userId = useMe().user.id;
   const queue = useMessageQueue(userId);
-  const menu = useOverlay();
-  const [menuMessage, setMenuMessage] = useState<Message | null>(null);
+  const menu = useItemOverlay<Message>();
   const [viewedPictureId, setViewedPictureId] = useState<string>();
 
   // Messages after a gap stay hidden until it is filled, so none is inserted between two others.
@@ -67,11 +66,6 @@ export function ThreadMessages({ thread, fetchedAt, history }: ThreadMessagesPro
     if (oldestSeq > 1 && !olderPage.isPending) olderPage.mutate(oldestSeq);
   }
 
-  function openMenu(message: Message): void {
-    setMenuMessage(message);
-    menu.open();
-  }
-
   function renderBubble(item: TimelineItem): ReactNode {
     if (item.type === 'queued') return <QueuedBubble message={item.message} />;
     return (
@@ -79,7 +73,7 @@ export function ThreadMessages({ thread, fetchedAt, history }: ThreadMessagesPro
         message={item.message}
         isOwn={item.isOwn}
         peerReadSeq={thread.peer_read_seq}
-        onOpenMenu={openMenu}
+        onOpenMenu={menu.open}
         onOpenPicture={({ id }) => setViewedPictureId(id)}
       />
     );
@@ -113,7 +107,7 @@ export function ThreadMessages({ thread, fetchedAt, history }: ThreadMessagesPro
           />
         }
       />
-      {menuMessage && <MessageMenu message={menuMessage} overlay={menu} />}
+      {menu.item && <MessageMenu message={menu.item} overlay={menu} />}
       <PictureViewer
         pictures={pictures}
         index={viewedIndex === -1 ? null : viewedIndex}

@@ -1,3 +1,4 @@
+import type { Comment } from '@tarima/contract';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
@@ -6,6 +7,7 @@ import { TradePostActions } from '@/components/trade/post-actions';
 import { Dialog, PagedList, RowsSkeleton, Section, Text, usePullToRefresh } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { useComments, useDeleteComment } from '@/hooks/comments';
+import { useItemOverlay } from '@/hooks/use-item-overlay';
 import { acceptsReactions } from '@/utils/posts';
 import { PostHeader } from '../post-author';
 import { PostContent } from '../post-content';
@@ -29,9 +31,8 @@ export function PostThread({ post, refetchPost }: PostThreadProps): ReactNode {
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const inputRef = useRef<TextInput>(null);
   const [sentCommentId, setSentCommentId] = useState<string>();
-  const [commentIdToDelete, setCommentIdToDelete] = useState<string>();
+  const deleteDialog = useItemOverlay<Comment['id']>();
   const canReact = acceptsReactions(post);
-  const closeDialog = (): void => setCommentIdToDelete(undefined);
 
   const header = (
     <>
@@ -53,7 +54,7 @@ export function PostThread({ post, refetchPost }: PostThreadProps): ReactNode {
       <PagedList
         query={comments}
         header={header}
-        renderItem={(comment) => <CommentRow comment={comment} onDelete={setCommentIdToDelete} />}
+        renderItem={(comment) => <CommentRow comment={comment} onDelete={deleteDialog.open} />}
         empty={
           canReact && (
             <Text variant="detail" tone="muted" style={styles.empty}>
@@ -71,13 +72,14 @@ export function PostThread({ post, refetchPost }: PostThreadProps): ReactNode {
         <CommentBox key={sentCommentId} post={post} inputRef={inputRef} onSent={setSentCommentId} />
       )}
       <Dialog
-        overlay={{ isOpen: commentIdToDelete !== undefined, close: closeDialog }}
+        overlay={deleteDialog}
         title={t('comments.deleteTitle')}
         confirm={{
           label: t('common.delete'),
           busy: deletion.isPending,
           onPress: () =>
-            commentIdToDelete && deletion.mutate(commentIdToDelete, { onSettled: closeDialog }),
+            deleteDialog.item &&
+            deletion.mutate(deleteDialog.item, { onSettled: deleteDialog.close }),
         }}
         destructive
       />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useOverlay, type Overlay } from '@/hooks/use-overlay';
+import { useOverlay, type Overlay } from './use-overlay';
 
 interface ItemOverlay<Item> extends Omit<Overlay, 'open'> {
   /** The item that it was last opened for, kept during the exit animation. */
