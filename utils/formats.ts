@@ -5,6 +5,7 @@ import {
   TYPE_NAMES,
   WEEKDAYS,
   type Language,
+  type ProfileSummary,
   type ProfileType,
   type Weekday,
 } from '@tarima/contract';
@@ -16,6 +17,8 @@ dayjs.extend(relativeTime);
 
 export interface Formats {
   type(type: ProfileType): string;
+  /** The line under a profile's name: "Band • Bilbao". */
+  describeProfile(profile: Pick<ProfileSummary, 'type' | 'city'>): string;
   number(value: number): string;
   money(amount: string, currency: string): string;
   rating(average: number): string;
@@ -37,6 +40,7 @@ export function formatsFor(language: Language): Formats {
 
   return {
     type: (type) => termName(TYPE_NAMES[type], language),
+    describeProfile: ({ type, city }) => dotted(termName(TYPE_NAMES[type], language), city),
     number: (value) => value.toLocaleString(language),
     money: (amount, currency) => formatMoney(amount, currency, language),
     rating: (average) => decimal(average, 1),

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PostProps } from '@/components/posts/post-props';
+import { ProfileLink } from '@/components/profile/profile-link';
 import { Button, Loaded, Screen, ScreenScroll, TopBar } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { usePostAsAdmin } from '@/hooks/admin';
 import { RecentActions } from './actions/recent-actions';
 import { CardsSkeleton } from './cards-skeleton';
 import { FullPost } from './full-post';
-import { ProfileLink } from './profile-link';
 import { useRemovePostAction } from './use-remove-post-action';
 
 /** A post of any status, with the decisions about it. */

@@ -11,7 +11,6 @@ import { useMe } from '@/contexts/member';
 import { useFormats } from '@/hooks/use-formats';
 import { useOverlay } from '@/hooks/use-overlay';
 import { getBlockedPeerId, getPeerName } from '@/utils/conversations';
-import { dotted } from '@/utils/formats';
 import { PeerAvatar } from './peer-avatar';
 
 /** A member with several profiles needs to know which one the peer sees. */
@@ -23,7 +22,7 @@ function useSubtitle({ own_profile, peer_profile }: Thread): string | null {
   if (own_profile && profiles.length > 1) {
     return t('chat.writingAs', { name: own_profile.display_name });
   }
-  return dotted(formats.type(peer_profile.type), peer_profile.city);
+  return formats.describeProfile(peer_profile);
 }
 
 export function ThreadHeader({ thread }: { thread: Thread }): ReactNode {

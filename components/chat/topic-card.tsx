@@ -10,7 +10,6 @@ import { Avatar, IconDisc, Text, Touchable } from '@/components/ui';
 import { radius, space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
 import { useFormats } from '@/hooks/use-formats';
-import { dotted } from '@/utils/formats';
 import { getPostTitle } from '@/utils/posts';
 
 const THUMBNAIL_SIZE = 48;
@@ -51,7 +50,7 @@ function ProfileTopic({ profile }: { profile: ProfileSummary }): ReactNode {
       onPress={() => router.push(`/profile/${profile.id}`)}
     >
       <Text variant="detail" tone="muted" numberOfLines={1}>
-        {dotted(formats.type(profile.type), profile.city)}
+        {formats.describeProfile(profile)}
       </Text>
     </TopicLink>
   );

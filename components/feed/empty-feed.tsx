@@ -12,7 +12,6 @@ import { useNearbyPosts } from '@/hooks/feed';
 import { useFollow } from '@/hooks/follows';
 import { useProfile } from '@/hooks/profiles';
 import { useFormats } from '@/hooks/use-formats';
-import { dotted } from '@/utils/formats';
 import { itemsOf } from '@/utils/pages';
 
 const MAX_SUGGESTIONS = 6;
@@ -69,7 +68,7 @@ function SuggestionCard({ profile }: { profile: ProfileSummary }): ReactNode {
           {display_name}
         </Text>
         <Text variant="caption" weight="regular" tone="muted" centered numberOfLines={2}>
-          {dotted(formats.type(profile.type), profile.city)}
+          {formats.describeProfile(profile)}
         </Text>
       </Touchable>
       <Button

@@ -1,27 +1,16 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Avatar,
-  BlankSlate,
-  PagedList,
-  RatingLine,
-  Row,
-  Screen,
-  ScreenHead,
-  TopBar,
-} from '@/components/ui';
+import { BlankSlate, PagedList, Screen, ScreenHead, TopBar } from '@/components/ui';
 import { useFollowList, type FollowList } from '@/hooks/follows';
 import { useProfile } from '@/hooks/profiles';
-import { useFormats } from '@/hooks/use-formats';
-import { dotted } from '@/utils/formats';
+import { ProfileLink } from './profile-link';
 
 export const FollowersScreen = (): ReactNode => <FollowsScreen list="followers" />;
 export const FollowingScreen = (): ReactNode => <FollowsScreen list="following" />;
 
 function FollowsScreen({ list }: { list: FollowList }): ReactNode {
   const { t } = useTranslation();
-  const formats = useFormats();
   const { id } = useLocalSearchParams<{ id: string }>();
   const name = useProfile(id).data?.display_name;
   const query = useFollowList(id, list);
@@ -39,15 +28,7 @@ function FollowsScreen({ list }: { list: FollowList }): ReactNode {
             hint={t(`profile.empty.${list}Hint`)}
           />
         }
-        renderItem={(profile) => (
-          <Row
-            leading={<Avatar profile={profile} />}
-            title={profile.display_name}
-            detail={dotted(formats.type(profile.type), profile.city)}
-            trailing={<RatingLine profile={profile} />}
-            onPress={() => router.push(`/profile/${profile.id}`)}
-          />
-        )}
+        renderItem={(profile) => <ProfileLink profile={profile} />}
       />
     </Screen>
   );

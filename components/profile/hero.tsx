@@ -76,7 +76,7 @@ export function Hero({ profile }: ProfileProps): ReactNode {
             </Text>
             <View style={styles.line}>
               <Text variant="detail" tone="onArtwork" style={styles.kind}>
-                {dotted(formats.type(type), profile.city)}
+                {formats.describeProfile(profile)}
               </Text>
               <RatingLine profile={profile} tone="onArtwork" />
             </View>

@@ -6,7 +6,6 @@ import { Avatar, Button, Card, Icon, Text, Touchable } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { useStartConversation } from '@/hooks/conversations';
 import { useFormats } from '@/hooks/use-formats';
-import { dotted } from '@/utils/formats';
 import { AuthorRating } from './author-rating';
 
 interface AuthorContactProps {
@@ -29,7 +28,7 @@ export function AuthorContact({ post, messageLabel }: AuthorContactProps): React
             {author.display_name}
           </Text>
           <Text variant="detail" tone="muted" numberOfLines={2}>
-            {dotted(formats.type(author.type), author.city)}
+            {formats.describeProfile(author)}
           </Text>
           <AuthorRating author={author} />
         </View>

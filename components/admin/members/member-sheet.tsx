@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
+import { ProfileLink } from '@/components/profile/profile-link';
 import { Button, Sheet, Text, type SheetProps } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { useMe } from '@/contexts/member';
@@ -11,7 +12,6 @@ import { useFormats } from '@/hooks/use-formats';
 import { dotted } from '@/utils/formats';
 import { RecentActions } from '../actions/recent-actions';
 import { openSuspensionPrompt } from '../decision-prompts';
-import { ProfileLink } from '../profile-link';
 import { formatMemberName, SuspendedTag } from './member-row';
 
 interface MemberSheetProps extends Pick<SheetProps, 'overlay'> {

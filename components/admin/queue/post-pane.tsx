@@ -2,12 +2,12 @@ import type { Post } from '@tarima/contract';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { ProfileLink } from '@/components/profile/profile-link';
 import { space } from '@/constants/layout';
 import { useServices } from '@/contexts/services';
 import { useShortcuts } from '@/hooks/use-shortcuts';
 import { usePlayback } from '@/store/playback';
 import { FullPost } from '../full-post';
-import { ProfileLink } from '../profile-link';
 
 const BOTTOM_PADDING = space.md;
 /** The share of the viewport that one arrow key scrolls. */

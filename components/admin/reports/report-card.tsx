@@ -2,6 +2,7 @@ import type { ReportCase, ReportTarget } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ProfileLink } from '@/components/profile/profile-link';
 import { Card, Icon, Tag, Text } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import { radius, space } from '@/constants/layout';
@@ -10,7 +11,6 @@ import { useFormats } from '@/hooks/use-formats';
 import { useReasonText } from '@/hooks/use-reason-text';
 import { dotted } from '@/utils/formats';
 import { SuspendedTag } from '../members/member-row';
-import { ProfileLink } from '../profile-link';
 import { ReportedContentView } from './reported-content-view';
 import { ResolutionButtons } from './resolution-buttons';
 

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Card, Icon, Row, Text } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { useFormats } from '@/hooks/use-formats';
-import { dotted } from '@/utils/formats';
 import { openResult } from '../found-card';
 
 /** So many cards are in sight above the keyboard, and need no second offer. */
@@ -34,7 +33,7 @@ export function NamedResults({ page, onOpen }: NamedResultsProps): ReactNode {
           key={result.id}
           leading={<Avatar profile={result} size={44} />}
           title={result.display_name}
-          detail={dotted(formats.type(result.type), result.city)}
+          detail={formats.describeProfile(result)}
           trailing={<Icon name="chevron-right" tone="muted" />}
           onPress={() => openResult(result, onOpen)}
         />

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Avatar, RatingLine, Row } from '@/components/ui';
 import { useFormats } from '@/hooks/use-formats';
-import { dotted } from '@/utils/formats';
 
 interface ProfileLinkProps {
   profile: ProfileSummary;
@@ -24,7 +23,7 @@ export function ProfileLink({ profile, isSuspended, onNavigate }: ProfileLinkPro
     <Row
       leading={<Avatar profile={profile} size={44} />}
       title={profile.display_name}
-      detail={dotted(formats.type(profile.type), profile.city)}
+      detail={formats.describeProfile(profile)}
       trailing={<RatingLine profile={profile} />}
       onPress={isSuspended ? undefined : openProfile}
     />
