@@ -1,8 +1,8 @@
 import { nameIn, SUBJECTS, type Post } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PostLink } from '@/components/posts/post-link';
 import { AuthorRating } from '@/components/trade/author-rating';
-import { PostLink } from '@/components/trade/post-link';
 import { Avatar, Card, Text } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { useLanguage } from '@/hooks/use-language';

@@ -2,7 +2,7 @@ import type { Listing, Post } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PostCover } from '@/components/trade/post-cover';
+import { PostCover } from '@/components/posts/post-cover';
 import { Price } from '@/components/trade/price';
 import { Tag } from '@/components/ui';
 import { space } from '@/constants/layout';

@@ -2,7 +2,7 @@ import type { Post } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { PostLink } from '@/components/trade/post-link';
+import { PostLink } from '@/components/posts/post-link';
 import { Text } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { dotted } from '@/utils/formats';

@@ -3,15 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ControlProps } from '@/components/form/bind';
 import { Field } from '@/components/form/field';
-import { IconButton, InputBox, type InputBoxProps } from '@/components/ui';
+import { LINK_INPUT } from '@/components/form/link-input';
+import { IconButton, InputBox } from '@/components/ui';
 import { removedAt, replacedAt } from '@/utils/lists';
-
-export const LINK_INPUT = {
-  icon: 'link',
-  inputMode: 'url',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-} as const satisfies InputBoxProps;
 
 /** Web addresses, with an empty box after the last for as long as there is room for another. */
 export function LinkList({

@@ -4,12 +4,13 @@ import { useFormContext } from 'react-hook-form';
 import { Bind } from '@/components/form/bind';
 import { ChoiceChips } from '@/components/form/choice-chips';
 import { DateTimePicker } from '@/components/form/date-time-picker';
+import { LINK_INPUT } from '@/components/form/link-input';
 import { Stepper } from '@/components/form/stepper';
 import { TermChips } from '@/components/form/term-chips';
 import { TextField } from '@/components/form/text-field';
 import { useLanguage } from '@/hooks/use-language';
 import { HoursEditor } from './hours-editor';
-import { LINK_INPUT, LinkList } from './link-list';
+import { LinkList } from './link-list';
 import { PriceInput } from './price-input';
 import { YesOrNo } from './yes-or-no';
 

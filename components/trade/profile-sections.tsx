@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { ProfileConcert } from '@/components/concerts/profile-concert';
 import { LessonBanner } from '@/components/lessons/lesson-banner';
 import { ListingShelf } from '@/components/marketplace/listing-shelf';
+import { PostLink } from '@/components/posts/post-link';
 import type { ProfileProps } from '@/components/profile/profile-props';
 import { Section, Shelf } from '@/components/ui';
 import { space } from '@/constants/layout';
@@ -13,7 +14,6 @@ import { useProfileConcerts } from '@/hooks/concerts';
 import { useCurrentPosts } from '@/hooks/post-lists';
 import { itemsOf } from '@/utils/pages';
 import { OfferBanner } from './offer-banner';
-import { PostLink } from './post-link';
 
 const MAX_CONCERT_COUNT = 3;
 

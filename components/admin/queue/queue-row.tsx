@@ -2,10 +2,10 @@ import type { Post } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Artwork, Text, Touchable, type TouchableProps } from '@/components/ui';
-import { KIND_ICONS } from '@/constants/icons';
+import { PostThumbnail } from '@/components/posts/post-thumbnail';
+import { Text, Touchable, type TouchableProps } from '@/components/ui';
 import { radius, space } from '@/constants/layout';
-import { getPictures, getPostTitle } from '@/utils/posts';
+import { getPostTitle } from '@/utils/posts';
 
 interface QueueRowProps extends Omit<TouchableProps, 'children'> {
   post: Post;
@@ -17,14 +17,7 @@ export function QueueRow({ post, trailing, style, ...touchable }: QueueRowProps)
   const { t } = useTranslation();
   return (
     <Touchable style={[styles.row, style]} {...touchable}>
-      <Artwork
-        picture={getPictures(post)[0]}
-        size="small"
-        seed={post.id}
-        icon={KIND_ICONS[post.kind]}
-        iconSize={22}
-        style={styles.thumbnail}
-      />
+      <PostThumbnail post={post} size={48} />
       <View style={styles.text}>
         <Text variant="label" numberOfLines={1}>
           {post.author.display_name}
@@ -47,6 +40,5 @@ const styles = StyleSheet.create({
     padding: space.sm,
     borderRadius: radius.lg,
   },
-  thumbnail: { width: 48, height: 48, borderRadius: radius.md },
   text: { flex: 1 },
 });

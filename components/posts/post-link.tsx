@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Keyboard, type StyleProp, type ViewStyle } from 'react-native';
-import { openPost } from '@/components/posts/open-post';
 import { Touchable } from '@/components/ui';
+import { openPost } from './open-post';
 
 interface PostLinkProps {
   postId: string;
