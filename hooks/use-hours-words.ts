@@ -1,5 +1,6 @@
 import { isAllDay, type DaySpan, type Weekday } from '@tarima/contract';
 import { useTranslation } from 'react-i18next';
+import { capitalizeText } from '@/utils/formats';
 import { useFormats } from './use-formats';
 
 interface HoursWords {
@@ -12,10 +13,7 @@ export function useHoursWords(): HoursWords {
   const { t } = useTranslation();
   const formats = useFormats();
   return {
-    day(day) {
-      const name = formats.weekday(day);
-      return name.charAt(0).toUpperCase() + name.slice(1);
-    },
+    day: (day) => capitalizeText(formats.weekday(day)),
     spans(spans) {
       if (spans.length === 0) return t('profileForm.hours.closed');
       if (spans.every(isAllDay)) return t('profileForm.hours.allDay');

@@ -78,3 +78,7 @@ export function formatFileSize(bytes: number, language: Language): string {
   const megabytes = Math.ceil((bytes / 1024 ** 2) * 10) / 10;
   return `${megabytes.toLocaleString(language)}\u00a0MB`;
 }
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

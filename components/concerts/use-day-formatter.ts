@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '@/hooks/use-formats';
+import { capitalizeText } from '@/utils/formats';
 
 /** Formats "2027-04-03" as "Saturday 3 April", with the year unless it is the current one. */
 export function useDayFormatter(): (date: string) => string {
@@ -9,7 +10,6 @@ export function useDayFormatter(): (date: string) => string {
   return (date) => {
     const isThisYear = dayjs().isSame(date, 'year');
     const pattern = t(isThisYear ? 'concerts.dayPattern' : 'concerts.dayAndYearPattern');
-    const text = formats.date(date, pattern);
-    return text.charAt(0).toUpperCase() + text.slice(1);
+    return capitalizeText(formats.date(date, pattern));
   };
 }

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Notice, Tag, Text } from '@/components/ui';
 import { space } from '@/constants/layout';
-import { useReasonText } from '@/hooks/use-reason-text';
+import { formatReason } from '@/utils/reasons';
 import type { PostProps } from './post-props';
 
 /** Tells the author why others cannot see the post. Nothing for an approved one. */
 export function PostStatus({ post }: PostProps): ReactNode {
   const { t } = useTranslation();
-  const getReasonText = useReasonText();
   const { id, status, reject_reason } = post;
   if (status === 'approved') return null;
 
@@ -30,7 +29,7 @@ export function PostStatus({ post }: PostProps): ReactNode {
       <Notice
         look="danger"
         icon="block"
-        message={reject_reason ? `${label}: ${getReasonText(reject_reason)}` : label}
+        message={reject_reason ? `${label}: ${formatReason(reject_reason, t)}` : label}
       />
       {status === 'rejected' && (
         <Button

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, IconDisc, Text, Touchable } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { useFormats } from '@/hooks/use-formats';
-import { useReasonText } from '@/hooks/use-reason-text';
 import { dotted } from '@/utils/formats';
+import { formatReason } from '@/utils/reasons';
 
 const DECISION_ICONS: Record<AdminAction['decision'], ComponentProps<typeof IconDisc>> = {
   approved: { icon: 'check', look: 'tonal' },
@@ -29,9 +29,8 @@ interface ActionRowProps {
 export function ActionRow({ action, linksToPost }: ActionRowProps): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
-  const formatReason = useReasonText();
   const { decision, target_type, target_id, member, reason, admin, created_at } = action;
-  const detail = dotted(member?.display_name, reason && formatReason(reason));
+  const detail = dotted(member?.display_name, reason && formatReason(reason, t));
   const isLink = linksToPost && target_type === 'post';
 
   const content = (

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Chip, ChipRow, IconButton, Text } from '@/components/ui';
 import { radius, space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
-import { useReasonText } from '@/hooks/use-reason-text';
+import { formatReason } from '@/utils/reasons';
 import { ButtonRow } from '../button-row';
 import type { VerdictControls } from './verdict-controls';
 
@@ -14,7 +14,6 @@ import type { VerdictControls } from './verdict-controls';
 export function VerdictBar({ controls }: { controls: VerdictControls }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const formatReason = useReasonText();
   const { bottom } = useSafeAreaInsets();
   const disabled = controls.isCoolingDown;
 
@@ -28,7 +27,7 @@ export function VerdictBar({ controls }: { controls: VerdictControls }): ReactNo
           {PRESET_REASONS.map((reason) => (
             <Chip
               key={reason}
-              label={formatReason(reason)}
+              label={formatReason(reason, t)}
               disabled={disabled}
               onPress={() => controls.reject(reason)}
             />

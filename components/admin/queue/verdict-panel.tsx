@@ -6,16 +6,15 @@ import { Icon, Text, Touchable, type Action } from '@/components/ui';
 import { useButtonLook, type ButtonLook } from '@/components/ui/button-looks';
 import { radius, space, TOUCH_TARGET } from '@/constants/layout';
 import { themedStyles, useTheme } from '@/contexts/theme';
-import { useReasonText } from '@/hooks/use-reason-text';
 import { SUPPORTS_SHORTCUTS } from '@/hooks/use-shortcuts';
 import { translucent } from '@/utils/colors';
+import { formatReason } from '@/utils/reasons';
 import { getReasonShortcutKey, SHORTCUT_KEYS, type VerdictControls } from './verdict-controls';
 
 /** The verdicts in a wide window, each beside its key. */
 export function VerdictPanel({ controls }: { controls: VerdictControls }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const formatReason = useReasonText();
   const disabled = controls.isCoolingDown;
 
   return (
@@ -43,7 +42,7 @@ export function VerdictPanel({ controls }: { controls: VerdictControls }): React
         {PRESET_REASONS.map((reason) => (
           <ShortcutButton
             key={reason}
-            label={formatReason(reason)}
+            label={formatReason(reason, t)}
             shortcutKey={getReasonShortcutKey(reason)}
             disabled={disabled}
             onPress={() => controls.reject(reason)}

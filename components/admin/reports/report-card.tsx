@@ -8,8 +8,8 @@ import type { IconName } from '@/constants/icons';
 import { radius, space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
 import { useFormats } from '@/hooks/use-formats';
-import { useReasonText } from '@/hooks/use-reason-text';
 import { dotted } from '@/utils/formats';
+import { formatReason } from '@/utils/reasons';
 import { SuspendedTag } from '../members/member-row';
 import { ReportedContentView } from './reported-content-view';
 import { ResolutionButtons } from './resolution-buttons';
@@ -59,7 +59,6 @@ export function ReportCard({ reportCase }: ReportCardProps): ReactNode {
 function ReportReasons({ reportCase }: ReportCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const formatReason = useReasonText();
   return (
     <View style={styles.reasons}>
       <View style={styles.line}>
@@ -71,7 +70,7 @@ function ReportReasons({ reportCase }: ReportCardProps): ReactNode {
       {reportCase.reasons.map(({ reason, count }) => (
         <View key={reason} style={styles.line}>
           <Text variant="detail" selectable style={styles.reason}>
-            {formatReason(reason)}
+            {formatReason(reason, t)}
           </Text>
           <Text variant="label" tone="muted">{`×${count}`}</Text>
         </View>
