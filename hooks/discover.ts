@@ -15,7 +15,7 @@ import { useActingProfile } from '@/contexts/member';
 import { useServices } from '@/contexts/services';
 import type { ApiOutput } from '@/services/api';
 import { BY_CURSOR } from '@/utils/pages';
-import { useOnline } from './use-online';
+import { usePlaceholderData } from './use-placeholder-data';
 
 // These keys can hold the member's position, so none of these reads is kept offline.
 const DISCOVER_KEY = ['discover'] as const;
@@ -25,11 +25,6 @@ export type Results = UseInfiniteQueryResult<InfiniteData<ResultsPage>>;
 /** The acting profile's city and currency are a search's defaults. */
 function useKey(read: string, search: Search): QueryKey {
   return [...DISCOVER_KEY, useActingProfile().id, read, search];
-}
-
-/** Offline, no response replaces the previous results, so they would pass for the new search's. */
-function usePlaceholderData(): typeof keepPreviousData | undefined {
-  return useOnline() ? keepPreviousData : undefined;
 }
 
 /** Each search has its own key, so a late answer cannot win. The last one shows meanwhile. */

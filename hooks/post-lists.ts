@@ -1,5 +1,4 @@
 import {
-  keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
@@ -9,7 +8,7 @@ import type { Page, Post, PostKind } from '@tarima/contract';
 import { useServices } from '@/contexts/services';
 import { BY_CURSOR } from '@/utils/pages';
 import { postKeys } from './posts';
-import { useOnline } from './use-online';
+import { usePlaceholderData } from './use-placeholder-data';
 
 export type PostListQuery<PostPage = Page<Post>> = UseInfiniteQueryResult<InfiniteData<PostPage>>;
 
@@ -18,13 +17,11 @@ export function useFilteredPosts<PostPage extends Page<Post>>(
   queryKey: QueryKey,
   fetchPage: (cursor: string, signal: AbortSignal) => Promise<PostPage>,
 ): PostListQuery<PostPage> {
-  const isOnline = useOnline();
   return useInfiniteQuery({
     ...BY_CURSOR,
     queryKey,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
-    // Offline, the previous results would stay indefinitely under filters that they do not match.
-    placeholderData: isOnline ? keepPreviousData : undefined,
+    placeholderData: usePlaceholderData(),
   });
 }
 

@@ -6,6 +6,7 @@ import { NotFoundScreen } from '@/components/shell/not-found-screen';
 import { BlankSlate, NotLoaded, Screen, TopBar } from '@/components/ui';
 import { useMe } from '@/contexts/member';
 import { usePost } from '@/hooks/posts';
+import { useFreshSnapshot } from '@/hooks/use-fresh-snapshot';
 import { findUnsentEdit } from '@/store/outbox';
 import { createDraft, type Draft } from '@/utils/draft';
 import { goBack } from '@/utils/navigation';
@@ -42,9 +43,7 @@ export function ExistingPostEditor({ postId, mode }: { postId: string; mode: Mod
   const { t } = useTranslation();
   const { profiles } = useMe();
   const query = usePost(postId);
-  // Taken once, after any refetch, so that later changes to the cache cannot close the form.
-  const [post, setPost] = useState<Post>();
-  if (!post && query.data && !query.isFetching) setPost(query.data);
+  const post = useFreshSnapshot(query);
 
   if (!post) {
     return (

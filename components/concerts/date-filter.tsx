@@ -1,34 +1,17 @@
 import { calendarDate } from '@tarima/contract';
 import dayjs from 'dayjs';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { textIn, type Filter, type Filtering } from '@/components/filters';
+import { textIn, useFilterInput, type Filter, type Filtering } from '@/components/filters';
 import type { ControlProps } from '@/components/form/bind';
 import { DateTimePicker } from '@/components/form/date-time-picker';
 import { useMinute } from '@/hooks/use-minute';
 import { formatsFor } from '@/utils/formats';
 
 /** A browser reports a half-typed year as 0002. That stays in the input and filters nothing. */
-function DateBound({
-  value,
-  onChange,
-  ...field
-}: ControlProps<string> & { min: string }): ReactNode {
-  const [invalidDate, setInvalidDate] = useState<string | null>(null);
-  function handleChange(date: string | null): void {
-    const isValid = calendarDate.safeParse(date).success;
-    setInvalidDate(isValid ? null : date);
-    onChange(isValid ? date : null);
-  }
-  return (
-    <DateTimePicker
-      {...field}
-      mode="date"
-      clearable
-      value={value ?? invalidDate}
-      onChange={handleChange}
-    />
-  );
+function DateBound(field: ControlProps<string> & { min: string }): ReactNode {
+  const input = useFilterInput(calendarDate, field);
+  return <DateTimePicker {...field} {...input} mode="date" clearable />;
 }
 
 function DateRange({ values, onChange }: Filtering): ReactNode {

@@ -1,6 +1,6 @@
 import { amountSchema, formatMoney, termName, type Term, type Unit } from '@tarima/contract';
 import type { TFunction } from 'i18next';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ControlProps } from '@/components/form/bind';
@@ -8,6 +8,7 @@ import { MoneyInput } from '@/components/form/money-input';
 import { Stepper } from '@/components/form/stepper';
 import type { Params } from '@/utils/params';
 import { textIn, type Filter, type Filtering, type FilterName } from './filter';
+import { useFilterInput } from './use-filter-input';
 
 /** The parameters of a lower bound, an upper bound or both. */
 interface Range extends FilterName {
@@ -111,15 +112,9 @@ interface PriceRange extends Range {
   per?: Term;
 }
 
-/** Text that is not yet an amount stays in the box, and filters nothing. */
-function PriceBound({ value, onChange, ...field }: BoundProps & { currency: string }): ReactNode {
-  const [unreadable, setUnreadable] = useState<string | null>(null);
-  function change(text: string | null): void {
-    const isPrice = amountSchema.safeParse(text).success;
-    setUnreadable(isPrice ? null : text);
-    onChange(isPrice ? text : null);
-  }
-  return <MoneyInput {...field} value={value ?? unreadable} onChange={change} />;
+function PriceBound(field: BoundProps & { currency: string }): ReactNode {
+  const input = useFilterInput(amountSchema, field);
+  return <MoneyInput {...field} {...input} />;
 }
 
 export function priceFilter({ currency, per, ...range }: PriceRange): Filter {

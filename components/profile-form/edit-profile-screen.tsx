@@ -9,6 +9,7 @@ import { NotFoundScreen } from '@/components/shell/not-found-screen';
 import { NotLoaded, Screen, TopBar } from '@/components/ui';
 import { useSaveProfile } from '@/hooks/own-profiles';
 import { useProfile } from '@/hooks/profiles';
+import { useFreshSnapshot } from '@/hooks/use-fresh-snapshot';
 import { useProfileForm } from '@/hooks/use-profile-form';
 import { differ, valuesOf } from '@/utils/profile-values';
 import { ProfileFormBody } from './profile-form-body';
@@ -16,9 +17,7 @@ import { ProfileFormBody } from './profile-form-body';
 export function EditProfileScreen(): ReactNode {
   const { id, field } = useLocalSearchParams<{ id: string; field?: string }>();
   const query = useProfile(id);
-  // The form starts once, from a fresh read: an old copy would undo edits made on another device.
-  const [profile, setProfile] = useState<Profile>();
-  if (query.data && query.data.id !== profile?.id && !query.isFetching) setProfile(query.data);
+  const profile = useFreshSnapshot(query);
 
   if (!profile) {
     return (
