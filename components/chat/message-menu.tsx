@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useReportAction } from '@/components/report/use-report-action';
-import { Menu, Sheet, Text, type MenuAction } from '@/components/ui';
+import { Menu, Sheet, Text, type MenuAction, type SheetProps } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { useMe } from '@/contexts/member';
 import { useFormats } from '@/hooks/use-formats';
-import type { Overlay } from '@/hooks/use-overlay';
 import { openLink } from '@/services/open-link';
 import { findLinks } from '@/utils/find-links';
 import { dotted } from '@/utils/formats';
@@ -18,7 +17,7 @@ export function MessageMenu({
   overlay,
 }: {
   message: Message;
-  overlay: Overlay;
+  overlay: SheetProps['overlay'];
 }): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
