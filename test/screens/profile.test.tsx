@@ -53,7 +53,8 @@ test('pulling down shows an offer that was published meanwhile', async () => {
 
   const offer = { title: 'Free Mondays', valid_until: null, expired: false };
   posts.push(buildPost({ author: VENUE, kind: 'offer', offer }));
-  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  // Feed stays mounted under the profile, with a control of its own.
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
 
   expect(await screen.findByText('Free Mondays')).toBeOnTheScreen();
 });
