@@ -15,7 +15,7 @@ export const discover = {
   },
   concerts: {
     title: 'Concerts',
-    hint: 'See what’s on',
+    hint: "See what's on",
   },
   lessons: {
     title: 'Lessons',
@@ -50,7 +50,7 @@ export const discover = {
     choose: 'Near…',
     locating: 'Finding you…',
     device: 'Use my location',
-    home: 'Your profile’s town',
+    home: "Your profile's town",
     anywhere: 'Anywhere',
   },
   location: {

@@ -111,7 +111,7 @@ export const admin: Translated<typeof en.admin> = {
     reply: 'Responder',
     editReply: 'Editar respuesta',
     replyLabel: 'Tu respuesta',
-    replyHint: 'Recibirá un aviso y la leerá en Ayuda.',
+    replyHint: 'Recibirá un aviso y la leerá en Soporte.',
     replied: 'Respuesta enviada',
     close: 'Cerrar consulta',
     closeTitle: '¿Cerrar sin responder?',

@@ -2,14 +2,13 @@ import type * as en from '../en';
 import type { Translated } from '../translated';
 
 export const common: Translated<typeof en.common> = {
-  add: 'Añadir',
   back: 'Atrás',
   cancel: 'Cancelar',
   clear: 'Borrar',
   close: 'Cerrar',
   continue: 'Continuar',
   delete: 'Eliminar',
-  dismiss: 'Descartar',
+  dismiss: 'Salir del panel',
   done: 'Hecho',
   edit: 'Editar',
   hide: 'Ocultar',

@@ -26,7 +26,7 @@ export const composer: Translated<typeof en.composer> = {
   rejectedNotice: 'No aprobada: {{reason}}',
   leave: {
     title: '¿Guardar este borrador?',
-    message: 'Se queda en este dispositivo, al principio de tu inicio, hasta que lo envíes.',
+    message: 'Se queda en este dispositivo, arriba en Inicio, hasta que lo envíes.',
     keep: 'Guardar borrador',
   },
   body: {
@@ -99,7 +99,7 @@ export const composer: Translated<typeof en.composer> = {
     address: 'Dirección',
     date: 'Fecha',
     time: 'Hora',
-    timeHint: 'La de la sala',
+    timeHint: 'Hora de la sala',
     tickets: 'Enlace a las entradas (opcional)',
     ticketsExample: 'example.org/entradas',
   },

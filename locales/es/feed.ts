@@ -2,7 +2,7 @@ import type * as en from '../en';
 import type { Translated } from '../translated';
 
 export const feed: Translated<typeof en.feed> = {
-  greeting: 'Qué bien oírte',
+  greeting: 'Nos alegra oírte',
   empty: 'Sigue perfiles o haz tu primera publicación',
-  suggestions: 'Perfiles que seguir',
+  suggestions: 'Perfiles para seguir',
 };

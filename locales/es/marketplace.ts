@@ -4,7 +4,7 @@ import type { Translated } from '../translated';
 export const marketplace: Translated<typeof en.marketplace> = {
   lead: 'Compra, vende y alquila',
   search: 'Guitarras, amplis, pedales…',
-  corrected: 'Resultados de «{{text}}»',
+  corrected: 'Mostrando resultados de «{{text}}»',
   sell: 'Publicar un artículo',
   filters: {
     deal: 'Venta o alquiler',

@@ -39,7 +39,7 @@ export const profileForm: Translated<typeof en.profileForm> = {
   contactHint: 'Permite que te escriban por el chat.',
   tagsHint: 'Instrumentos, géneros o tus propias palabras.',
   link: 'Enlace {{number}}',
-  linksHint: 'Bandcamp, YouTube, Spotify o cualquier otra.',
+  linksHint: 'Bandcamp, YouTube, Spotify o cualquier otra web.',
   pictures: {
     add: 'Añadir: {{label}}',
     change: 'Cambiar: {{label}}',

@@ -12,7 +12,7 @@ export const setup: Translated<typeof en.setup> = {
   },
   groups: {
     performers: 'Artistas',
-    places: 'Lugares y servicios',
+    places: 'Sitios y servicios',
     audience: 'Entre el público',
   },
   chooseOne: 'Elige al menos uno',

@@ -2,7 +2,7 @@ import type * as en from '../en';
 import type { Translated } from '../translated';
 
 export const support: Translated<typeof en.support> = {
-  title: 'Ayuda',
+  title: 'Soporte',
   detail: 'Haz una pregunta o cuéntanos un problema',
   write: 'Escribir al equipo',
   lead: 'Cuéntanos qué ha pasado. La respuesta aparecerá aquí.',

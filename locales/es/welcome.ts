@@ -3,7 +3,7 @@ import type { Translated } from '../translated';
 
 export const welcome: Translated<typeof en.welcome> = {
   headline: 'Encuentra tu\nescenario.',
-  pitch: 'Músicos, salas, locales y material, todo en un sitio y gratis.',
+  pitch: 'Músicos, salas, locales y equipo, todo en un sitio y gratis.',
   email: 'Continuar con correo',
   help: '¿No puedes entrar? Escribe a {{address}}',
   consent:
