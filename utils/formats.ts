@@ -1,6 +1,7 @@
 import {
   COUNT_LIMIT,
   formatMoney,
+  formatNumber,
   termName,
   TYPE_NAMES,
   WEEKDAYS,
@@ -33,7 +34,7 @@ export interface Formats {
 
 export function formatsFor(language: Language): Formats {
   const decimal = (value: number, digits: number): string =>
-    value.toLocaleString(language, {
+    formatNumber(value, language, {
       minimumFractionDigits: digits,
       maximumFractionDigits: digits,
     });
@@ -41,7 +42,7 @@ export function formatsFor(language: Language): Formats {
   return {
     type: (type) => termName(TYPE_NAMES[type], language),
     describeProfile: ({ type, city }) => dotted(termName(TYPE_NAMES[type], language), city),
-    number: (value) => value.toLocaleString(language),
+    number: (value) => formatNumber(value, language),
     money: (amount, currency) => formatMoney(amount, currency, language),
     rating: (average) => decimal(average, 1),
     distance(km) {
@@ -76,7 +77,7 @@ export function shortCount(count: number): string {
 /** In megabytes of 1024 × 1024 bytes, as the media limits are, rounded up to one decimal. */
 export function formatFileSize(bytes: number, language: Language): string {
   const megabytes = Math.ceil((bytes / 1024 ** 2) * 10) / 10;
-  return `${megabytes.toLocaleString(language)}\u00a0MB`;
+  return `${formatNumber(megabytes, language)}\u00a0MB`;
 }
 
 export function capitalizeText(text: string): string {

@@ -1,6 +1,7 @@
 export * from './errors';
 export * from './health';
 export * from './language';
+export * from './number-format';
 export * from './paging';
 export * from './problems';
 export * from './query';

@@ -1,4 +1,4 @@
-import type { Language } from '../../core';
+import { formatNumber, type Language } from '../../core';
 import { formatMoney } from '../../money';
 import { nameIn, termName, type Term } from '../../vocabulary';
 import { answersOf, roomAnswers, type Answer, type Detailed } from './answers';
@@ -15,7 +15,7 @@ export interface Priced extends Detailed {
 }
 
 export function formatQuantity(count: number, unit: Unit, language: Language): string {
-  return `${count.toLocaleString(language)} ${unitName(unit, count, language)}`;
+  return `${formatNumber(count, language)} ${unitName(unit, count, language)}`;
 }
 
 /** An answer in words. Null for the kinds that a screen shows in a way of their own. */
