@@ -1,6 +1,8 @@
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, {
+  cancelAnimation,
   Easing,
   useAnimatedStyle,
   useSharedValue,
@@ -58,10 +60,15 @@ interface DriftProps {
 function Drift({ size, turn, seconds, place, children }: PropsWithChildren<DriftProps>): ReactNode {
   const { colors } = useTheme();
   const phase = useSharedValue(0);
-  useEffect(() => {
-    const pace = { duration: seconds * 1000, easing: Easing.inOut(Easing.sin) };
-    phase.set(withRepeat(withTiming(1, pace), -1, true));
-  }, [phase, seconds]);
+  // Welcome stays mounted under the sign-in screens, where the animation would keep running.
+  useFocusEffect(
+    useCallback(() => {
+      const pace = { duration: seconds * 1000, easing: Easing.inOut(Easing.sin) };
+      phase.set(0);
+      phase.set(withRepeat(withTiming(1, pace), -1, true));
+      return () => cancelAnimation(phase);
+    }, [phase, seconds]),
+  );
   const drift = useAnimatedStyle(() => ({
     transform: [{ translateY: -12 * phase.get() }, { rotate: `${turn * phase.get() - 15}deg` }],
   }));
