@@ -5,7 +5,8 @@ import {
   type Message,
   type ServerEvents,
 } from '@tarima/contract';
-import { io, type Socket } from 'socket.io-client';
+import type { Socket } from 'socket.io-client';
+import { loadWithRetry } from '@/utils/load-with-retry';
 import { ApiError } from './api-error';
 import type { ChatListeners, ChatService } from './chat';
 
@@ -14,15 +15,8 @@ type ChatSocket = Socket<ServerEvents, ClientEvents>;
 const ACK_TIMEOUT_MS = 15_000;
 const BACKOFF = { reconnectionDelay: 500, reconnectionDelayMax: 30_000 };
 
-function openSocket(serverUrl: string, token: string, listeners: ChatListeners): ChatSocket {
+function addListeners(socket: ChatSocket, listeners: ChatListeners): void {
   const { connect, refused, ...serverListeners } = listeners;
-  const socket: ChatSocket = io(serverUrl, {
-    ...BACKOFF,
-    auth: { token },
-    transports: ['websocket'],
-    forceNew: true,
-  });
-
   for (const event of Object.keys(serverListeners) as (keyof ServerEvents)[]) {
     socket.on(event, serverListeners[event]);
   }
@@ -35,15 +29,18 @@ function openSocket(serverUrl: string, token: string, listeners: ChatListeners):
     // Socket.IO does not retry after this reason. The next handshake tells if the token is revoked.
     if (reason === 'io server disconnect') socket.connect();
   });
-  return socket;
 }
 
 export function createSocketChat(serverUrl: string): ChatService {
   let socket: ChatSocket | null = null;
+  /** Resolves once the client library has loaded and `socket` is set, or after `disconnect`. */
+  let opening: Promise<void> | undefined;
+  let openingController: AbortController | undefined;
 
   async function sendRequest<Answer extends object>(
     emit: (current: ChatSocket) => Promise<Acknowledgement<Answer>>,
   ): Promise<Answer> {
+    await opening;
     if (!socket) throw new ApiError('unreachable');
     const answer = await emit(socket).catch(() => {
       throw new ApiError('unreachable');
@@ -54,12 +51,26 @@ export function createSocketChat(serverUrl: string): ChatService {
 
   return {
     connect(token, listeners) {
-      socket = openSocket(serverUrl, token, listeners);
+      openingController = new AbortController();
+      opening = loadWithRetry(
+        () => import('socket.io-client'),
+        ({ io }) => {
+          socket = io(serverUrl, {
+            ...BACKOFF,
+            auth: { token },
+            transports: ['websocket'],
+            forceNew: true,
+          });
+          addListeners(socket, listeners);
+        },
+        openingController.signal,
+      );
     },
     reconnect() {
       if (socket?.disconnected) socket.disconnect().connect();
     },
     disconnect() {
+      openingController?.abort();
       socket?.disconnect();
       socket = null;
     },

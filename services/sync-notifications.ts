@@ -1,6 +1,6 @@
 import type { AppNotification } from '@tarima/contract';
 import { NOTIFICATION_STYLES } from '@/constants/notifications';
-import { i18n } from '@/locales/i18n';
+import { i18n, loadLanguage } from '@/locales/i18n';
 import { getHandledUntil, setHandledUntil } from '@/store/device-notifications';
 import { usePreferences } from '@/store/preferences';
 import { useSession } from '@/store/session';
@@ -34,6 +34,7 @@ async function displayUnhandled(
   const { userId } = useSession.getState();
   if (!userId || !(await notifier.hasPermission())) return;
 
+  await loadLanguage(usePreferences.getState().language);
   const { items: unread } = await api.listNotifications({ query: { unread: true } });
   if (useSession.getState().userId !== userId) return;
 

@@ -1,1 +1,3 @@
-export { EmailScreen as default } from '@/components/welcome/email-screen';
+import { deferScreen } from '@/components/shell/deferred';
+
+export default deferScreen('EmailScreen');

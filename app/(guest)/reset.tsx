@@ -1,1 +1,3 @@
-export { ResetScreen as default } from '@/components/welcome/reset-screen';
+import { deferScreen } from '@/components/shell/deferred';
+
+export default deferScreen('ResetScreen');

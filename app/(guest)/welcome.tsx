@@ -1,1 +1,3 @@
-export { WelcomeScreen as default } from '@/components/welcome/welcome-screen';
+import { deferScreen } from '@/components/shell/deferred';
+
+export default deferScreen('WelcomeScreen');

@@ -1,5 +1,3 @@
-import { onDemand } from '@/components/ui';
+import { deferScreen } from '@/components/shell/deferred';
 
-export default onDemand(
-  async () => (await import('@/components/discover/saved-screen')).SavedScreen,
-);
+export default deferScreen('SavedScreen');

@@ -1,11 +1,11 @@
 import { useCallback, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+} from '@/components/ui';
 import { space } from '@/constants/layout';
 import { Reveal } from '@/contexts/reveal';
 import { themedStyles } from '@/contexts/theme';

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { onDemand } from '@/components/ui';
 import { themedStyles } from '@/contexts/theme';
+import { createChunk } from '@/hooks/use-chunk';
 import type { Size } from '@/utils/map-view';
 import type { MapProps } from './map-props';
 
@@ -16,7 +17,10 @@ import type { MapProps } from './map-props';
 export const HAS_MAP =
   Platform.OS !== 'android' || Constants.expoConfig?.extra?.androidMap === true;
 
-const SizedMap = onDemand(async () => (await import('./sized-map')).SizedMap);
+const SizedMap = onDemand(
+  createChunk(() => import('./sized-map')),
+  (chunk) => chunk.SizedMap,
+);
 
 interface TarimaMapProps extends MapProps {
   label: string;

@@ -4,13 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, onDemand, ProgressBar, Text, Touchable } from '@/components/ui';
 import { COLUMN_WIDTH, space } from '@/constants/layout';
 import { useServices } from '@/contexts/services';
+import { createChunk } from '@/hooks/use-chunk';
 import { useOverlay } from '@/hooks/use-overlay';
 import { useCurrentTrack, usePlayback } from '@/store/playback';
 import { getProgress, type Track } from '@/utils/tracks';
 import { PlayButton } from './play-button';
 import { TrackCover } from './track-cover';
 
-const FullPlayer = onDemand(async () => (await import('./full-player')).FullPlayer);
+const FullPlayer = onDemand(
+  createChunk(() => import('./full-player')),
+  (chunk) => chunk.FullPlayer,
+);
 
 /** The slim player at the bottom of the screen. Nothing while no track is loaded. */
 export function DockedPlayer(): ReactNode {

@@ -7,13 +7,15 @@ import { radius, space } from '@/constants/layout';
 import { THEMES } from '@/constants/themes';
 import { useServices } from '@/contexts/services';
 import { useCanPlay } from '@/hooks/use-can-play';
+import { createChunk } from '@/hooks/use-chunk';
 import { usePlayback } from '@/store/playback';
 import { getAspectRatio } from '@/utils/picture-rows';
 import type { Video } from '@/utils/posts';
 import { formatDuration } from '@/utils/tracks';
 
 const VideoPlayer = onDemand(
-  async () => (await import('./video-player')).VideoPlayer,
+  createChunk(() => import('./video-player')),
+  (chunk) => chunk.VideoPlayer,
   <Spinner tone="onArtwork" />,
 );
 

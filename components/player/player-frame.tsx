@@ -1,8 +1,8 @@
 import { useSegments } from 'expo-router';
 import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardState } from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import { useTheme } from '@/contexts/theme';
 import { useCurrentTrack } from '@/store/playback';

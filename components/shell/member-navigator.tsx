@@ -1,21 +1,22 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
-import { ReasonSheet } from '@/components/admin/reason-sheet';
+import { useEffect, type ReactNode } from 'react';
 import { OutboxSender } from '@/components/outbox/outbox-sender';
 import { PlayerFrame } from '@/components/player/player-frame';
-import { PostOverlays } from '@/components/posts/overlays/post-overlays';
-import { ReportSheet } from '@/components/report/report-sheet';
-import { SetupGate } from '@/components/setup/setup-gate';
 import { NotLoaded, Screen, ScreenScroll, Skeleton } from '@/components/ui';
 import { MemberContext } from '@/contexts/member';
 import { useAccount } from '@/hooks/account';
+import { prefetchChunks } from '@/services/prefetch';
+import { DeferredOverlays, deferScreen } from './deferred';
 import { Mark } from './mark';
-import { SuspendedScreen } from './suspended-screen';
+import { SetupGate } from './setup-gate';
+
+const SuspendedScreen = deferScreen('SuspendedScreen');
 
 /** Lets a signed-in account through to its screens once it is known to be active. */
 export function MemberNavigator(): ReactNode {
   const account = useAccount();
+  useEffect(() => prefetchChunks(), []);
 
   if (account.data === 'suspended') return <SuspendedScreen />;
   if (!account.data) {
@@ -41,9 +42,7 @@ export function MemberNavigator(): ReactNode {
             <Stack screenOptions={{ headerShown: false }} />
           </PlayerFrame>
         </SetupGate>
-        <PostOverlays />
-        <ReportSheet />
-        <ReasonSheet />
+        <DeferredOverlays />
         <OutboxSender />
       </BottomSheetModalProvider>
     </MemberContext>

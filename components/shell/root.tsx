@@ -4,15 +4,13 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { ICON_FONTS } from '@/components/ui';
+import { ICON_FONTS, KeyboardProvider } from '@/components/ui';
 import { ServicesContext } from '@/contexts/services';
 import { ChosenTheme } from '@/contexts/theme';
-import { useLanguage } from '@/hooks/use-language';
 import { useRestored } from '@/hooks/use-restored';
-import { i18n } from '@/locales/i18n';
+import { useStringsLoaded } from '@/hooks/use-strings-loaded';
 import type { Services } from '@/services/services';
 import { useOutbox } from '@/store/outbox';
 import { useDeviceNotificationState } from '@/store/device-notifications';
@@ -33,7 +31,7 @@ const FONTS = {
 
 /** All that surrounds the routes. The splash stays until the first screen can be drawn whole. */
 export function Root({ services, children }: PropsWithChildren<{ services: Services }>): ReactNode {
-  const language = useLanguage();
+  const stringsLoaded = useStringsLoaded();
   const [fontsLoaded, fontFailure] = useFonts(FONTS);
   const restored = [
     useRestored(useSession),
@@ -43,11 +41,8 @@ export function Root({ services, children }: PropsWithChildren<{ services: Servi
     useRestored(useUnsentMessages),
     useRestored(useDeviceNotificationState),
   ].every(Boolean);
-  const ready = restored && (fontsLoaded || fontFailure !== null);
+  const ready = restored && stringsLoaded && (fontsLoaded || fontFailure !== null);
 
-  useLayoutEffect(() => {
-    void i18n.changeLanguage(language);
-  }, [language]);
   useEffect(() => {
     if (ready) hideSplash();
   }, [ready]);

@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { radius, space } from '@/constants/layout';
 import { InSheet } from '@/contexts/in-sheet';
 import { themedStyles } from '@/contexts/theme';
 import type { Overlay } from '@/hooks/use-overlay';
 import { Button, type Action } from './button';
+import { KeyboardAvoidingView } from './keyboard';
 import { Text } from './text';
 
 interface DialogProps {

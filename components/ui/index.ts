@@ -13,6 +13,7 @@ export * from './icon';
 export * from './icon-button';
 export * from './icon-disc';
 export * from './input-box';
+export * from './keyboard';
 export * from './loaded';
 export * from './menu-sheet';
 export * from './notice';

@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { i18n } from '../../locales/i18n';
+import { i18n, loadLanguage } from '../../locales/i18n';
 import { findChromium } from '../../scripts/lib/chromium';
 import { chooseLooks, nameOf } from '../../scripts/lib/looks';
 import { deviceOptions } from './device';
@@ -72,7 +72,10 @@ export const test = base.extend({
 
   people: ({ server }, provide) => provide(peopleOf(server)),
   inbox: ({ server }, provide) => provide(inboxAt(server.inboxUrl)),
-  t: ({ look }, provide) => provide(i18n.getFixedT(look.language)),
+  t: async ({ look }, provide) => {
+    await loadLanguage(look.language);
+    await provide(i18n.getFixedT(look.language));
+  },
   picture: ({ look }, provide) =>
     provide((page, name) => takePicture(page, `var/screens/${nameOf(look)}/${name}.png`)),
 });

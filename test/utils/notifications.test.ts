@@ -1,5 +1,5 @@
-import { expect, test } from 'vitest';
-import { i18n } from '@/locales/i18n';
+import { beforeAll, expect, test } from 'vitest';
+import { i18n, loadLanguage } from '@/locales/i18n';
 import { describeNotification, getPeriod } from '@/utils/notifications';
 import { createMessage, createNotification, createThread } from '../stand-ins/chat-records';
 
@@ -7,6 +7,8 @@ const ACTORS = ['Ane', 'Iker', 'Maite'].map((display_name) => ({ display_name })
 
 const describeIn = (language, changes) =>
   describeNotification(createNotification(changes), i18n.getFixedT(language));
+
+beforeAll(() => Promise.all(['en', 'es'].map(loadLanguage)));
 
 test.each([
   ['en', 1, 'Ane liked your post'],

@@ -1,3 +1,3 @@
-import { onDemand } from '@/components/ui';
+import { deferScreen } from '@/components/shell/deferred';
 
-export default onDemand(async () => (await import('@/components/chat/chats-screen')).ChatsScreen);
+export default deferScreen('ChatsScreen');

@@ -1,5 +1,3 @@
-import { onDemand } from '@/components/ui';
+import { deferScreen } from '@/components/shell/deferred';
 
-export default onDemand(
-  async () => (await import('@/components/discover/discover-screen')).DiscoverScreen,
-);
+export default deferScreen('DiscoverScreen');

@@ -1,5 +1,3 @@
-import { onDemand } from '@/components/ui';
+import { deferScreen } from '@/components/shell/deferred';
 
-export default onDemand(
-  async () => (await import('@/components/settings/settings-screen')).SettingsScreen,
-);
+export default deferScreen('SettingsScreen');

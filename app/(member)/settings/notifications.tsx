@@ -1,7 +1,3 @@
-import { onDemand } from '@/components/ui';
+import { deferScreen } from '@/components/shell/deferred';
 
-export default onDemand(
-  async () =>
-    (await import('@/components/notifications/notification-settings-screen'))
-      .NotificationSettingsScreen,
-);
+export default deferScreen('NotificationSettingsScreen');

@@ -2,9 +2,16 @@ import type { Comment } from '@tarima/contract';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { TradePostActions } from '@/components/trade/post-actions';
-import { Dialog, PagedList, RowsSkeleton, Section, Text, usePullToRefresh } from '@/components/ui';
+import {
+  Dialog,
+  PagedList,
+  RowsSkeleton,
+  Section,
+  Text,
+  useKeyboardState,
+  usePullToRefresh,
+} from '@/components/ui';
 import { space } from '@/constants/layout';
 import { useComments, useDeleteComment } from '@/hooks/comments';
 import { useItemOverlay } from '@/hooks/use-item-overlay';

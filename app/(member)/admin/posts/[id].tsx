@@ -1,3 +1,3 @@
-import { onDemand } from '@/components/ui';
+import { deferScreen } from '@/components/shell/deferred';
 
-export default onDemand(async () => (await import('@/components/admin/screens')).AdminPostScreen);
+export default deferScreen('AdminPostScreen');

@@ -1,3 +1,3 @@
-import { onDemand } from '@/components/ui';
+import { deferScreen } from '@/components/shell/deferred';
 
-export default onDemand(async () => (await import('@/components/setup/screens')).EditProfileScreen);
+export default deferScreen('EditProfileScreen');

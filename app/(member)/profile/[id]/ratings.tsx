@@ -1,5 +1,3 @@
-import { onDemand } from '@/components/ui';
+import { deferScreen } from '@/components/shell/deferred';
 
-export default onDemand(
-  async () => (await import('@/components/profile/ratings/ratings-screen')).RatingsScreen,
-);
+export default deferScreen('RatingsScreen');

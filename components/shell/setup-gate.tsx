@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { onDemand } from '@/components/ui';
 import { useMe } from '@/contexts/member';
 import { useSetup } from '@/store/setup';
+import { deferScreen } from './deferred';
 
-const SetupScreen = onDemand(async () => (await import('./screens')).SetupScreen);
+const SetupScreen = deferScreen('SetupScreen');
 
 /** Holds the app back until a new member has saved a profile for every type that they chose. */
 export function SetupGate({ children }: PropsWithChildren): ReactNode {

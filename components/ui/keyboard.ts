@@ -1,0 +1,9 @@
+export {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+  KeyboardStickyView,
+  useKeyboardState,
+  useReanimatedKeyboardAnimation,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
