@@ -2,6 +2,11 @@ import { OFFLINE_EXPO, runTool } from '../dev/tools';
 import { runCommand } from '../server/src/command';
 import { checkSources, exportedSources } from './lib/bundle-contents';
 import { bundleServer, bundleWeb } from './lib/bundles';
+import {
+  FIRST_SCREEN_LIMIT_BYTES,
+  formatFirstScreenSize,
+  measureFirstScreenBytes,
+} from './lib/first-screen-size';
 
 const FOLDER = 'var/bundles';
 
@@ -26,4 +31,9 @@ await runCommand(async () => {
     checkSources(platform, 'index.tsx', await exportedSources(folder));
   }
   console.log('The server, web, iOS and Android bundles hold no development or test code.');
+
+  const firstScreenBytes = await measureFirstScreenBytes(`${FOLDER}/web`);
+  const sizeReport = formatFirstScreenSize(firstScreenBytes);
+  if (firstScreenBytes > FIRST_SCREEN_LIMIT_BYTES) throw new SetupError(sizeReport);
+  console.log(sizeReport);
 });

@@ -4,13 +4,16 @@ import { SetupError } from '../../server/src/setup-error';
 
 const NEVER_SHIPPED = /^(dev|test|bench|scripts)\//;
 
+export async function readMapSources(mapPath: string): Promise<string[]> {
+  const map = JSON.parse(await readFile(mapPath, 'utf8')) as { sources: string[] };
+  return map.sources.map((source) => source.replace(/^\//, ''));
+}
+
 /** The files that went into an Expo export, from the project's root, read from its source maps. */
 export async function exportedSources(folder: string): Promise<string[]> {
   const sources: string[] = [];
   for (const file of await readdir(folder, { recursive: true })) {
-    if (!file.endsWith('.map')) continue;
-    const map = JSON.parse(await readFile(join(folder, file), 'utf8')) as { sources: string[] };
-    sources.push(...map.sources.map((source) => source.replace(/^\//, '')));
+    if (file.endsWith('.map')) sources.push(...(await readMapSources(join(folder, file))));
   }
   return sources;
 }
