@@ -1,11 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { useServices } from '@/contexts/services';
 import { syncNotifications } from '@/services/sync-notifications';
 import { useDeviceNotificationState } from '@/store/device-notifications';
 import { useSession } from '@/store/session';
+import { toast } from '@/store/toasts';
 import { useOpenNotification } from './notifications';
 
 const PERMISSION_KEY = ['notification-permission'] as const;

@@ -2,9 +2,9 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Position } from '@tarima/contract';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { useServices } from '@/contexts/services';
 import { FIX_LASTS_MS, type Obstacle, type Whereabouts } from '@/services/location';
+import { toast } from '@/store/toasts';
 
 /** Never kept offline: the position lives in memory alone. */
 const WHEREABOUTS_KEY = ['whereabouts'] as const;

@@ -1,7 +1,6 @@
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useMe } from '@/contexts/member';
 import { useServices } from '@/contexts/services';
@@ -17,6 +16,7 @@ import {
   useOutbox,
   useUploadProgress,
 } from '@/store/outbox';
+import { toast } from '@/store/toasts';
 import type { Draft } from '@/utils/draft';
 import { invalidatePosts, storePost } from './posts';
 import { useOnline } from './use-online';

@@ -9,9 +9,9 @@ import {
 import type { Post, QueueSummary } from '@tarima/contract';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { useServices } from '@/contexts/services';
 import { failedWith } from '@/services/api-error';
+import { toast } from '@/store/toasts';
 import { BY_CURSOR, itemsOf, type Pages } from '@/utils/pages';
 import { getRevisionKey } from '@/utils/review';
 import { adminKeys, SUMMARY_POLL_INTERVAL_MS } from './admin';

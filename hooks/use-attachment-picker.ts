@@ -2,10 +2,10 @@ import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/re
 import { brokenMediaLimit, type ErrorCode, type MediaType } from '@tarima/contract';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { useServices } from '@/contexts/services';
 import { storeDraftFile } from '@/services/draft-files';
 import type { LocalRecording, MediaSource } from '@/services/media';
+import { toast } from '@/store/toasts';
 import type { DeviceAttachment } from '@/utils/post-form';
 import { showPickerFailure } from './use-picture-picker';
 

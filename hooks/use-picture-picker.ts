@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { toast } from 'sonner-native';
 import { useServices } from '@/contexts/services';
 import { i18n } from '@/locales/i18n';
 import { CameraRefused, type LocalPicture, type MediaSource } from '@/services/media';
+import { toast } from '@/store/toasts';
 
 interface PicturePicker {
   pick: (source: MediaSource) => void;

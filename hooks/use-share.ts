@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { useServices } from '@/contexts/services';
 import type { Shareable } from '@/services/sharing';
+import { toast } from '@/store/toasts';
 
 export function useShare(): (page: Shareable) => void {
   const { t } = useTranslation();

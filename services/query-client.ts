@@ -1,6 +1,6 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
-import { toast } from 'sonner-native';
 import { i18n } from '@/locales/i18n';
+import { toast } from '@/store/toasts';
 import { failedWith, isPassing } from './api-error';
 import { failureText } from './failure-text';
 
@@ -33,11 +33,10 @@ export function createQueryClient(): QueryClient {
       onError(error, variables, _snapshot, mutation) {
         noticeAccountChange(error);
         if (mutation.meta?.quiet) return;
-        const toastId = toast.error(failureText(error), {
+        toast.error(failureText(error), {
           action: isPassing(error) && {
             label: i18n.t('common.retry'),
             onClick() {
-              toast.dismiss(toastId);
               // Another failure comes back through this same handler.
               mutation.execute(variables).catch(() => undefined);
             },

@@ -1,7 +1,7 @@
 import type { ReportTarget } from '@tarima/contract';
-import { toast } from 'sonner-native';
 import { i18n } from '@/locales/i18n';
 import { openReasonPrompt } from '@/store/reason-prompt';
+import { toast } from '@/store/toasts';
 
 type SubmitDecision = (reason: string) => Promise<unknown>;
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { Dialog, Notice } from '@/components/ui';
 import { useBlock, type BlockTarget } from '@/hooks/blocks';
 import type { Overlay } from '@/hooks/use-overlay';
 import { failureText } from '@/services/failure-text';
+import { toast } from '@/store/toasts';
 
 interface BlockDialogProps {
   overlay: Overlay;

@@ -1,9 +1,9 @@
 import type { ProfileSummary } from '@tarima/contract';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { IconButton } from '@/components/ui';
 import { useIsSaved, useSetSaved } from '@/hooks/saved-places';
+import { toast } from '@/store/toasts';
 
 interface SaveButtonProps extends Pick<ComponentProps<typeof IconButton>, 'look' | 'tone'> {
   profile: Pick<ProfileSummary, 'id' | 'display_name'>;
@@ -25,11 +25,10 @@ export function SaveButton({
   function toggle(): void {
     setSaved({ id, saved: !isSaved });
     if (!isSaved || !offersUndo) return;
-    const toastId = toast(t('saved.removed', { name }), {
+    toast.info(t('saved.removed', { name }), {
       action: {
         label: t('saved.undo'),
         onClick() {
-          toast.dismiss(toastId);
           setSaved({ id, saved: true });
         },
       },

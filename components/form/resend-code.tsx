@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { Button } from '@/components/ui';
+import { toast } from '@/store/toasts';
 
 export function ResendCode({ send }: { send: () => Promise<unknown> }): ReactNode {
   const { t } = useTranslation();

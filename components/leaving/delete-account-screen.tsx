@@ -2,7 +2,6 @@ import { routes } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { toast } from 'sonner-native';
 import { FormBody } from '@/components/form/form-body';
 import { FormIntro } from '@/components/form/form-intro';
 import { PasswordField } from '@/components/form/password-field';
@@ -12,6 +11,7 @@ import { useAccount } from '@/hooks/account';
 import { useDeleteAccount, useDownloadData } from '@/hooks/leaving';
 import { submitWith, useCheckedForm } from '@/hooks/use-checked-form';
 import { useOverlay } from '@/hooks/use-overlay';
+import { toast } from '@/store/toasts';
 
 const CONSEQUENCES = [
   ['content', 'photo-library'],

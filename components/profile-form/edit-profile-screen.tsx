@@ -3,7 +3,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { LeaveGuard } from '@/components/form/leave-guard';
 import { NotFoundScreen } from '@/components/shell/not-found-screen';
 import { NotLoaded, Screen, TopBar } from '@/components/ui';
@@ -11,6 +10,7 @@ import { useSaveProfile } from '@/hooks/own-profiles';
 import { useProfile } from '@/hooks/profiles';
 import { useFreshSnapshot } from '@/hooks/use-fresh-snapshot';
 import { useProfileForm } from '@/hooks/use-profile-form';
+import { toast } from '@/store/toasts';
 import { differ, valuesOf } from '@/utils/profile-values';
 import { ProfileFormBody } from './profile-form-body';
 

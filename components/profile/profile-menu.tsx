@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { BlockDialog } from '@/components/blocks/block-dialog';
 import { useBlockAction } from '@/components/blocks/use-block-action';
 import { useReportAction } from '@/components/report/use-report-action';
 import { Dialog, MenuSheet, type MenuAction } from '@/components/ui';
 import { useDeleteProfile } from '@/hooks/profiles';
 import { useOverlay, type Overlay } from '@/hooks/use-overlay';
+import { toast } from '@/store/toasts';
 import type { ProfileProps } from './profile-props';
 import { useOwnActions } from './use-own-actions';
 

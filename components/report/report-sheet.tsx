@@ -1,9 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { Sheet } from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import { closeReport, useReporting } from '@/store/reporting';
+import { toast } from '@/store/toasts';
 import { ReasonForm } from './reason-form';
 
 export function ReportSheet(): ReactNode {

@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { MAILED_CODE, routes } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { CodeField } from '@/components/form/code-field';
 import { FormBody } from '@/components/form/form-body';
 import { FormIntro } from '@/components/form/form-intro';
@@ -13,6 +12,7 @@ import { useMe } from '@/contexts/member';
 import { useServices } from '@/contexts/services';
 import { useShowUser } from '@/hooks/account';
 import { submitWith, useCheckedForm } from '@/hooks/use-checked-form';
+import { toast } from '@/store/toasts';
 import { goBack } from '@/utils/navigation';
 
 interface ConfirmAddressProps {

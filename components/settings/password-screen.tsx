@@ -1,7 +1,6 @@
 import { PASSWORD_LENGTH, routes } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { FormBody } from '@/components/form/form-body';
 import { FormIntro } from '@/components/form/form-intro';
 import { PasswordField } from '@/components/form/password-field';
@@ -11,6 +10,7 @@ import { useMe } from '@/contexts/member';
 import { useServices } from '@/contexts/services';
 import { useShowUser } from '@/hooks/account';
 import { submitWith, useCheckedForm } from '@/hooks/use-checked-form';
+import { toast } from '@/store/toasts';
 import { goBack } from '@/utils/navigation';
 
 export function PasswordScreen(): ReactNode {

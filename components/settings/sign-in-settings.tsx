@@ -2,11 +2,11 @@ import { SOCIAL_PROVIDERS, type SocialProvider } from '@tarima/contract';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { Dialog, RowGroup, Spinner, Text, type GroupedRow } from '@/components/ui';
 import { PROVIDERS } from '@/constants/providers';
 import { useMe } from '@/contexts/member';
 import { useAbout, useLinkProvider, useUnlinkProvider } from '@/hooks/account';
+import { toast } from '@/store/toasts';
 import { dotted } from '@/utils/formats';
 
 export function SignInSettings(): ReactNode {

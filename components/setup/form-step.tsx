@@ -2,7 +2,6 @@ import { isPlace, type CheckedProfile, type Profile, type ProfileType } from '@t
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { toast } from 'sonner-native';
 import { FormIntro } from '@/components/form/form-intro';
 import { ProfileFormBody } from '@/components/profile-form/profile-form-body';
 import { ProgressBar, Text, TopBar } from '@/components/ui';
@@ -12,6 +11,7 @@ import { useSaveProfile } from '@/hooks/own-profiles';
 import { useBackKey } from '@/hooks/use-back-key';
 import { useProfileForm } from '@/hooks/use-profile-form';
 import { changeFormDraft, setupOf } from '@/store/setup';
+import { toast } from '@/store/toasts';
 import { blankValues, valuesOf, type ProfileValues } from '@/utils/profile-values';
 import { ReuseOffer } from './reuse-offer';
 
@@ -57,7 +57,7 @@ export function FormStep({ type, number, total, onBack, onSaved }: FormStepProps
   );
 
   function goBack(): void {
-    if (uploads.unfinished.length > 0) toast(t('setup.waitForPictures'));
+    if (uploads.unfinished.length > 0) toast.info(t('setup.waitForPictures'));
     else if (!isSubmitting) onBack();
   }
   useBackKey(true, goBack);

@@ -43,3 +43,4 @@ export { EmailScreen } from '@/components/welcome/email-screen';
 export { ResetScreen } from '@/components/welcome/reset-screen';
 export { WelcomeScreen } from '@/components/welcome/welcome-screen';
 export { SuspendedScreen } from './suspended-screen';
+export { Toasts } from './toasts';

@@ -1,8 +1,8 @@
-import { useEffect, type ComponentProps, type ComponentType, type ReactNode } from 'react';
+import type { ComponentProps, ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
-import { onDemand, Screen, ScreenScroll, Spinner } from '@/components/ui';
+import { Dialog, onDemand, Screen, ScreenScroll, Spinner } from '@/components/ui';
 import { createChunk, useChunk } from '@/hooks/use-chunk';
+import { closePostOverlay, usePostOverlay } from '@/store/post-overlay';
 import type * as deferredExports from './deferred-exports';
 
 type DeferredExports = typeof deferredExports;
@@ -29,28 +29,34 @@ export function deferScreen<Name extends keyof DeferredExports>(name: Name): Def
   );
 }
 
-/**
- * Mounting this prefetches every deferred screen, so that they open offline in a browser. Each
- * overlay reads its state from a store, so one that is opened during the load appears after it.
- */
+/** Mounted at the root, so it also prefetches the deferred screens, which then open offline. */
+export function DeferredToasts(): ReactNode {
+  const { exports: deferred } = useChunk(deferredChunk);
+  return deferred && <deferred.Toasts />;
+}
+
+/** Each overlay reads its state from a store, so one opened during the load appears after it. */
 export function DeferredOverlays(): ReactNode {
   const { t } = useTranslation();
-  const { exports: overlays, hasFailed, load } = useChunk(deferredChunk);
-  useEffect(() => {
-    if (!hasFailed) return;
-    const toastId = toast.error(t('failures.unreachable'), {
-      duration: Infinity,
-      action: { label: t('common.retry'), onClick: load },
-    });
-    return () => void toast.dismiss(toastId);
-  }, [hasFailed, load, t]);
+  const { exports: deferred, hasFailed, load } = useChunk(deferredChunk);
+  // The other overlays are opened only by deferred code.
+  const isPostOverlayOpen = usePostOverlay(({ name }) => name !== null);
 
-  if (!overlays) return null;
+  if (!deferred) {
+    return (
+      <Dialog
+        overlay={{ isOpen: hasFailed && isPostOverlayOpen, close: closePostOverlay }}
+        title={t('states.failed')}
+        message={t('failures.unreachable')}
+        confirm={{ label: t('common.retry'), onPress: load }}
+      />
+    );
+  }
   return (
     <>
-      <overlays.PostOverlays />
-      <overlays.ReportSheet />
-      <overlays.ReasonSheet />
+      <deferred.PostOverlays />
+      <deferred.ReportSheet />
+      <deferred.ReasonSheet />
     </>
   );
 }

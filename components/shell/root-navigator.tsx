@@ -5,9 +5,9 @@ import { useMemo, type ReactNode } from 'react';
 import { useTheme } from '@/contexts/theme';
 import { useKeepLinkUntilSignIn } from '@/hooks/shared-links';
 import { useSession } from '@/store/session';
+import { DeferredToasts } from './deferred';
 import { LiveUpdates } from './live-updates';
 import { OfflineFrame } from './offline-frame';
-import { Toasts } from './toasts';
 
 export function RootNavigator(): ReactNode {
   const { colors, dark } = useTheme();
@@ -38,7 +38,7 @@ export function RootNavigator(): ReactNode {
         </OfflineFrame>
       </BottomSheetModalProvider>
       {userId && <LiveUpdates key={userId} userId={userId} />}
-      <Toasts />
+      <DeferredToasts />
     </ThemeProvider>
   );
 }

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
-import { Toaster } from 'sonner-native';
+import { useEffect, type ReactNode } from 'react';
+import { toast, Toaster } from 'sonner-native';
 import { Icon } from '@/components/ui';
 import { radius, space, TOUCH_TARGET } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
 import { themedStyles, useTheme } from '@/contexts/theme';
+import { drainToastQueue, useToastQueue, type ToastRequest } from '@/store/toasts';
 
 const ICONS = {
   success: <Icon name="check-circle" size={20} tone="success" />,
@@ -11,8 +12,22 @@ const ICONS = {
   info: <Icon name="info" size={20} tone="primary" />,
 };
 
+function showToast({ variant, message, description, action }: ToastRequest): void {
+  const button = action && {
+    label: action.label,
+    onClick(): void {
+      toast.dismiss(toastId);
+      action.onClick();
+    },
+  };
+  const toastId = toast[variant](message, { description, action: button });
+}
+
 export function Toasts(): ReactNode {
   const styles = useStyles();
+  const { requests } = useToastQueue();
+  useEffect(() => drainToastQueue().forEach(showToast), [requests]);
+
   return (
     <Toaster
       theme={useTheme().dark ? 'dark' : 'light'}

@@ -2,7 +2,6 @@ import { TICKET_LIMITS, ticketInputSchema } from '@tarima/contract';
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { FormBody } from '@/components/form/form-body';
 import { FormIntro } from '@/components/form/form-intro';
 import { LeaveGuard } from '@/components/form/leave-guard';
@@ -11,6 +10,7 @@ import { TextField } from '@/components/form/text-field';
 import { Screen, TopBar } from '@/components/ui';
 import { useSendTicket } from '@/hooks/support';
 import { submitWith, useCheckedForm } from '@/hooks/use-checked-form';
+import { toast } from '@/store/toasts';
 
 export function NewTicketScreen(): ReactNode {
   const { t } = useTranslation();

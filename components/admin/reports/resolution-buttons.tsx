@@ -1,9 +1,9 @@
 import type { ReportCase } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { useMe } from '@/contexts/member';
 import { useResolveReportCase } from '@/hooks/admin';
+import { toast } from '@/store/toasts';
 import { ButtonRow } from '../button-row';
 import { openRemovalPrompt, openSuspensionPrompt } from '../decision-prompts';
 

@@ -1,11 +1,11 @@
 import type { TicketWithMember } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { TicketCard } from '@/components/support/ticket-card';
 import { Dialog } from '@/components/ui';
 import { useCloseTicket } from '@/hooks/admin';
 import { useOverlay } from '@/hooks/use-overlay';
+import { toast } from '@/store/toasts';
 import { ButtonRow } from '../button-row';
 import { MemberRow } from '../members/member-row';
 

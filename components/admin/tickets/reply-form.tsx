@@ -2,13 +2,13 @@ import { TICKET_LIMITS, ticketReplySchema, type Ticket } from '@tarima/contract'
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { toast } from 'sonner-native';
 import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
 import { Text } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { useReplyToTicket } from '@/hooks/admin';
 import { submitWith, useCheckedForm } from '@/hooks/use-checked-form';
+import { toast } from '@/store/toasts';
 
 interface ReplyFormProps {
   ticket: Ticket;

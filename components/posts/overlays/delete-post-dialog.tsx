@@ -1,11 +1,11 @@
 import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { Dialog } from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import { useDeletePost } from '@/hooks/posts';
 import { useCurrentTrack } from '@/store/playback';
+import { toast } from '@/store/toasts';
 import { goBack } from '@/utils/navigation';
 import type { PostOverlayProps } from './overlay-props';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { MenuSheet } from '@/components/ui';
 import { useToggleRepost } from '@/hooks/reactions';
 import { openPostOverlay } from '@/store/post-overlay';
+import { toast } from '@/store/toasts';
 import type { PostOverlayProps } from './overlay-props';
 
 export function RepostMenu({ post, overlay }: PostOverlayProps): ReactNode {

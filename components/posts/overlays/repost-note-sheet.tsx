@@ -2,7 +2,6 @@ import { POST_BODY_LIMIT, text } from '@tarima/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { toast } from 'sonner-native';
 import { z } from 'zod';
 import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
@@ -12,6 +11,7 @@ import { useRepostWithNote } from '@/hooks/reactions';
 import { submitWith, useCheckedForm } from '@/hooks/use-checked-form';
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { saveNoteDraft, usePostOverlay } from '@/store/post-overlay';
+import { toast } from '@/store/toasts';
 import { getPostTitle } from '@/utils/posts';
 import type { PostOverlayProps } from './overlay-props';
 
