@@ -59,7 +59,9 @@ test('acceptance check 12: a post written offline is saved as a draft, and submi
   const page = await open('/', { as: author });
   await expect(button(page, 'New post')).toBeVisible();
   await page.waitForFunction(() =>
-    performance.getEntriesByType('resource').some(({ name }) => name.includes('composer-screen')),
+    ['deferred-exports', 'picker'].every((chunkName) =>
+      performance.getEntriesByType('resource').some(({ name }) => name.includes(chunkName)),
+    ),
   );
   await page.context().setOffline(true);
   await expect(page.getByText('Offline', { exact: true })).toBeVisible();
