@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { chooseLooks, nameOf } from './scripts/lib/looks';
+import { chooseLooks, formatLookName } from './scripts/lib/looks';
 import { loadEnvFile } from './server/src/command';
 
 loadEnvFile();
@@ -19,7 +19,7 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'test/journeys' },
     ...looks.map((look) => ({
-      name: nameOf(look),
+      name: formatLookName(look),
       testDir: 'test/pictures',
       use: {
         world: 'sample',

@@ -4,7 +4,7 @@ function ignoreDismissal(error: unknown): void {
   if (!(error instanceof DOMException && error.name === 'AbortError')) throw error;
 }
 
-function download(content: Blob, name: string): void {
+function downloadBlob(content: Blob, name: string): void {
   const href = URL.createObjectURL(content);
   Object.assign(document.createElement('a'), { href, download: name }).click();
   URL.revokeObjectURL(href);
@@ -22,12 +22,12 @@ export function createSharing(serverUrl: string): Sharing {
       return 'copied';
     },
     shareText: async ({ name, mimeType, text }) =>
-      download(new Blob([text], { type: mimeType }), name),
+      downloadBlob(new Blob([text], { type: mimeType }), name),
     async shareFile({ name, url }) {
       const response = await fetch(url);
       if (!response.ok)
         throw new Error(`Download of ${name} failed with status ${response.status}`);
-      download(await response.blob(), name);
+      downloadBlob(await response.blob(), name);
     },
   };
 }

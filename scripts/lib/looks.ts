@@ -12,7 +12,7 @@ type Aspect = keyof typeof CHOICES;
 /** One way in which `npm run screens` shows the app. */
 export type Look = Record<Aspect, string>;
 
-export function nameOf({ theme, language, width }: Look): string {
+export function formatLookName({ theme, language, width }: Look): string {
   return `${theme}-${language}-${width}`;
 }
 

@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { i18n, loadLanguage } from '../../locales/i18n';
 import { findChromium } from '../../scripts/lib/chromium';
-import { chooseLooks, nameOf } from '../../scripts/lib/looks';
+import { chooseLooks, formatLookName } from '../../scripts/lib/looks';
 import { deviceOptions } from './device';
 import { watchFaults } from './faults';
 import { inboxAt } from './inbox';
@@ -77,5 +77,5 @@ export const test = base.extend({
     await provide(i18n.getFixedT(look.language));
   },
   picture: ({ look }, provide) =>
-    provide((page, name) => takePicture(page, `var/screens/${nameOf(look)}/${name}.png`)),
+    provide((page, name) => takePicture(page, `var/screens/${formatLookName(look)}/${name}.png`)),
 });

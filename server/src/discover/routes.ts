@@ -9,7 +9,7 @@ import { PROFILES } from './labels';
 import { presentResults } from './present';
 import { readSearch } from './reading/read-search';
 import { SavedPlaceRow } from './saved-place.entity';
-import { pageSavedPlaces, savedPlaceIds, savePlace, unsavePlace } from './saved-places';
+import { listSavedPlaceIds, pageSavedPlaces, savePlace, unsavePlace } from './saved-places';
 import { searchProfiles } from './search-profiles';
 import { listShelves } from './shelves';
 
@@ -36,7 +36,7 @@ export const discover = defineFeature(discoverRoutes, {
         return { items: presentResults(settings, items, positionOf(query)), next_cursor };
       },
       listSavedPlaceIds: async ({ caller }) => ({
-        ids: await savedPlaceIds(context, caller.user_id),
+        ids: await listSavedPlaceIds(context, caller.user_id),
       }),
       savePlace: ({ caller, params }) =>
         savePlace(db, { user_id: caller.user_id, profile_id: params.id }),

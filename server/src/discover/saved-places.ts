@@ -19,7 +19,7 @@ function shortlistOf(db: EntityManager, userId: string): SelectQueryBuilder<Save
     .andWhere('(SELECT NOT hidden FROM profiles WHERE profiles.id = saved.profile_id)');
 }
 
-export async function savedPlaceIds({ db, pool }: Context, userId: string): Promise<string[]> {
+export async function listSavedPlaceIds({ db, pool }: Context, userId: string): Promise<string[]> {
   const saved = await selectPrepared<{ profile_id: string }>(
     pool,
     shortlistOf(db, userId).select('profile_id'),

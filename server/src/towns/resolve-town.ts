@@ -2,7 +2,7 @@ import { distanceKm, foldText, positionOf } from '@tarima/contract';
 import type { EntityManager } from 'typeorm';
 import { Refusal } from '../refusal';
 import { likeliestTown, nearestTown } from './nearest-town';
-import { HOME_COUNTRY, townsNamedSql } from './town-names';
+import { buildTownsNamedSql, HOME_COUNTRY } from './town-names';
 import { TownRow } from './town.entity';
 
 /** A town this far from a pin only shares its name with the unlisted place that is meant. */
@@ -52,7 +52,7 @@ export async function resolveTown(
   const position = positionOf(where);
   if (!where.city) return position && nearestTown(db, position);
 
-  const namesakes = await db.query<TownRow[]>(townsNamedSql('$1', '$2', '$3'), [
+  const namesakes = await db.query<TownRow[]>(buildTownsNamedSql('$1', '$2', '$3'), [
     foldText(where.city),
     where.country ?? HOME_COUNTRY,
     hasAccents(where.city) ? where.city : null,

@@ -14,7 +14,7 @@ const ACCENT_MATCH_FACTOR = 5;
  * SQL for the towns with a folded `name`, the likeliest first for someone in `country`. A town that
  * is spelled as `accentedName` ranks higher. Each parameter is an SQL expression.
  */
-export function townsNamedSql(name: string, country: string, accentedName = 'NULL'): string {
+export function buildTownsNamedSql(name: string, country: string, accentedName = 'NULL'): string {
   return `
     SELECT t.* FROM town_names n JOIN towns t ON t.id = n.town_id
     WHERE n.magnitude = ANY (${MAGNITUDES}) AND n.name = ${name}

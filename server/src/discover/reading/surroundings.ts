@@ -3,7 +3,7 @@ import type { Pool } from 'pg';
 import { statement } from '../../database/statement';
 import { Refusal } from '../../refusal';
 import { cityKey } from '../../towns/resolve-town';
-import { HOME_COUNTRY, townsNamedSql } from '../../towns/town-names';
+import { buildTownsNamedSql, HOME_COUNTRY } from '../../towns/town-names';
 import type { TownRow } from '../../towns/town.entity';
 import { PROFILES, townLabel } from '../labels';
 import type { Namesake } from './mentioned-town';
@@ -56,7 +56,7 @@ const find = statement<Asked, Found>(`
         SELECT FROM search_words WHERE corpus = '${PROFILES.table}' AND word = '${townLabel('')}' || town.id OFFSET 0
       ) AS has_members
       FROM unnest($names::text[]) AS typed_name,
-        LATERAL (${townsNamedSql('typed_name', `coalesce(own.country, '${HOME_COUNTRY}')`)} LIMIT 5) town
+        LATERAL (${buildTownsNamedSql('typed_name', `coalesce(own.country, '${HOME_COUNTRY}')`)} LIMIT 5) town
     ) namesake) AS namesakes
   FROM (SELECT) always
   LEFT JOIN profiles p ON p.id = $profile_id
