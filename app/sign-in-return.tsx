@@ -1,1 +1,1 @@
-export { ReturnScreen as default } from '@/components/social/return-screen';
+export { OAuthRedirectScreen as default } from '@/components/social/oauth-redirect-screen';

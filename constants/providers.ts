@@ -7,5 +7,5 @@ export const PROVIDERS: Record<SocialProvider, { name: string; icon: IconName }>
   instagram: { name: 'Instagram', icon: 'instagram' },
 };
 
-/** Where the browser comes back to the app after a provider's consent page. */
+/** The path of the app's OAuth redirect URL. */
 export const SIGN_IN_RETURN_PATH = 'sign-in-return';

@@ -47,8 +47,8 @@ export function useAbout(): UseQueryResult<About> {
   });
 }
 
-/** Shows the account as a write has just left it. */
-export function useShowUser(): (user: User) => void {
+/** Writes the `user` that a mutation returned into the account query. */
+export function useSetCachedUser(): (user: User) => void {
   const client = useQueryClient();
   return useCallback(
     (user) => {
@@ -60,16 +60,16 @@ export function useShowUser(): (user: User) => void {
   );
 }
 
-/** Gives null if the member closed the provider's page. */
+/** Resolves to null if the OAuth flow is cancelled. */
 export function useLinkProvider(): UseMutationResult<User | null, Error, SocialProvider> {
   const { api, auth } = useServices();
-  const showUser = useShowUser();
+  const setCachedUser = useSetCachedUser();
   return useMutation({
     async mutationFn(provider) {
-      const handover = await auth.visitProvider(provider);
-      return handover && api.linkProvider({ body: handover });
+      const grant = await auth.authorizeWithProvider(provider);
+      return grant && api.linkProvider({ body: grant });
     },
-    onSuccess: (user) => user && showUser(user),
+    onSuccess: (user) => user && setCachedUser(user),
   });
 }
 
@@ -77,22 +77,22 @@ export function useUnlinkProvider(): UseMutationResult<User, Error, SocialProvid
   const { api } = useServices();
   return useMutation({
     mutationFn: (provider) => api.unlinkProvider({ params: { provider } }),
-    onSuccess: useShowUser(),
+    onSuccess: useSetCachedUser(),
   });
 }
 
-/** Has our mail follow the language of the app that the member opened last. */
-export function useMailLanguage(): void {
+/** Sets `user.language`, which the server's e-mails use, to the app's language. */
+export function useSyncEmailLanguage(): void {
   const { api } = useServices();
   const language = useLanguage();
-  const differs = useMe().user.language !== language;
-  const online = useOnline();
+  const isOutdated = useMe().user.language !== language;
+  const isOnline = useOnline();
   const { mutate } = useMutation({
     mutationFn: api.setLanguage,
-    onSuccess: useShowUser(),
+    onSuccess: useSetCachedUser(),
     meta: { quiet: true },
   });
   useEffect(() => {
-    if (differs && online) mutate({ body: { language } });
-  }, [differs, language, mutate, online]);
+    if (isOutdated && isOnline) mutate({ body: { language } });
+  }, [isOutdated, language, mutate, isOnline]);
 }

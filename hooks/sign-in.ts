@@ -4,7 +4,7 @@ import { useServices } from '@/contexts/services';
 import { beginSession, endSession } from '@/store/session';
 import { useLanguage } from './use-language';
 
-/** Gives what the server needs next, or null if the member turned back or is now signed in. */
+/** Resolves to the outcome that needs confirmation, or to null after a sign-in or a cancellation. */
 export function useSocialSignIn(): UseMutationResult<
   Exclude<SocialOutcome, { outcome: 'signed_in' }> | null,
   Error,
@@ -14,11 +14,10 @@ export function useSocialSignIn(): UseMutationResult<
   const language = useLanguage();
   return useMutation({
     async mutationFn(provider) {
-      const handover = await auth.visitProvider(provider);
-      const answer =
-        handover && (await api.finishSocialSignIn({ body: { ...handover, language } }));
-      if (answer?.outcome !== 'signed_in') return answer;
-      beginSession(answer);
+      const grant = await auth.authorizeWithProvider(provider);
+      const result = grant && (await api.finishSocialSignIn({ body: { ...grant, language } }));
+      if (result?.outcome !== 'signed_in') return result;
+      beginSession(result);
       return null;
     },
     meta: { quiet: true },

@@ -17,7 +17,7 @@ export function useOwnTickets(): UseInfiniteQueryResult<Pages<Ticket>> {
     queryKey: OWN_TICKETS_KEY,
     queryFn: ({ pageParam, signal }) =>
       api.listOwnTickets({ query: { cursor: pageParam }, signal }),
-    // The list is mostly opened because an answer has come.
+    // Refetched on every mount, because the list is usually opened for a new reply.
     staleTime: 0,
   });
 }
@@ -25,9 +25,9 @@ export function useOwnTickets(): UseInfiniteQueryResult<Pages<Ticket>> {
 export function useSendTicket(): (body: TicketInput) => Promise<void> {
   const { api } = useServices();
   const client = useQueryClient();
-  const keyFor = useIdempotencyKey();
+  const getIdempotencyKey = useIdempotencyKey();
   return async (body) => {
-    await api.createTicket({ body, idempotencyKey: keyFor(body) });
+    await api.createTicket({ body, idempotencyKey: getIdempotencyKey(body) });
     void client.invalidateQueries({ queryKey: OWN_TICKETS_KEY });
   };
 }

@@ -1,12 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 
-/** Gives the same key for as long as the input is the same, so that a retry creates nothing twice. */
+/** Returns the same key while `input` is unchanged, so that a retry creates no duplicate. */
 export function useIdempotencyKey(): (input: unknown) => string {
-  const last = useRef({ input: '', key: '' });
+  const lastRequest = useRef({ input: '', key: '' });
   return (value) => {
     const input = JSON.stringify(value);
-    if (input !== last.current.input) last.current = { input, key: randomUUID() };
-    return last.current.key;
+    if (input !== lastRequest.current.input) lastRequest.current = { input, key: randomUUID() };
+    return lastRequest.current.key;
   };
 }

@@ -1,6 +1,6 @@
 import type { Session, SocialProvider } from '@tarima/contract';
 import type { Api, ApiInput } from './api';
-import { visitProvider, type Handover } from './provider-visit';
+import { authorizeWithProvider, type AuthorizationGrant } from './oauth';
 
 /** The ways in and out of an account. */
 export interface Auth {
@@ -8,7 +8,7 @@ export interface Auth {
   signIn(credentials: ApiInput<'signIn'>['body']): Promise<Session>;
   requestReset(address: ApiInput<'requestReset'>['body']): Promise<void>;
   confirmReset(proof: ApiInput<'confirmReset'>['body']): Promise<Session>;
-  visitProvider(provider: SocialProvider): Promise<Handover | null>;
+  authorizeWithProvider(provider: SocialProvider): Promise<AuthorizationGrant | null>;
   signOut(): Promise<void>;
 }
 
@@ -18,7 +18,7 @@ export function createAuth(api: Api, serverUrl: string): Auth {
     signIn: (body) => api.signIn({ body }),
     requestReset: (body) => api.requestReset({ body }),
     confirmReset: (body) => api.confirmReset({ body }),
-    visitProvider: (provider) => visitProvider(serverUrl, provider),
+    authorizeWithProvider: (provider) => authorizeWithProvider(serverUrl, provider),
     signOut: () => api.signOut(),
   };
 }

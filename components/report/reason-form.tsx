@@ -19,9 +19,12 @@ import { submitWith, useCheckedForm } from '@/hooks/use-checked-form';
 const reasonSchema = z
   .object({
     preset: z.enum(PRESET_REASONS).nullable(),
-    words: text({ max: VERDICT_REASON_LIMIT.max }),
+    freeText: text({ max: VERDICT_REASON_LIMIT.max }),
   })
-  .refine(({ preset, words }) => preset ?? words, { ...problem('required'), path: ['preset'] });
+  .refine(({ preset, freeText }) => preset ?? freeText, {
+    ...problem('required'),
+    path: ['preset'],
+  });
 
 /** "Details are missing" suits only a post under review. */
 const CONDUCT_REASONS = PRESET_REASONS.filter((reason) => reason !== 'incomplete');
@@ -33,7 +36,7 @@ export interface ReasonFormProps {
   onSubmit: (reason: string) => Promise<unknown>;
 }
 
-/** Asks why, inside a sheet: one of the presets, or one's own words. */
+/** The content of a sheet that collects a reason: one of `presets`, or free text. */
 export function ReasonForm({
   presets = CONDUCT_REASONS,
   hint,
@@ -41,9 +44,9 @@ export function ReasonForm({
   onSubmit,
 }: ReasonFormProps): ReactNode {
   const { t } = useTranslation();
-  const form = useCheckedForm(reasonSchema, { preset: null, words: '' });
+  const form = useCheckedForm(reasonSchema, { preset: null, freeText: '' });
   const { control } = form;
-  const submit = submitWith(form, ({ preset, words }) => onSubmit(preset ?? words));
+  const submit = submitWith(form, ({ preset, freeText }) => onSubmit(preset ?? freeText));
   const choices = presets.map((value) => ({ value, label: t(`report.reasons.${value}`) }));
 
   return (
@@ -53,7 +56,7 @@ export function ReasonForm({
       </Bind>
       <TextField
         control={control}
-        name="words"
+        name="freeText"
         label={t('report.ownWords')}
         hint={hint}
         limit={VERDICT_REASON_LIMIT.max}

@@ -8,20 +8,21 @@ import { SubmitButton } from '@/components/form/submit-button';
 import { Screen, TopBar } from '@/components/ui';
 import { useMe } from '@/contexts/member';
 import { useServices } from '@/contexts/services';
-import { useShowUser } from '@/hooks/account';
+import { useSetCachedUser } from '@/hooks/account';
 import { submitWith, useCheckedForm } from '@/hooks/use-checked-form';
 import { toast } from '@/store/toasts';
+import { hasPassword } from '@/utils/account';
 import { goBack } from '@/utils/navigation';
 
 export function PasswordScreen(): ReactNode {
   const { t } = useTranslation();
   const { api } = useServices();
-  const hasPassword = useMe().user.auth_providers.includes('email');
-  const showUser = useShowUser();
+  const { user } = useMe();
+  const setCachedUser = useSetCachedUser();
   const form = useCheckedForm(routes.changePassword.body, { password: '' });
   const { control } = form;
   const submit = submitWith(form, async (body) => {
-    showUser(await api.changePassword({ body }));
+    setCachedUser(await api.changePassword({ body }));
     toast.success(t('account.password.saved'));
     goBack();
   });
@@ -33,7 +34,7 @@ export function PasswordScreen(): ReactNode {
         footer={<SubmitButton control={control} label={t('common.save')} onPress={submit} />}
       >
         <FormIntro title={t('account.password.title')} lead={t('account.password.lead')} />
-        {hasPassword && (
+        {hasPassword(user) && (
           <PasswordField
             control={control}
             name="current_password"

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Notice, Screen, ScreenScroll, TopBar } from '@/components/ui';
 import { HELP_LINKS, NOTIFICATION_LINKS } from '@/constants/settings-links';
 import { useMe } from '@/contexts/member';
-import { addressToConfirm } from '@/utils/account';
-import { LeavingSettings } from './leaving-settings';
+import { getUnconfirmedEmail } from '@/utils/account';
+import { AccountSettings } from './account-settings';
+import { AppearanceSettings } from './appearance-settings';
 import { LinkSettings } from './link-settings';
-import { LookSettings } from './look-settings';
 import { SignInSettings } from './sign-in-settings';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const email = addressToConfirm(useMe().user);
+  const email = getUnconfirmedEmail(useMe().user);
 
   return (
     <Screen>
@@ -29,11 +29,11 @@ export function SettingsScreen(): ReactNode {
             }}
           />
         )}
-        <LookSettings />
+        <AppearanceSettings />
         <LinkSettings group={NOTIFICATION_LINKS} />
         <SignInSettings />
         <LinkSettings group={HELP_LINKS} />
-        <LeavingSettings />
+        <AccountSettings />
       </ScreenScroll>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { SOCIAL_PROVIDERS, type SocialProvider } from '@tarima/contract';
+import { SOCIAL_PROVIDERS, type SocialProvider, type User } from '@tarima/contract';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,24 +7,27 @@ import { PROVIDERS } from '@/constants/providers';
 import { useMe } from '@/contexts/member';
 import { useAbout, useLinkProvider, useUnlinkProvider } from '@/hooks/account';
 import { toast } from '@/store/toasts';
+import { hasPassword } from '@/utils/account';
 import { dotted } from '@/utils/formats';
 
 export function SignInSettings(): ReactNode {
   const { t } = useTranslation();
-  const { email, email_confirmed, auth_providers } = useMe().user;
-  const offered = useAbout().data?.social_providers ?? [];
+  const { user } = useMe();
+  const { email, email_confirmed, auth_providers } = user;
+  const enabledProviders = useAbout().data?.social_providers ?? [];
   const link = useLinkProvider();
   const unlink = useUnlinkProvider();
-  const [unlinking, setUnlinking] = useState<SocialProvider | null>(null);
+  const [providerToUnlink, setProviderToUnlink] = useState<SocialProvider | null>(null);
 
-  function providerRow(provider: SocialProvider): GroupedRow | false {
+  function buildProviderRow(provider: SocialProvider): GroupedRow | false {
     const { name, icon } = PROVIDERS[provider];
     const isLinked = auth_providers.includes(provider);
-    if (!isLinked && !offered.includes(provider)) return false;
+    if (!isLinked && !enabledProviders.includes(provider)) return false;
 
-    const onSuccess = (user: unknown): unknown =>
-      user && toast.success(t('social.nowLinked', { provider: name }));
-    const verb = (
+    function handleLinked(updatedUser: User | null): void {
+      if (updatedUser) toast.success(t('social.nowLinked', { provider: name }));
+    }
+    const actionLabel = (
       <Text variant="label" weight="semibold" tone="primary">
         {t(isLinked ? 'social.unlink' : 'social.link')}
       </Text>
@@ -33,8 +36,11 @@ export function SignInSettings(): ReactNode {
       icon,
       title: name,
       detail: t(isLinked ? 'social.linked' : 'social.notLinked'),
-      trailing: link.isPending && link.variables === provider ? <Spinner /> : verb,
-      onPress: () => (isLinked ? setUnlinking(provider) : link.mutate(provider, { onSuccess })),
+      trailing: link.isPending && link.variables === provider ? <Spinner /> : actionLabel,
+      onPress: () =>
+        isLinked
+          ? setProviderToUnlink(provider)
+          : link.mutate(provider, { onSuccess: handleLinked }),
     };
   }
 
@@ -54,25 +60,22 @@ export function SignInSettings(): ReactNode {
           email !== null && {
             icon: 'lock-outline',
             title: t('signIn.password'),
-            detail: t(
-              auth_providers.includes('email')
-                ? 'account.password.change'
-                : 'account.password.none',
-            ),
+            detail: t(hasPassword(user) ? 'account.password.change' : 'account.password.none'),
             onPress: () => router.push('/settings/password'),
           },
-          ...SOCIAL_PROVIDERS.map(providerRow),
+          ...SOCIAL_PROVIDERS.map(buildProviderRow),
         ]}
       />
-      {unlinking && (
+      {providerToUnlink && (
         <Dialog
-          overlay={{ isOpen: true, close: () => setUnlinking(null) }}
-          title={t('social.unlinkTitle', { provider: PROVIDERS[unlinking].name })}
+          overlay={{ isOpen: true, close: () => setProviderToUnlink(null) }}
+          title={t('social.unlinkTitle', { provider: PROVIDERS[providerToUnlink].name })}
           message={t('social.unlinkMessage')}
           confirm={{
             label: t('social.unlink'),
             busy: unlink.isPending,
-            onPress: () => unlink.mutate(unlinking, { onSettled: () => setUnlinking(null) }),
+            onPress: () =>
+              unlink.mutate(providerToUnlink, { onSettled: () => setProviderToUnlink(null) }),
           }}
           destructive
         />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LeavingSettings } from '@/components/settings/leaving-settings';
+import { AccountSettings } from '@/components/settings/account-settings';
 import { LinkSettings } from '@/components/settings/link-settings';
 import { BlankSlate, Screen, ScreenScroll } from '@/components/ui';
 import { SupportAddress } from '@/components/welcome/support-address';
@@ -19,7 +19,7 @@ export function SuspendedScreen(): ReactNode {
           <SupportAddress />
         </BlankSlate>
         <LinkSettings group={HELP_LINKS} />
-        <LeavingSettings />
+        <AccountSettings />
       </ScreenScroll>
     </Screen>
   );

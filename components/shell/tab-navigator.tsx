@@ -1,6 +1,6 @@
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useMailLanguage } from '@/hooks/account';
+import { useSyncEmailLanguage } from '@/hooks/account';
 import { useNotificationPresses } from '@/hooks/device-notifications';
 import { useOpenWaitingLink } from '@/hooks/shared-links';
 import { TabBar } from './tab-bar';
@@ -8,6 +8,6 @@ import { TabBar } from './tab-bar';
 export function TabNavigator(): ReactNode {
   useOpenWaitingLink();
   useNotificationPresses();
-  useMailLanguage();
+  useSyncEmailLanguage();
   return <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />} />;
 }

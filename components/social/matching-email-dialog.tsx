@@ -18,7 +18,7 @@ interface MatchingEmailDialogProps {
   onClose: () => void;
 }
 
-/** Links a provider to the account with the same address, on proof that the account is theirs. */
+/** Links `provider` to the account that has `match.email`, given its password or a mailed code. */
 export function MatchingEmailDialog({
   provider,
   match,
@@ -30,17 +30,17 @@ export function MatchingEmailDialog({
 
   const form = useCheckedForm(routes.confirmLink.body, { ticket, password: '' });
   const { control, formState } = form;
-  const link = submitWith(form, async (body) => beginSession(await api.confirmLink({ body })));
+  const submit = submitWith(form, async (body) => beginSession(await api.confirmLink({ body })));
 
   const sendCode = (): Promise<void> => api.requestLinkCode({ body: { ticket } });
-  const mailing = useMutation({
+  const codeRequest = useMutation({
     mutationFn: sendCode,
     onSuccess: () => form.reset({ ticket, code: '' }),
     meta: { quiet: true },
   });
-  const beforeMailing = has_password ? 'byPassword' : 'needsCode';
-  const step = mailing.isSuccess ? 'byCode' : beforeMailing;
-  const askForCode = { busy: mailing.isPending, onPress: mailing.mutate };
+  const initialStep = has_password ? 'byPassword' : 'needsCode';
+  const step = codeRequest.isSuccess ? 'byCode' : initialStep;
+  const requestCodeAction = { busy: codeRequest.isPending, onPress: codeRequest.mutate };
 
   return (
     <Dialog
@@ -49,8 +49,8 @@ export function MatchingEmailDialog({
       message={t(`social.match.${step}`, { email, provider })}
       confirm={
         step === 'needsCode'
-          ? { label: t('signIn.reset.send'), ...askForCode }
-          : { label: t('social.link'), busy: formState.isSubmitting, onPress: link }
+          ? { label: t('signIn.reset.send'), ...requestCodeAction }
+          : { label: t('social.link'), busy: formState.isSubmitting, onPress: submit }
       }
     >
       {step === 'byPassword' && (
@@ -60,21 +60,21 @@ export function MatchingEmailDialog({
             name="password"
             label={t('signIn.password')}
             autoComplete="current-password"
-            onSubmitEditing={link}
+            onSubmitEditing={submit}
           />
-          <Button look="text" label={t('social.match.useCode')} {...askForCode} />
+          <Button look="text" label={t('social.match.useCode')} {...requestCodeAction} />
         </>
       )}
       {step === 'byCode' && (
         <>
-          <CodeField control={control} name="code" onSubmitEditing={link} />
+          <CodeField control={control} name="code" onSubmitEditing={submit} />
           <ResendCode send={sendCode} />
         </>
       )}
-      {mailing.error && (
-        <Notice look="danger" icon="error-outline" message={failureText(mailing.error)} />
+      {codeRequest.error && (
+        <Notice look="danger" icon="error-outline" message={failureText(codeRequest.error)} />
       )}
-      <FormFailure control={control} onRetry={link} />
+      <FormFailure control={control} onRetry={submit} />
     </Dialog>
   );
 }

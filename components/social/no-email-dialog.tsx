@@ -9,7 +9,7 @@ interface NoEmailDialogProps {
   onClose: () => void;
 }
 
-/** Without an address we cannot tell a newcomer from a member, so we ask before making an account. */
+/** Without an e-mail the server cannot match an existing account, so sign-up needs confirmation. */
 export function NoEmailDialog({ provider, ticket, onClose }: NoEmailDialogProps): ReactNode {
   const { t } = useTranslation();
   const signUp = useSignUpWithoutEmail(ticket);

@@ -8,12 +8,12 @@ import { failureText } from '@/services/failure-text';
 import { MatchingEmailDialog } from './matching-email-dialog';
 import { NoEmailDialog } from './no-email-dialog';
 
-/** A button for each provider that the server offers, and the questions that may follow. */
+/** A button for each enabled provider, and the dialogs for outcomes that need confirmation. */
 export function ProviderButtons(): ReactNode {
   const { t } = useTranslation();
-  const offered = useAbout().data?.social_providers ?? [];
+  const enabledProviders = useAbout().data?.social_providers ?? [];
   const signIn = useSocialSignIn();
-  const question = signIn.isSuccess && {
+  const dialogProps = signIn.isSuccess && {
     provider: PROVIDERS[signIn.variables].name,
     onClose: signIn.reset,
   };
@@ -23,7 +23,7 @@ export function ProviderButtons(): ReactNode {
       {signIn.error && (
         <Notice look="danger" icon="error-outline" message={failureText(signIn.error)} />
       )}
-      {offered.map((provider) => (
+      {enabledProviders.map((provider) => (
         <Button
           key={provider}
           look="neutral"
@@ -34,16 +34,16 @@ export function ProviderButtons(): ReactNode {
           onPress={() => signIn.mutate(provider)}
         />
       ))}
-      {offered.includes('instagram') && (
+      {enabledProviders.includes('instagram') && (
         <Text variant="caption" weight="regular" tone="muted" centered>
           {t('social.instagramNote')}
         </Text>
       )}
-      {question && signIn.data?.outcome === 'email_missing' && (
-        <NoEmailDialog ticket={signIn.data.ticket} {...question} />
+      {dialogProps && signIn.data?.outcome === 'email_missing' && (
+        <NoEmailDialog ticket={signIn.data.ticket} {...dialogProps} />
       )}
-      {question && signIn.data?.outcome === 'email_matches' && (
-        <MatchingEmailDialog match={signIn.data} {...question} />
+      {dialogProps && signIn.data?.outcome === 'email_matches' && (
+        <MatchingEmailDialog match={signIn.data} {...dialogProps} />
       )}
     </>
   );

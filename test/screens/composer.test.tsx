@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fieldProblem, MEDIA_LIMITS } from '@tarima/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ApiError } from '@/services/api-error';
-import { forgetAccount } from '@/store/forget-account';
+import { deleteLocalAccountData } from '@/store/account-data';
 import { saveDraft, useOutbox } from '@/store/outbox';
 import { createDraft } from '@/utils/draft';
 import { createEditValues } from '@/utils/post-form-defaults';
@@ -113,7 +113,7 @@ test("a deleted account's drafts and files leave the device", async () => {
   const { store } = await openApp('/compose?kind=photo');
   await addPhoto();
   expect(fileUris.size).toBe(1);
-  await act(async () => forgetAccount(store.user.id));
+  await act(async () => deleteLocalAccountData(store.user.id));
 
   expect((await readStoredOutbox()).state.drafts).toEqual([]);
   expect(fileUris.size).toBe(0);

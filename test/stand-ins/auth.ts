@@ -14,7 +14,7 @@ export function standInAuth(store) {
     }),
     requestReset: jest.fn(async () => undefined),
     confirmReset: jest.fn(async () => session()),
-    visitProvider: jest.fn(async () => null),
+    authorizeWithProvider: jest.fn(async () => null),
     signOut: jest.fn(async () => undefined),
   };
 }

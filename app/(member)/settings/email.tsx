@@ -1,3 +1,3 @@
 import { deferScreen } from '@/components/shell/deferred';
 
-export default deferScreen('AddressScreen');
+export default deferScreen('EmailSettingsScreen');

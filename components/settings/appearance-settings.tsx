@@ -7,7 +7,7 @@ import { usePreferences } from '@/store/preferences';
 import { LanguageSheet } from './language-sheet';
 import { ThemeSheet } from './theme-sheet';
 
-export function LookSettings(): ReactNode {
+export function AppearanceSettings(): ReactNode {
   const { t } = useTranslation();
   const preferences = usePreferences();
   const themeSheet = useOverlay();

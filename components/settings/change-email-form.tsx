@@ -8,19 +8,20 @@ import { PasswordField } from '@/components/form/password-field';
 import { SubmitButton } from '@/components/form/submit-button';
 import { useMe } from '@/contexts/member';
 import { useServices } from '@/contexts/services';
-import { useShowUser } from '@/hooks/account';
+import { useSetCachedUser } from '@/hooks/account';
 import { submitWith, useCheckedForm } from '@/hooks/use-checked-form';
+import { hasPassword } from '@/utils/account';
 
-export function ChangeAddress({ onMailed }: { onMailed: () => void }): ReactNode {
+export function ChangeEmailForm({ onCodeSent }: { onCodeSent: () => void }): ReactNode {
   const { t } = useTranslation();
   const { api } = useServices();
-  const hasPassword = useMe().user.auth_providers.includes('email');
-  const showUser = useShowUser();
+  const { user } = useMe();
+  const setCachedUser = useSetCachedUser();
   const form = useCheckedForm(routes.changeEmail.body, { email: '' });
   const { control } = form;
   const submit = submitWith(form, async (body) => {
-    showUser(await api.changeEmail({ body }));
-    onMailed();
+    setCachedUser(await api.changeEmail({ body }));
+    onCodeSent();
   });
 
   return (
@@ -29,7 +30,7 @@ export function ChangeAddress({ onMailed }: { onMailed: () => void }): ReactNode
     >
       <FormIntro title={t('account.email.changeTitle')} lead={t('account.email.changeLead')} />
       <EmailField control={control} name="email" label={t('account.email.new')} />
-      {hasPassword && (
+      {hasPassword(user) && (
         <PasswordField
           control={control}
           name="password"

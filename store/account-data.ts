@@ -3,8 +3,8 @@ import { forgetSearches } from './recent-searches';
 import { dropSetup } from './setup';
 import { deleteUnsentMessages } from './unsent-messages';
 
-/** Removes what this device keeps for an account beyond sign-out, once that account is deleted. */
-export function forgetAccount(userId: string): void {
+/** Deletes the persisted state of `userId` that survives sign-out. Call it on account deletion. */
+export function deleteLocalAccountData(userId: string): void {
   deleteAccountDrafts(userId);
   dropSetup(userId);
   deleteUnsentMessages(userId);

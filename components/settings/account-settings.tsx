@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, RowGroup, Spinner } from '@/components/ui';
-import { useDownloadData } from '@/hooks/leaving';
+import { useDownloadData } from '@/hooks/account-data';
 import { useSignOut, useSignOutEverywhere } from '@/hooks/sign-in';
 import { useOverlay } from '@/hooks/use-overlay';
 
-export function LeavingSettings(): ReactNode {
+export function AccountSettings(): ReactNode {
   const { t } = useTranslation();
   const download = useDownloadData();
   const signOut = useSignOut();
-  const everywhere = useSignOutEverywhere();
-  const question = useOverlay();
+  const signOutEverywhere = useSignOutEverywhere();
+  const confirmation = useOverlay();
 
   return (
     <>
@@ -28,7 +28,7 @@ export function LeavingSettings(): ReactNode {
             icon: 'devices',
             title: t('account.everywhere.title'),
             trailing: null,
-            onPress: question.open,
+            onPress: confirmation.open,
           },
         ]}
       />
@@ -51,13 +51,13 @@ export function LeavingSettings(): ReactNode {
         ]}
       />
       <Dialog
-        overlay={question}
+        overlay={confirmation}
         title={t('account.everywhere.title')}
         message={t('account.everywhere.message')}
         confirm={{
           label: t('settings.signOut'),
-          busy: everywhere.isPending,
-          onPress: () => everywhere.mutate(undefined, { onSettled: question.close }),
+          busy: signOutEverywhere.isPending,
+          onPress: () => signOutEverywhere.mutate(undefined, { onSettled: confirmation.close }),
         }}
       />
     </>

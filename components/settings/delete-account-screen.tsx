@@ -8,10 +8,11 @@ import { PasswordField } from '@/components/form/password-field';
 import { SubmitButton } from '@/components/form/submit-button';
 import { Button, Card, Dialog, IconDisc, Row, Screen, TopBar } from '@/components/ui';
 import { useAccount } from '@/hooks/account';
-import { useDeleteAccount, useDownloadData } from '@/hooks/leaving';
+import { useDeleteAccount, useDownloadData } from '@/hooks/account-data';
 import { submitWith, useCheckedForm } from '@/hooks/use-checked-form';
 import { useOverlay } from '@/hooks/use-overlay';
 import { toast } from '@/store/toasts';
+import { hasPassword } from '@/utils/account';
 
 const CONSEQUENCES = [
   ['content', 'photo-library'],
@@ -24,15 +25,14 @@ export function DeleteAccountScreen(): ReactNode {
   const account = useAccount().data;
   const download = useDownloadData();
   const deleteAccount = useDeleteAccount();
-  const lastQuestion = useOverlay();
+  const confirmation = useOverlay();
   const form = useCheckedForm(routes.deleteAccount.body, {});
   const { control } = form;
-  // A suspended account cannot be read, so it is asked for a password whether it has one or not.
-  const mayHavePassword =
-    typeof account !== 'object' || account.user.auth_providers.includes('email');
+  // `auth_providers` is unknown for a suspended account, so it always gets the password field.
+  const mayHavePassword = typeof account !== 'object' || hasPassword(account.user);
 
-  const submit = submitWith(form, async (proof) => {
-    await deleteAccount(proof);
+  const submit = submitWith(form, async (body) => {
+    await deleteAccount(body);
     toast.success(t('account.deletion.done'));
   });
 
@@ -45,17 +45,17 @@ export function DeleteAccountScreen(): ReactNode {
             control={control}
             look="danger"
             label={t('account.deletion.submit')}
-            onPress={lastQuestion.open}
+            onPress={confirmation.open}
           />
         }
       >
         <FormIntro title={t('account.deletion.title')} lead={t('account.deletion.lead')} />
         <Card style={styles.consequences}>
-          {CONSEQUENCES.map(([what, icon]) => (
+          {CONSEQUENCES.map(([name, icon]) => (
             <Row
-              key={what}
+              key={name}
               leading={<IconDisc icon={icon} look="neutral" />}
-              title={t(`account.deletion.${what}`)}
+              title={t(`account.deletion.${name}`)}
             />
           ))}
         </Card>
@@ -72,18 +72,18 @@ export function DeleteAccountScreen(): ReactNode {
             name="password"
             label={t('signIn.password')}
             autoComplete="current-password"
-            onSubmitEditing={lastQuestion.open}
+            onSubmitEditing={confirmation.open}
           />
         )}
       </FormBody>
       <Dialog
-        overlay={lastQuestion}
+        overlay={confirmation}
         title={t('account.deletion.sure')}
         message={t('account.deletion.lead')}
         confirm={{
           label: t('common.delete'),
           onPress() {
-            lastQuestion.close();
+            confirmation.close();
             submit();
           },
         }}

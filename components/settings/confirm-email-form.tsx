@@ -10,26 +10,29 @@ import { SubmitButton } from '@/components/form/submit-button';
 import { Button } from '@/components/ui';
 import { useMe } from '@/contexts/member';
 import { useServices } from '@/contexts/services';
-import { useShowUser } from '@/hooks/account';
+import { useSetCachedUser } from '@/hooks/account';
 import { submitWith, useCheckedForm } from '@/hooks/use-checked-form';
 import { toast } from '@/store/toasts';
 import { goBack } from '@/utils/navigation';
 
-interface ConfirmAddressProps {
+interface ConfirmEmailFormProps {
   email: string;
-  onUseAnother: () => void;
+  onChangeEmail: () => void;
 }
 
-export function ConfirmAddress({ email, onUseAnother }: ConfirmAddressProps): ReactNode {
+export function ConfirmEmailForm({ email, onChangeEmail }: ConfirmEmailFormProps): ReactNode {
   const { t } = useTranslation();
   const { api } = useServices();
   const isChange = useMe().user.pending_email !== null;
-  const showUser = useShowUser();
-  const cancel = useMutation({ mutationFn: () => api.cancelEmailChange(), onSuccess: showUser });
+  const setCachedUser = useSetCachedUser();
+  const cancel = useMutation({
+    mutationFn: () => api.cancelEmailChange(),
+    onSuccess: setCachedUser,
+  });
   const form = useCheckedForm(routes.confirmEmail.body, { code: '' });
   const { control } = form;
   const submit = submitWith(form, async (body) => {
-    showUser(await api.confirmEmail({ body }));
+    setCachedUser(await api.confirmEmail({ body }));
     toast.success(t('account.email.confirmed'));
     goBack();
   });
@@ -54,7 +57,7 @@ export function ConfirmAddress({ email, onUseAnother }: ConfirmAddressProps): Re
           onPress={cancel.mutate}
         />
       ) : (
-        <Button look="text" label={t('account.email.useAnother')} onPress={onUseAnother} />
+        <Button look="text" label={t('account.email.useAnother')} onPress={onChangeEmail} />
       )}
     </FormBody>
   );

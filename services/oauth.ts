@@ -12,17 +12,17 @@ import { Platform } from 'react-native';
 import { SIGN_IN_RETURN_PATH } from '@/constants/providers';
 import { ApiError } from './api-error';
 
-/** A one-time code, and the secret that proves that this app asked for it. */
-export interface Handover {
+/** A one-time `code`, and the `verifier` whose SHA-256 hash was the request's challenge. */
+export interface AuthorizationGrant {
   code: string;
   verifier: string;
 }
 
-/** Takes the member to the provider's consent page and back. Null if they close the browser. */
-export async function visitProvider(
+/** Runs the OAuth flow of `provider` in the system browser. Resolves to null if it is cancelled. */
+export async function authorizeWithProvider(
   serverUrl: string,
   provider: SocialProvider,
-): Promise<Handover | null> {
+): Promise<AuthorizationGrant | null> {
   const verifier = randomUUID() + randomUUID();
   const returnUrl = createURL(
     [process.env.EXPO_BASE_URL, SIGN_IN_RETURN_PATH].filter(Boolean).join('/'),
@@ -34,11 +34,13 @@ export async function visitProvider(
   });
   const startUrl = `${serverUrl}${fillPath(routes.startSocialSignIn.path, { provider })}?${query}`;
 
-  const visit = await openAuthSessionAsync(startUrl, returnUrl);
-  if (visit.type !== 'success') return null;
+  const result = await openAuthSessionAsync(startUrl, returnUrl);
+  if (result.type !== 'success') return null;
 
-  const answer = new URL(visit.url).searchParams;
-  const code = answer.get('code');
+  const redirectParams = new URL(result.url).searchParams;
+  const code = redirectParams.get('code');
   if (code) return { code, verifier };
-  throw new ApiError(socialFailureSchema.catch('social_unavailable').parse(answer.get('error')));
+  throw new ApiError(
+    socialFailureSchema.catch('social_unavailable').parse(redirectParams.get('error')),
+  );
 }

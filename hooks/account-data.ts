@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useServices } from '@/contexts/services';
 import type { ApiInput } from '@/services/api';
-import { forgetAccount } from '@/store/forget-account';
+import { deleteLocalAccountData } from '@/store/account-data';
 import { endSession, useSession } from '@/store/session';
 
 export function useDownloadData(): UseMutationResult<void, Error, void> {
@@ -20,6 +20,6 @@ export function useDeleteAccount(): (body: ApiInput<'deleteAccount'>['body']) =>
   return async (body) => {
     await api.deleteAccount({ body });
     endSession();
-    if (userId) forgetAccount(userId);
+    if (userId) deleteLocalAccountData(userId);
   };
 }

@@ -3,8 +3,8 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { useEffect, type ReactNode } from 'react';
 import { Screen, ScreenScroll, Spinner } from '@/components/ui';
 
-/** In a browser, the sign-in window ends here and hands its address to the window that opened it. */
-export function ReturnScreen(): ReactNode {
+/** On the web, the OAuth popup is redirected here and posts its URL to the opener window. */
+export function OAuthRedirectScreen(): ReactNode {
   useEffect(() => {
     if (maybeCompleteAuthSession().type === 'failed') router.replace('/');
   }, []);
