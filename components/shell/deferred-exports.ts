@@ -17,7 +17,6 @@ export { ConcertsScreen } from '@/components/concerts/concerts-screen';
 export { ProfileConcertsScreen } from '@/components/concerts/profile-concerts-screen';
 export { DiscoverScreen } from '@/components/discover/discover-screen';
 export { SavedScreen } from '@/components/discover/saved-screen';
-export { DeleteAccountScreen } from '@/components/settings/delete-account-screen';
 export { LegalScreen } from '@/components/legal/legal-screen';
 export { LessonsScreen } from '@/components/lessons/lessons-screen';
 export { MarketplaceScreen } from '@/components/marketplace/marketplace-screen';
@@ -32,6 +31,7 @@ export { FollowersScreen, FollowingScreen } from '@/components/profile/follows-s
 export { ProfileScreen } from '@/components/profile/profile-screen';
 export { RatingsScreen } from '@/components/profile/ratings/ratings-screen';
 export { ReportSheet } from '@/components/report/report-sheet';
+export { DeleteAccountScreen } from '@/components/settings/delete-account-screen';
 export { EmailSettingsScreen } from '@/components/settings/email-settings-screen';
 export { PasswordScreen } from '@/components/settings/password-screen';
 export { SettingsScreen } from '@/components/settings/settings-screen';
