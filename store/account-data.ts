@@ -1,5 +1,5 @@
+import { setHandledUntil } from './device-notifications';
 import { deleteAccountDrafts } from './outbox';
-import { forgetSearches } from './recent-searches';
 import { dropSetup } from './setup';
 import { deleteUnsentMessages } from './unsent-messages';
 
@@ -8,5 +8,5 @@ export function deleteLocalAccountData(userId: string): void {
   deleteAccountDrafts(userId);
   dropSetup(userId);
   deleteUnsentMessages(userId);
-  forgetSearches();
+  setHandledUntil(userId, undefined);
 }

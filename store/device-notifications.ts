@@ -19,7 +19,7 @@ export function getHandledUntil(userId: string): string {
   return useDeviceNotificationState.getState().handledUntil[userId] ?? '';
 }
 
-export function setHandledUntil(userId: string, timestamp: string): void {
+export function setHandledUntil(userId: string, timestamp: string | undefined): void {
   useDeviceNotificationState.setState(({ handledUntil }) => ({
     handledUntil: { ...handledUntil, [userId]: timestamp },
   }));
