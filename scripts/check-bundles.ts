@@ -1,5 +1,6 @@
 import { OFFLINE_EXPO, runTool } from '../dev/tools';
 import { runCommand } from '../server/src/command';
+import { SetupError } from '../server/src/setup-error';
 import { checkSources, exportedSources } from './lib/bundle-contents';
 import { bundleServer, bundleWeb } from './lib/bundles';
 import {
