@@ -2,7 +2,9 @@ import type { ExpoConfig } from 'expo/config';
 import english from './locales/native/en.json';
 import { version } from './package.json';
 
-const APP_ID = process.env.APP_ID ?? 'app.tarima';
+const APP_ID = process.env.APP_ID || 'app.tarima';
+/** Both stores refuse an upload whose number is not above the previous one's. */
+const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
 
 // Firebase's plugins abort a build that lacks the Google services files.
 const crashlytics = Boolean(process.env.GOOGLE_SERVICES_JSON && process.env.GOOGLE_SERVICES_PLIST);
@@ -20,19 +22,29 @@ const config: ExpoConfig = {
   locales: { en: './locales/native/en.json', es: './locales/native/es.json' },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
     supportsTablet: true,
-    googleServicesFile: process.env.GOOGLE_SERVICES_PLIST,
+    googleServicesFile: crashlytics ? process.env.GOOGLE_SERVICES_PLIST : undefined,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
-    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    versionCode: Number(BUILD_NUMBER),
+    googleServicesFile: crashlytics ? process.env.GOOGLE_SERVICES_JSON : undefined,
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
       monochromeImage: './assets/brand/monochrome-icon.png',
       backgroundColor: BLACK,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      // From Expo's template, for React Native's debug overlay.
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      // From expo-audio and expo-image-picker. The system's camera app records a video's sound.
+      'android.permission.RECORD_AUDIO',
+      // From Notifee, for scheduled notifications and for overriding Do Not Disturb.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+    ],
   },
   web: { output: 'single', favicon: './assets/brand/favicon.png' },
   experiments: { typedRoutes: true, baseUrl: process.env.WEB_BASE_PATH },
@@ -51,7 +63,8 @@ const config: ExpoConfig = {
     [
       'expo-build-properties',
       {
-        ios: { useFrameworks: 'dynamic' },
+        // Only Firebase needs frameworks.
+        ios: crashlytics ? { useFrameworks: 'dynamic' } : {},
         // Notifee's core library is in no public Maven repository. The path is relative to android/app.
         android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] },
       },
