@@ -1,6 +1,6 @@
 import { routes, type Media } from '@tarima/contract';
 import type { AxiosInstance } from 'axios';
-import { filePart } from './file-part';
+import { createFilePart } from './file-part';
 import type { MediaService } from './media';
 
 /** Long enough for the largest video on a poor connection. */
@@ -14,7 +14,7 @@ export function createMedia(http: AxiosInstance): MediaService {
 
     async upload(file, { signal, idempotencyKey, onProgress } = {}) {
       const form = new FormData();
-      form.append('file', await filePart(file));
+      form.append('file', await createFilePart(file));
       const response = await http.post<Media>(routes.uploadMedia.path, form, {
         signal,
         timeout: UPLOAD_TIMEOUT_MS,

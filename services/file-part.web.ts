@@ -1,5 +1,5 @@
 import type { LocalFile } from './media';
 
-export async function filePart({ uri }: LocalFile): Promise<Blob> {
+export async function createFilePart({ uri }: LocalFile): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
