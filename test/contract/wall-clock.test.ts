@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { toInstant, toMinuteOfWeek, toWallClock } from '@tarima/contract';
 
 test.each([
@@ -41,6 +41,18 @@ test('what a clock shows leads back to a moment when it shows that, around every
     }),
     { seed: 1, numRuns: 1000 },
   );
+});
+
+test('a renamed zone works on a system that has only its former name', () => {
+  const { DateTimeFormat } = Intl;
+  const spy = vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function (locale, options) {
+    if (options.timeZone === 'Europe/Kyiv') throw new RangeError('Invalid timezone name!');
+    return new DateTimeFormat(locale, options);
+  });
+  onTestFinished(() => spy.mockRestore());
+
+  const expected = { date: '2027-07-01', time: '15:00' };
+  expect(toWallClock('2027-07-01T12:00Z', 'Europe/Kyiv')).toEqual(expected);
 });
 
 test('the week starts on Monday', () => {

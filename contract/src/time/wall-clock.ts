@@ -34,12 +34,34 @@ export const timeZoneSchema = z
     }
   });
 
+/**
+ * Zones named since 2020, each with an older name for the same clock. Hermes uses the operating
+ * system's zone table, and throws for a name that an older phone does not have.
+ */
+const FALLBACK_TIME_ZONES: Partial<Record<string, string>> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Punta_Arenas',
+  'America/Nuuk': 'America/Godthab',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
+function createClockWithFallback(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return createClock(timeZone);
+  } catch (error) {
+    const fallback = FALLBACK_TIME_ZONES[timeZone];
+    if (!fallback) throw error;
+    return createClock(fallback);
+  }
+}
+
 // Making a formatter costs far more than using one.
 const clocks = new Map<string, Intl.DateTimeFormat>();
 
 // Day.js's time zone plugin parses `toLocaleString` with `Date`, which Hermes cannot do.
 export function toWallClock(instant: Date | string, timeZone: string): WallClock {
-  const clock = clocks.get(timeZone) ?? createClock(timeZone);
+  const clock = clocks.get(timeZone) ?? createClockWithFallback(timeZone);
   clocks.set(timeZone, clock);
   const shown = clock.format(new Date(instant));
   const [month, day, year = '', hour, minute] = shown.match(/\d+/g) ?? [];
