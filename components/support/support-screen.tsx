@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BlankSlate, Fab, FAB_CLEARANCE, PagedList, Screen, TopBar } from '@/components/ui';
 import { useOwnTickets } from '@/hooks/support';
 import { itemsOf } from '@/utils/pages';
@@ -8,6 +9,7 @@ import { TicketCard } from './ticket-card';
 
 export function SupportScreen(): ReactNode {
   const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
   const tickets = useOwnTickets();
   const write = {
     icon: 'edit',
@@ -31,7 +33,7 @@ export function SupportScreen(): ReactNode {
         }
         clearance={FAB_CLEARANCE}
       />
-      {itemsOf(tickets.data).length > 0 && <Fab {...write} />}
+      {itemsOf(tickets.data).length > 0 && <Fab {...write} bottomInset={bottom} />}
     </Screen>
   );
 }

@@ -9,15 +9,20 @@ const SIZE = 56;
 /** The room that a list leaves at its end, so that its last item clears the button. */
 export const FAB_CLEARANCE = SIZE + 2 * space.md;
 
-export function Fab(action: Required<Action>): ReactNode {
-  return <IconButton look="filled" style={styles.fab} {...action} />;
+interface FabProps extends Required<Action> {
+  /** The bottom safe area inset, on a screen that has no tab bar to cover it. */
+  bottomInset?: number;
+}
+
+export function Fab({ bottomInset = 0, ...action }: FabProps): ReactNode {
+  const bottom = bottomInset + space.md;
+  return <IconButton look="filled" style={[styles.fab, { bottom }]} {...action} />;
 }
 
 const styles = StyleSheet.create({
   fab: {
     position: 'absolute',
     right: space.md,
-    bottom: space.md,
     width: SIZE,
     height: SIZE,
     borderRadius: radius.lg,

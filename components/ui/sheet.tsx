@@ -78,10 +78,12 @@ export function Sheet({
       {header}
     </>
   );
-  const foot = (
-    <View style={[styles.foot, { paddingBottom: insets.bottom + space.md }]}>{footer}</View>
-  );
-  const dialog = { role: 'dialog', 'aria-modal': true, 'aria-label': title } as const;
+  const dialog = {
+    role: 'dialog',
+    'aria-modal': true,
+    'aria-label': title,
+    onAccessibilityEscape: overlay.close,
+  } as const;
 
   return (
     <BottomSheetModal
@@ -107,20 +109,26 @@ export function Sheet({
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               {children}
             </BottomSheetScrollView>
-            {foot}
+            <Footer>{footer}</Footer>
           </View>
         ) : (
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View {...dialog}>
               {head}
               {children}
-              {foot}
+              <Footer>{footer}</Footer>
             </View>
           </BottomSheetScrollView>
         )}
       </InSheet>
     </BottomSheetModal>
   );
+}
+
+/** Reads the inset where the sheet is drawn: under a docked player, its screen's inset is zero. */
+function Footer({ children }: PropsWithChildren): ReactNode {
+  const paddingBottom = useSafeAreaInsets().bottom + space.md;
+  return <View style={[useStyles().footer, { paddingBottom }]}>{children}</View>;
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -166,6 +174,6 @@ const useStyles = themedStyles((colors) => ({
     paddingRight: space.xs,
     paddingBottom: space.sm,
   },
-  foot: { gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.md },
+  footer: { gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.md },
   fill: { flex: 1 },
 }));

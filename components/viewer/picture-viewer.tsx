@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Photo, Tag } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { THEMES } from '@/constants/themes';
@@ -32,8 +32,11 @@ export function PictureViewer({ index, ...viewer }: PictureViewerProps): ReactNo
     >
       {/* On Android a modal is a window of its own, which the app's gesture root does not reach. */}
       <GestureHandlerRootView style={styles.ground}>
-        <Strip index={index} {...viewer} />
-        <Buttons index={index} {...viewer} />
+        {/* The Offline banner and the docked player zero the insets that the screen passes down. */}
+        <SafeAreaProvider>
+          <Strip index={index} {...viewer} />
+          <Buttons index={index} {...viewer} />
+        </SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>
   );
