@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { IconButton } from '@/components/ui';
+import { KEYBOARD_DISMISS_MODE } from '@/constants/keyboard';
 import { FLOATING_SHADOW, space } from '@/constants/layout';
 import type { TimelineItem } from './timeline';
 import { TimelineRow } from './timeline-row';
@@ -88,6 +89,7 @@ export function MessageList({
         onLoad={() => setLoaded(true)}
         onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       />
       {!isNearEnd && (
         <IconButton

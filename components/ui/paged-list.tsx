@@ -5,6 +5,7 @@ import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KEYBOARD_DISMISS_MODE } from '@/constants/keyboard';
 import { space } from '@/constants/layout';
 import { useLatest } from '@/hooks/use-latest';
 import { itemsOf, type Pages } from '@/utils/pages';
@@ -85,6 +86,7 @@ export function PagedList<Item extends { id: string }>({
       refreshControl={refreshControl}
       maintainVisibleContentPosition={NO_ANCHORING}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       {...list}
     />
   );

@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedScrollHandler, type SharedValue } from 'react-native-reanimated';
+import { KEYBOARD_DISMISS_MODE } from '@/constants/keyboard';
 import { space } from '@/constants/layout';
 import type { Searching } from '@/hooks/use-search';
 import { BANNER_RADIUS } from '../banner';
@@ -32,6 +33,7 @@ export function StartPage({ searching, scrolled, foldHeight }: StartPageProps): 
       onScroll={follow}
       scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       style={styles.underBanner}
       contentContainerStyle={[styles.page, { paddingTop: BANNER_RADIUS + foldHeight + 12 }]}
     >
