@@ -37,3 +37,9 @@ if (Platform.OS === 'android') {
     DateTimePickerAndroid: { open: jest.fn() },
   }));
 }
+
+// jest-expo's mock has only the functions that iOS has.
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: jest.fn(),
+}));
