@@ -12,7 +12,8 @@ export async function shrinkPicture(asset: ImagePickerAsset): Promise<LocalPictu
   const inBrowser = Platform.OS === 'web';
   const canvas = ImageManipulator.manipulate(asset.uri);
   // A phone's picker may give the size that a photo has before it is turned upright.
-  const { width, height } = inBrowser ? asset : await canvas.renderAsync();
+  const original = inBrowser ? undefined : await canvas.renderAsync();
+  const { width, height } = original ?? asset;
 
   // JPEG turns transparency black, and only a browser can lay white under it first. A phone sends
   // such a picture as PNG, and the server does it.
@@ -26,6 +27,8 @@ export async function shrinkPicture(asset: ImagePickerAsset): Promise<LocalPictu
 
   const image = await canvas.renderAsync();
   const saved = await image.saveAsync({ format, compress: QUALITY });
+  // Each reference holds its bitmap until it is released: 200 MB for a 50-megapixel original.
+  original?.release();
   image.release();
   canvas.release();
   return { uri: saved.uri, width: saved.width, height: saved.height, mimeType: `image/${format}` };
