@@ -1,48 +1,12 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { ApiError } from '@/services/api-error';
-import { buildMedia, buildPost } from '../stand-ins/posts';
+import { buildConcertPost, buildListingPost } from '../stand-ins/posts';
 import { aPage } from '../stand-ins/records';
 import { openApp } from './open-app';
 
-const CITY = { city: 'Santa Cruz de Tenerife', town_id: null };
-
-const listingPost = buildPost({
-  kind: 'marketplace',
-  media: [buildMedia('image')],
-  listing: {
-    deal: 'sale',
-    category: 'instrument',
-    title: 'Timple',
-    condition: 'used',
-    price: '180.00',
-    currency: 'EUR',
-    rent_period: null,
-    seller_kind: 'private',
-    state: 'available',
-    ...CITY,
-  },
-});
-
-const poster = buildMedia('image');
-const concertPost = buildPost({
-  kind: 'concert',
-  media: [poster],
-  concert: {
-    venue_name: 'Aguere',
-    venue_profile_id: null,
-    address: 'Calle Herradores 47',
-    lat: 28.48,
-    lng: -16.31,
-    starts_at: '2099-04-03T20:00:00.000Z',
-    local_starts_at: '2099-04-03T21:00',
-    time_zone: 'Atlantic/Canary',
-    poster_media_id: poster.id,
-    ticket_url: null,
-    cancelled: false,
-    ...CITY,
-  },
-});
+const listingPost = buildListingPost();
+const concertPost = buildConcertPost();
 
 test('a Marketplace link with an invalid filter keeps its valid ones', async () => {
   const listMarketplace = () => ({ ...aPage([listingPost]), corrected: null });

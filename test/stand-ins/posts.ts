@@ -66,3 +66,46 @@ export function buildComment(post, body) {
     created_at: PUBLISHED_AT,
   };
 }
+
+const CITY = { city: 'Santa Cruz de Tenerife', town_id: null };
+
+export function buildListingPost() {
+  return buildPost({
+    kind: 'marketplace',
+    media: [buildMedia('image')],
+    listing: {
+      deal: 'sale',
+      category: 'instrument',
+      title: 'Timple',
+      condition: 'used',
+      price: '180.00',
+      currency: 'EUR',
+      rent_period: null,
+      seller_kind: 'private',
+      state: 'available',
+      ...CITY,
+    },
+  });
+}
+
+export function buildConcertPost() {
+  const poster = buildMedia('image');
+  return buildPost({
+    kind: 'concert',
+    media: [poster],
+    concert: {
+      venue_name: 'Aguere',
+      venue_profile_id: null,
+      address: 'Calle Herradores 47',
+      lat: 28.48,
+      lng: -16.31,
+      starts_at: '2099-04-03T20:00:00.000Z',
+      local_starts_at: '2099-04-03T21:00',
+      time_zone: 'Atlantic/Canary',
+      poster_media_id: poster.id,
+      ticket_url: null,
+      cancelled: false,
+      ...CITY,
+    },
+  });
+}
