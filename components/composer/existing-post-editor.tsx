@@ -7,9 +7,9 @@ import { BlankSlate, NotLoaded, Screen, TopBar } from '@/components/ui';
 import { useMe } from '@/contexts/member';
 import { usePost } from '@/hooks/posts';
 import { useFreshSnapshot } from '@/hooks/use-fresh-snapshot';
+import { goBack } from '@/services/navigation';
 import { findUnsentEdit } from '@/store/outbox';
 import { createDraft, type Draft } from '@/utils/draft';
-import { goBack } from '@/utils/navigation';
 import { createCopyValues, createEditValues } from '@/utils/post-form-defaults';
 import { DraftEditor } from './draft-editor';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BlankSlate, PagedList, Screen, TopBar } from '@/components/ui';
 import { KIND_ICONS } from '@/constants/icons';
 import { useProfileConcerts } from '@/hooks/concerts';
-import { goBack } from '@/utils/navigation';
+import { goBack } from '@/services/navigation';
 import { ProfileConcert } from './profile-concert';
 
 export function ProfileConcertsScreen(): ReactNode {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BlankSlate, Screen, TopBar } from '@/components/ui';
 import { KIND_ICONS } from '@/constants/icons';
 import { useCurrentPosts } from '@/hooks/post-lists';
-import { goBack } from '@/utils/navigation';
+import { goBack } from '@/services/navigation';
 import { ListingGrid } from './listing-grid';
 
 /** Every unsold listing of one profile. */

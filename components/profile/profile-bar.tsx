@@ -8,7 +8,7 @@ import { IconButton, Text } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { useOverlay } from '@/hooks/use-overlay';
 import { useShare } from '@/hooks/use-share';
-import { goBack } from '@/utils/navigation';
+import { goBack } from '@/services/navigation';
 import { coverOf } from './cover';
 import { ProfileMenu } from './profile-menu';
 import type { ProfileProps } from './profile-props';

@@ -12,8 +12,8 @@ import { useMe } from '@/contexts/member';
 import { useServices } from '@/contexts/services';
 import { useSetCachedUser } from '@/hooks/account';
 import { submitWith, useCheckedForm } from '@/hooks/use-checked-form';
+import { goBack } from '@/services/navigation';
 import { toast } from '@/store/toasts';
-import { goBack } from '@/utils/navigation';
 
 interface ConfirmEmailFormProps {
   email: string;

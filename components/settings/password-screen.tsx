@@ -10,9 +10,9 @@ import { useMe } from '@/contexts/member';
 import { useServices } from '@/contexts/services';
 import { useSetCachedUser } from '@/hooks/account';
 import { submitWith, useCheckedForm } from '@/hooks/use-checked-form';
+import { goBack } from '@/services/navigation';
 import { toast } from '@/store/toasts';
 import { hasPassword } from '@/utils/account';
-import { goBack } from '@/utils/navigation';
 
 export function PasswordScreen(): ReactNode {
   const { t } = useTranslation();

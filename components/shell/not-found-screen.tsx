@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlankSlate, Screen, ScreenScroll } from '@/components/ui';
-import { goBack } from '@/utils/navigation';
+import { goBack } from '@/services/navigation';
 
 export function NotFoundScreen(): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { failedWith } from '@/services/api-error';
 import { recheckConnection } from '@/services/connection';
 import { failureText } from '@/services/failure-text';
-import { goBack } from '@/utils/navigation';
+import { goBack } from '@/services/navigation';
 import { BlankSlate } from './blank-slate';
 import { RowsSkeleton } from './skeleton';
 

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/layout';
-import { goBack } from '@/utils/navigation';
+import { goBack } from '@/services/navigation';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 

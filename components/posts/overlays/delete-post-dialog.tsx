@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import { useDeletePost } from '@/hooks/posts';
+import { goBack } from '@/services/navigation';
 import { useCurrentTrack } from '@/store/playback';
 import { toast } from '@/store/toasts';
-import { goBack } from '@/utils/navigation';
 import type { PostOverlayProps } from './overlay-props';
 
 export function DeletePostDialog({ post, overlay }: PostOverlayProps): ReactNode {
