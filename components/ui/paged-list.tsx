@@ -59,8 +59,11 @@ export function PagedList<Item extends { id: string }>({
     if (index >= 0) void scroller.current?.scrollToIndex({ index, animated: true });
   }, [latestItems, scrollToId]);
 
-  function loadMore(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  async function loadMore(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // By default `fetchNextPage` cancels a refetch in flight, and marks the stale pages as fresh.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (
