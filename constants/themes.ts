@@ -10,6 +10,9 @@ export interface Palette {
   readonly onPrimary: string;
   readonly primaryContainer: string;
   readonly onPrimaryContainer: string;
+  /** Bright in every theme, for a main button on dark artwork. */
+  readonly primaryFixed: string;
+  readonly onPrimaryFixed: string;
   readonly text: string;
   readonly muted: string;
   /** Borders and handles, never text. */
@@ -58,6 +61,8 @@ export const THEMES = {
       onPrimary: '#003258',
       primaryContainer: '#004a77',
       onPrimaryContainer: '#d1e4ff',
+      primaryFixed: '#a8c7fa',
+      onPrimaryFixed: '#003258',
       text: '#e3e2e6',
       muted: '#c4c6d0',
       outline: '#8e9099',
@@ -78,6 +83,8 @@ export const THEMES = {
       onPrimary: '#3f2e00',
       primaryContainer: '#5b4300',
       onPrimaryContainer: '#ffe08f',
+      primaryFixed: '#fbc02d',
+      onPrimaryFixed: '#3f2e00',
       text: '#e6e1e5',
       muted: '#c9c5ca',
       outline: '#938f94',
@@ -98,6 +105,8 @@ export const THEMES = {
       onPrimary: '#ffffff',
       primaryContainer: '#fae8b0',
       onPrimaryContainer: '#4a3600',
+      primaryFixed: '#ffdf8a',
+      onPrimaryFixed: '#3f2e00',
       text: '#1d1b16',
       muted: '#4a4739',
       outline: '#7c7767',

@@ -49,7 +49,7 @@ export function InlineVideo({ video, cover }: { video: Video; cover?: Picture })
             iconSize={35}
             style={StyleSheet.absoluteFill}
           />
-          <IconDisc icon="play-arrow" size={64} />
+          <IconDisc look="filledOnArtwork" icon="play-arrow" size={64} />
           <Tag look="onArtwork" icon="videocam" label={duration} style={styles.duration} />
         </Touchable>
       )}

@@ -31,7 +31,7 @@ export function TrackRow({ track, queue }: { track: Track; queue: readonly Track
   return (
     <View role="group" aria-label={t('player.track', { number: index + 1 })} style={styles.row}>
       <PlayButton
-        look="filled"
+        look="filledOnArtwork"
         status={status}
         disabled={!canPlay && !isCurrent}
         onPress={handlePress}

@@ -32,7 +32,7 @@ export function TransportControls(): ReactNode {
         onPress={() => player.seekTo(positionSeconds - SKIP_SECONDS)}
       />
       <PlayButton
-        look="filled"
+        look="filledOnArtwork"
         status={status}
         onPress={player.togglePlayback}
         style={styles.play}

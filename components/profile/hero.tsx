@@ -71,7 +71,13 @@ export function Hero({ profile }: ProfileProps): ReactNode {
         )}
         <View style={styles.foot}>
           <View style={styles.words}>
-            <Text variant={nameVariant(name, width)} weight="bold" tone="onArtwork" role="heading">
+            <Text
+              variant={nameVariant(name, width)}
+              weight="bold"
+              tone="onArtwork"
+              role="heading"
+              maxFontSizeMultiplier={1.4}
+            >
               {name}
             </Text>
             <View style={styles.line}>
@@ -81,9 +87,7 @@ export function Hero({ profile }: ProfileProps): ReactNode {
               <RatingLine profile={profile} tone="onArtwork" />
             </View>
           </View>
-          {primary && (
-            <IconButton look={dark ? 'filled' : 'tonal'} style={styles.primary} {...primary} />
-          )}
+          {primary && <IconButton look="filledOnArtwork" style={styles.primary} {...primary} />}
         </View>
       </View>
       {dark && (

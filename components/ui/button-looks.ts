@@ -16,6 +16,7 @@ const LOOKS = {
   text: { content: 'primary' },
   plain: { content: 'text' },
   danger: { content: 'onErrorContainer', ground: 'errorContainer' },
+  filledOnArtwork: { content: 'onPrimaryFixed', ground: 'primaryFixed' },
   onArtwork: { content: 'onArtwork', ground: 'scrim' },
 } as const satisfies Record<string, Look>;
 
