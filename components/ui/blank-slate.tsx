@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { space } from '@/constants/layout';
 import { Button, type Action } from './button';
@@ -13,6 +13,9 @@ interface BlankSlateProps {
   action?: Action;
 }
 
+/** In a shorter window, the full size pushes the button below the fold. */
+const MIN_FULL_SIZE_HEIGHT = 700;
+
 /** What a screen says when it has nothing to show, with the one button that helps. */
 export function BlankSlate({
   icon,
@@ -21,9 +24,10 @@ export function BlankSlate({
   action,
   children,
 }: PropsWithChildren<BlankSlateProps>): ReactNode {
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
   return (
-    <View style={styles.slate}>
-      <IconDisc icon={icon} look="tonal" size={112} />
+    <View style={[styles.slate, isCompact && styles.compact]}>
+      <IconDisc icon={icon} look="tonal" size={isCompact ? 72 : 112} />
       <View style={styles.words}>
         <Text variant="title" centered>
           {title}
@@ -48,5 +52,6 @@ const styles = StyleSheet.create({
     paddingTop: space.xxl,
     paddingBottom: space.lg,
   },
+  compact: { gap: space.md, paddingTop: space.md },
   words: { width: '100%', maxWidth: 340, gap: space.sm },
 });
