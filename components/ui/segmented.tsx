@@ -51,12 +51,15 @@ export function Segmented<Value extends string>({
 const useStyles = themedStyles((colors) => ({
   pill: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 2,
-    borderRadius: radius.full,
+    borderRadius: radius.xl,
     backgroundColor: colors.container,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '25%',
+    maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',

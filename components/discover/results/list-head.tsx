@@ -28,7 +28,7 @@ export function ListHead({ findings }: { findings: Findings }): ReactNode {
       <NamedResults page={firstPage} onOpen={remember} />
       {count !== 0 && (
         <View style={styles.summary}>
-          <View role="status" aria-live="polite" style={styles.words}>
+          <View role="status" aria-live="polite" style={styles.count}>
             <Text weight="semibold">
               {count === undefined ? '…' : t('discover.results', counted(count))}
             </Text>
@@ -49,7 +49,8 @@ export function ListHead({ findings }: { findings: Findings }): ReactNode {
 const styles = StyleSheet.create({
   head: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.xs },
   correction: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.xs },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   words: { flex: 1, paddingLeft: space.xs },
-  near: { maxWidth: '58%' },
+  count: { flexGrow: 1, flexBasis: 124, paddingLeft: space.xs },
+  near: { maxWidth: '100%' },
 });
