@@ -2,7 +2,7 @@ import type { SearchResult } from '@tarima/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Bone, Skeleton } from '@/components/ui';
+import { Bone, Card, Skeleton } from '@/components/ui';
 import { radius, space } from '@/constants/layout';
 import { ResultCard } from './result-card';
 import { SaveButton } from './save-button';
@@ -39,7 +39,15 @@ export function CardsSkeleton({ cards = 4 }: { cards?: number }): ReactNode {
     <Skeleton>
       {Array.from({ length: cards }, (_, index) => (
         <View key={index} style={styles.slot}>
-          <Bone height={142} borderRadius={radius.xl} />
+          <Card style={styles.skeletonCard}>
+            <Bone width={88} height={88} borderRadius={radius.lg} />
+            <View style={styles.skeletonLines}>
+              <Bone width="70%" height={18} />
+              <Bone width="50%" />
+              <Bone width="85%" />
+              <Bone width="40%" />
+            </View>
+          </Card>
         </View>
       ))}
     </Skeleton>
@@ -48,4 +56,6 @@ export function CardsSkeleton({ cards = 4 }: { cards?: number }): ReactNode {
 
 const styles = StyleSheet.create({
   slot: { paddingHorizontal: space.md, paddingVertical: space.xs },
+  skeletonCard: { height: 142, flexDirection: 'row', gap: 12, padding: 12 },
+  skeletonLines: { flex: 1, gap: 10, paddingTop: 2 },
 });

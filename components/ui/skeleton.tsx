@@ -56,7 +56,7 @@ interface RowsSkeletonProps {
 }
 
 const useStyles = themedStyles((colors) => ({
-  bone: { minHeight: 12, borderRadius: radius.sm, backgroundColor: colors.container },
+  bone: { minHeight: 12, borderRadius: radius.sm, backgroundColor: colors.containerHigh },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
