@@ -11,11 +11,11 @@ import {
   ScreenScroll,
   Section,
   Text,
-  Tile,
   TopBar,
+  Touchable,
 } from '@/components/ui';
 import { KIND_ICONS } from '@/constants/icons';
-import { space } from '@/constants/layout';
+import { radius, space } from '@/constants/layout';
 import { gradientOf } from '@/utils/colors';
 import { getGradientSeed, KindArtwork } from './kind-artwork';
 
@@ -35,21 +35,19 @@ export function KindPicker({ onChoose }: { onChoose: (kind: PostKind) => void })
           <View style={styles.inset}>
             <Grid narrowest={86}>
               {SHARED_KINDS.map((kind) => (
-                <Tile
-                  key={kind}
-                  label={t(`posts.kinds.${kind}`)}
-                  onPress={() => onChoose(kind)}
-                  style={styles.tile}
-                >
+                <Touchable key={kind} onPress={() => onChoose(kind)}>
                   <LinearGradient
                     colors={gradientOf(getGradientSeed(kind))}
-                    start={[0, 0]}
-                    end={[1, 1]}
-                    style={[StyleSheet.absoluteFill, styles.artwork]}
+                    start={[1, 0]}
+                    end={[0, 1]}
+                    style={styles.tile}
                   >
                     <Icon name={KIND_ICONS[kind]} size={32} tone="onArtwork" />
+                    <Text variant="label" weight="semibold" tone="onArtwork" numberOfLines={1}>
+                      {t(`posts.kinds.${kind}`)}
+                    </Text>
                   </LinearGradient>
-                </Tile>
+                </Touchable>
               ))}
             </Grid>
           </View>
@@ -74,6 +72,5 @@ export function KindPicker({ onChoose }: { onChoose: (kind: PostKind) => void })
 const styles = StyleSheet.create({
   body: { gap: 0, paddingTop: 0, paddingHorizontal: 0 },
   inset: { paddingHorizontal: space.md },
-  tile: { aspectRatio: 1 },
-  artwork: { padding: space.sm },
+  tile: { aspectRatio: 1, justifyContent: 'space-between', padding: 12, borderRadius: radius.lg },
 });
