@@ -80,6 +80,6 @@ export function NotificationsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: space.sm },
+  notice: { marginHorizontal: space.md },
   period: { paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.sm },
 });

@@ -47,6 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 }
 
 const useStyles = themedStyles((colors) => ({
-  bar: { alignItems: 'center', backgroundColor: colors.containerLow },
+  // The last label is wider than its tab, and would otherwise make the page scroll sideways.
+  bar: { alignItems: 'center', overflow: 'hidden', backgroundColor: colors.containerLow },
   items: { width: '100%', maxWidth: COLUMN_WIDTH.readable, height: 80, flexDirection: 'row' },
 }));
