@@ -1,5 +1,5 @@
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { useMe } from '@/contexts/member';
@@ -19,6 +19,7 @@ import {
 import { toast } from '@/store/toasts';
 import type { Draft } from '@/utils/draft';
 import { invalidatePosts, storePost } from './posts';
+import { useLatest } from './use-latest';
 import { useOnline } from './use-online';
 
 /** The signed-in account's drafts. */
@@ -58,7 +59,7 @@ export function useOutboxSender(): void {
   const isOnline = useOnline();
   const nextDraftId = useNextDraftId();
 
-  const sendWhenOnline = useEffectEvent(async (draftId: string, signal: AbortSignal) => {
+  const sendWhenOnline = useLatest(async (draftId: string, signal: AbortSignal) => {
     await waitUntilOnline();
     const draft = findDraft(draftId);
     if (!draft || signal.aborted) return;
@@ -94,7 +95,7 @@ export function useOutboxSender(): void {
   useEffect(() => {
     if (!nextDraftId) return undefined;
     const controller = new AbortController();
-    void sendWhenOnline(nextDraftId, controller.signal);
+    void sendWhenOnline.current(nextDraftId, controller.signal);
     return () => controller.abort();
-  }, [nextDraftId]);
+  }, [nextDraftId, sendWhenOnline]);
 }

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useFormState, type FieldPath, type FieldValues } from 'react-hook-form';
 import { faultsIn, isWithin } from '@/utils/faults';
 import type { CheckedForm } from './use-checked-form';
+import { useLatest } from './use-latest';
 
 /**
  * The paths that a form with folded parts must bring into view: the one it opens at, and after each
@@ -18,7 +19,7 @@ export function useSoughtFields<Values extends FieldValues, Clean>(
     setSought({ submitCount, paths: faultsIn(errors).map(({ path }) => path) });
   }
 
-  const goToFirst = useEffectEvent((paths: string[]) => {
+  const focusFirstField = useLatest((paths: string[]) => {
     const [first] = order.flatMap((field) => paths.filter((path) => isWithin(path, field)));
     const keys = first?.split('.') ?? [];
     // A list may be one control, or have one for each item: the innermost that exists has the last word.
@@ -27,9 +28,9 @@ export function useSoughtFields<Values extends FieldValues, Clean>(
     );
   });
   useEffect(() => {
-    const frame = requestAnimationFrame(() => goToFirst(sought.paths));
+    const frame = requestAnimationFrame(() => focusFirstField.current(sought.paths));
     return () => cancelAnimationFrame(frame);
-  }, [sought]);
+  }, [sought, focusFirstField]);
 
   return sought.paths;
 }

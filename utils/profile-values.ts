@@ -37,7 +37,7 @@ export function blankValues(type: ProfileType): ProfileValues {
   };
 }
 
-export function picturesOf({ avatar, cover, photos }: Profile): Picture[] {
+function picturesOf({ avatar, cover, photos }: Profile): Picture[] {
   return [avatar, cover, ...photos].filter((picture) => picture !== null);
 }
 

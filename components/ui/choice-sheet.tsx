@@ -18,7 +18,7 @@ interface ChoicesProps<Value> {
 }
 
 /** Rows of which one is chosen. */
-export function Choices<Value extends string>({
+function Choices<Value extends string>({
   choices,
   chosen,
   onChoose,

@@ -14,7 +14,7 @@ import { found, Refusal } from '../refusal';
 import { CommentRow } from './comment.entity';
 
 /** Whoever calls this has decided that the rows may be seen. */
-export async function presentComments(context: Context, rows: CommentRow[]): Promise<Comment[]> {
+async function presentComments(context: Context, rows: CommentRow[]): Promise<Comment[]> {
   const authors = await loadSummaries(
     context,
     rows.map(({ profile_id }) => profile_id),

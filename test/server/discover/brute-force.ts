@@ -5,7 +5,7 @@ import { openState, WEEKDAYS } from '@tarima/contract';
 
 const TYPES = ['rehearsal_space', 'venue', 'band', 'dj'];
 const isPlace = (type) => TYPES.indexOf(type) < 2;
-export const TOWN_IDS = { Madrid: 3117735, Bilbao: 3128026, Ávila: 3129136, London: 2643743 };
+const TOWN_IDS = { Madrid: 3117735, Bilbao: 3128026, Ávila: 3129136, London: 2643743 };
 const CITIES = [...Object.keys(TOWN_IDS), 'Zzyzx Alto'];
 
 /** The ways to write each thing. Any of them finds a profile that holds any other. */
