@@ -46,7 +46,11 @@ export function ReasonForm({
   const { t } = useTranslation();
   const form = useCheckedForm(reasonSchema, { preset: null, freeText: '' });
   const { control } = form;
-  const submit = submitWith(form, ({ preset, freeText }) => onSubmit(preset ?? freeText));
+  const submit = submitWith(form, ({ preset, freeText }) => {
+    // A preset chosen after typing must not replace the text.
+    if (preset && freeText) return onSubmit(`${t(`report.reasons.${preset}`)}: ${freeText}`);
+    return onSubmit(preset ?? freeText);
+  });
   const choices = presets.map((value) => ({ value, label: t(`report.reasons.${value}`) }));
 
   return (

@@ -177,3 +177,21 @@ test('an approved post is opened from the record, and removed', async ({ open })
   await expect(history).toContainText(/Post removed.*DJ Promo • Spam.*Post approved/);
   await expect(history).toContainText(admin.user.email);
 });
+
+test('a report keeps typed text when a preset is chosen after it', async ({
+  people,
+  open,
+  server,
+}) => {
+  const { profile } = await people.member();
+  const page = await open(`/profile/${profile.id}`, { as: await people.member() });
+  await button(page, 'More options').click();
+  await button(page, 'Report').click();
+  await page.getByRole('textbox', { name: 'Or in your own words' }).fill('Sends ads daily');
+  await page.getByRole('radio', { name: 'Spam' }).click();
+  await button(page, 'Send report').click();
+
+  await expect
+    .poll(() => server.sql('SELECT reason FROM reports'))
+    .toEqual([{ reason: 'Spam: Sends ads daily' }]);
+});
