@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BlockDialog } from '@/components/blocks/block-dialog';
 import { useBlockAction } from '@/components/blocks/use-block-action';
 import { useReportAction } from '@/components/report/use-report-action';
+import { useDeleteAccountAction } from '@/components/settings/use-delete-account-action';
 import { Dialog, MenuSheet, type MenuAction } from '@/components/ui';
 import { useDeleteProfile } from '@/hooks/profiles';
 import { useOverlay, type Overlay } from '@/hooks/use-overlay';
@@ -51,12 +52,7 @@ function OwnersMenu({ profile, overlay, share }: ProfileMenuProps): ReactNode {
     destructive: true,
     onPress: confirmation.open,
   };
-  const deleteAccount: MenuAction = {
-    icon: 'no-accounts',
-    label: t('account.deletion.title'),
-    destructive: true,
-    onPress: () => router.push('/delete-account'),
-  };
+  const deleteAccount = useDeleteAccountAction();
   return (
     <>
       <MenuSheet

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FormBody } from '@/components/form/form-body';
 import { FormIntro } from '@/components/form/form-intro';
-import { Mark } from '@/components/shell/mark';
 import { Button, Grid, Text, TopBar } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { useMe } from '@/contexts/member';
-import { useSignOut } from '@/hooks/sign-in';
 import { useFormats } from '@/hooks/use-formats';
 import { dotted } from '@/utils/formats';
+import { AccountBar } from './account-bar';
 import { TypeTile } from './type-tile';
 
 const GROUPS = [
@@ -42,7 +41,7 @@ export function TypesStep({ isFirst, chosen, onToggle, onContinue }: TypesStepPr
   );
   return (
     <>
-      {isFirst ? <SignOutBar /> : <TopBar exit="close" />}
+      {isFirst ? <AccountBar /> : <TopBar exit="close" />}
       <FormBody footer={footer}>
         <FormIntro title={t(`setup.${occasion}.title`)} lead={t(`setup.${occasion}.lead`)} />
         {GROUPS.map(({ name, types }) => (
@@ -68,31 +67,7 @@ export function TypesStep({ isFirst, chosen, onToggle, onContinue }: TypesStepPr
   );
 }
 
-function SignOutBar(): ReactNode {
-  const { t } = useTranslation();
-  const signOut = useSignOut();
-  return (
-    <View style={styles.bar}>
-      <Mark size={32} />
-      <Button
-        look="text"
-        label={t('settings.signOut')}
-        busy={signOut.isPending}
-        onPress={signOut.mutate}
-      />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  bar: {
-    minHeight: 64,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingLeft: space.md + space.xs,
-    paddingRight: space.sm,
-  },
   group: { gap: 12 },
   title: { paddingHorizontal: space.xs },
 });

@@ -100,3 +100,11 @@ test('an account is deleted from its profile after a confirmation', async ({
     { email: null, status: 'deleted' },
   ]);
 });
+
+test('an account without a profile reaches deletion from Setup', async ({ people, open }) => {
+  const page = await open('/', { as: await people.account() });
+  await button(page, 'More options').click();
+  await button(page, 'Delete account').click();
+
+  await expect(button(page, 'Delete my account')).toBeVisible();
+});
