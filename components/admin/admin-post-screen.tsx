@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PostProps } from '@/components/posts/post-props';
 import { ProfileLink } from '@/components/profile/profile-link';
-import { Button, Loaded, Screen, ScreenScroll, TopBar } from '@/components/ui';
+import { Button, CardsSkeleton, Loaded, Screen, ScreenScroll, TopBar } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { usePostAsAdmin } from '@/hooks/admin';
 import { RecentActions } from './actions/recent-actions';
-import { CardsSkeleton } from './cards-skeleton';
 import { FullPost } from './full-post';
 import { useRemovePostAction } from './use-remove-post-action';
 
@@ -20,7 +19,7 @@ export function AdminPostScreen(): ReactNode {
   return (
     <Screen>
       <TopBar title={t('posts.title')} />
-      <Loaded query={query} skeleton={<CardsSkeleton />}>
+      <Loaded query={query} skeleton={<CardsSkeleton count={2} height={240} />}>
         {(post) => (
           <ScreenScroll contentContainerStyle={styles.content}>
             <ProfileLink profile={post.author} />

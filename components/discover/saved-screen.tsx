@@ -2,10 +2,10 @@ import { distanceKm, positionOf, type SearchResult } from '@tarima/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BlankSlate, PagedList, Screen, TopBar } from '@/components/ui';
+import { BlankSlate, CardsSkeleton, PagedList, Screen, TopBar } from '@/components/ui';
 import { usePosition } from '@/hooks/location';
 import { useSavedPlaces } from '@/hooks/saved-places';
-import { CardsSkeleton, FoundCard } from './found-card';
+import { FoundCard } from './found-card';
 
 export function SavedScreen(): ReactNode {
   const { t } = useTranslation();

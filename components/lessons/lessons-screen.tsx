@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardsSkeleton } from '@/components/discover/found-card';
 import { CatalogEmpty } from '@/components/trade/catalog-empty';
 import { CatalogFilters } from '@/components/trade/catalog-filters';
 import { CatalogHead } from '@/components/trade/catalog-head';
 import { useHeadCollapse } from '@/components/trade/collapsible-head';
-import { PagedList, Screen } from '@/components/ui';
+import { CardsSkeleton, PagedList, Screen } from '@/components/ui';
 import { KIND_ICONS } from '@/constants/icons';
 import { useLessons } from '@/hooks/lessons';
 import { useRouteParams } from '@/hooks/use-route-params';

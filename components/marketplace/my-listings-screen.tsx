@@ -2,8 +2,16 @@ import { LISTING_STATES, listingSchema } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CardsSkeleton } from '@/components/discover/found-card';
-import { BlankSlate, Chip, ChipRow, IconButton, PagedList, Screen, TopBar } from '@/components/ui';
+import {
+  BlankSlate,
+  CardsSkeleton,
+  Chip,
+  ChipRow,
+  IconButton,
+  PagedList,
+  Screen,
+  TopBar,
+} from '@/components/ui';
 import { useMyListings } from '@/hooks/marketplace';
 import { useRouteParams } from '@/hooks/use-route-params';
 import { MyListingCard } from './my-listing-card';

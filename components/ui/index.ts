@@ -4,6 +4,7 @@ export * from './badge';
 export * from './blank-slate';
 export * from './button';
 export * from './card';
+export * from './cards-skeleton';
 export * from './chip';
 export * from './choice-sheet';
 export * from './dialog';

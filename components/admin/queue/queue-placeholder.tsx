@@ -2,10 +2,9 @@ import { CONCERT_SOON_HOURS } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { BlankSlate, NotLoaded, usePullToRefresh } from '@/components/ui';
+import { BlankSlate, CardsSkeleton, NotLoaded, usePullToRefresh } from '@/components/ui';
 import { KIND_ICONS } from '@/constants/icons';
 import type { ReviewQueue } from '@/hooks/review-queue';
-import { CardsSkeleton } from '../cards-skeleton';
 
 interface QueuePlaceholderProps {
   queue: ReviewQueue;
@@ -34,7 +33,11 @@ export function QueuePlaceholder({
 
   return (
     <ScrollView refreshControl={refreshControl}>
-      {queue.isEmpty ? emptyState : <NotLoaded query={queue.query} skeleton={<CardsSkeleton />} />}
+      {queue.isEmpty ? (
+        emptyState
+      ) : (
+        <NotLoaded query={queue.query} skeleton={<CardsSkeleton count={2} height={240} />} />
+      )}
     </ScrollView>
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BlankSlate, PagedList } from '@/components/ui';
+import { BlankSlate, CardsSkeleton, PagedList } from '@/components/ui';
 import { useReportCases } from '@/hooks/admin';
 import { AdminPage } from '../admin-page';
-import { CardsSkeleton } from '../cards-skeleton';
 import { useWideLayout } from '../use-wide-layout';
 import { ReportCard } from './report-card';
 
@@ -17,7 +16,7 @@ export function ReportsScreen(): ReactNode {
         query={query}
         numColumns={isWide ? 2 : 1}
         masonry={isWide}
-        skeleton={<CardsSkeleton />}
+        skeleton={<CardsSkeleton count={2} height={240} />}
         // The card holds request state, which a recycled cell must not inherit.
         renderItem={(reportCase) => <ReportCard key={reportCase.id} reportCase={reportCase} />}
         empty={

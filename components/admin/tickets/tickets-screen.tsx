@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { LeaveGuard } from '@/components/form/leave-guard';
-import { BlankSlate, PagedList, Segmented, Sheet } from '@/components/ui';
+import { BlankSlate, CardsSkeleton, PagedList, Segmented, Sheet } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { useTickets } from '@/hooks/admin';
 import { useItemOverlay } from '@/hooks/use-item-overlay';
 import { useRouteParams } from '@/hooks/use-route-params';
 import { AdminPage } from '../admin-page';
-import { CardsSkeleton } from '../cards-skeleton';
 import { MemberSheet } from '../members/member-sheet';
 import { useWideLayout } from '../use-wide-layout';
 import { AdminTicketCard } from './admin-ticket-card';
@@ -47,7 +46,7 @@ export function TicketsScreen(): ReactNode {
         subject={status}
         numColumns={isWide ? 2 : 1}
         masonry={isWide}
-        skeleton={<CardsSkeleton />}
+        skeleton={<CardsSkeleton count={2} height={240} />}
         renderItem={(ticket) => (
           <AdminTicketCard
             // The card holds request state, which a recycled cell must not inherit.

@@ -3,13 +3,13 @@ import type { Search } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, PagedList, Text } from '@/components/ui';
+import { CardsSkeleton, IconButton, PagedList, Text } from '@/components/ui';
 import { FLOATING_SHADOW, radius, space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
 import { useResults } from '@/hooks/discover';
 import { useBackKey } from '@/hooks/use-back-key';
 import { itemsOf } from '@/utils/pages';
-import { CardsSkeleton, FoundCard } from '../found-card';
+import { FoundCard } from '../found-card';
 
 interface MapPanelProps {
   search: Search;
@@ -28,7 +28,7 @@ export function MapPanel({ search, title, onOpen, onClose }: MapPanelProps): Rea
   useBackKey(useIsFocused(), onClose);
 
   if (!title && first) return <FoundCard result={first} onOpen={onOpen} elevated />;
-  if (!title && results.isFetching) return <CardsSkeleton cards={1} />;
+  if (!title && results.isFetching) return <CardsSkeleton count={1} />;
   return (
     <View style={styles.panel}>
       <View style={styles.head}>
@@ -40,7 +40,7 @@ export function MapPanel({ search, title, onOpen, onClose }: MapPanelProps): Rea
       <PagedList
         query={results}
         renderItem={(result) => <FoundCard result={result} onOpen={onOpen} />}
-        skeleton={<CardsSkeleton cards={2} />}
+        skeleton={<CardsSkeleton count={2} />}
         empty={<Text centered>{t('discover.empty.title')}</Text>}
         clearance={0}
       />
