@@ -75,26 +75,26 @@ test('a click on a picture in the viewer does not open the post', async ({ peopl
   await expect(page.getByRole('heading', { name: 'Tarima' })).toBeVisible();
 });
 
-test('a repost added at the top moves a scrolled feed by less than half a card', async ({
-  people,
-  open,
-}) => {
+test('a repost added at the top does not move a scrolled feed', async ({ people, open }) => {
   const { author, reader, publish } = await createAudience(people);
   await publishNumberedPosts(publish, author, 10);
   const page = await open('/', { as: reader });
-  const card = getPostCard(page, 'Take 1.').filter({ hasNotText: 'reposted' });
-  await scrollUntilVisible(page, card);
+  await scrollUntilVisible(page, getPostCard(page, 'Take 1.'));
+  // In a browser, FlashList corrects the offset before the content has its final height, so at the
+  // very end of the list the correction is clamped.
+  const card = getPostCard(page, 'Take 4.').filter({ hasNotText: 'reposted' });
+  await card.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await button(card, 'Repost, 0 reposts').click();
   const before = await card.boundingBox();
   // This like reaches the card with the refetch that also brings the repost.
   const { items } = await author.listFeed({ query: {} });
-  await author.likePost({ params: { id: items.at(-1).id } });
+  await author.likePost({ params: { id: items.at(-4).id } });
 
   await page.getByRole('button', { name: 'Repost now' }).click();
 
   await expect(getLikeButton(card)).toHaveAccessibleName('Like, 1 like');
   const measureShift = async () => Math.abs((await card.boundingBox()).y - before.y);
-  await expect.poll(measureShift).toBeLessThan(before.height / 2);
+  await expect.poll(measureShift).toBeLessThan(1);
 });
 
 test('a playlist is abridged in the feed and complete in Post Detail', async ({ people, open }) => {
