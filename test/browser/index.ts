@@ -77,5 +77,7 @@ export const test = base.extend({
     await provide(i18n.getFixedT(look.language));
   },
   picture: ({ look }, provide) =>
-    provide((page, name) => takePicture(page, `var/screens/${formatLookName(look)}/${name}.png`)),
+    provide((page, name, options) =>
+      takePicture(page, `var/screens/${formatLookName(look)}/${name}.png`, options),
+    ),
 });

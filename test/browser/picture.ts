@@ -49,9 +49,14 @@ async function seriousViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
 }
 
-/** Saves a picture of the settled page, and holds it to axe. The test goes on after a finding. */
-export async function takePicture(page, path) {
-  await settle(page);
+/**
+ * Saves a picture of the settled page and runs axe. The test continues after a finding.
+ * `skipAxe` is for a DOM that axe has checked in another picture.
+ * `isLoading` skips the wait, for a page with a request that the test leaves pending.
+ */
+export async function takePicture(page, path, { isLoading = false, skipAxe = false } = {}) {
+  if (!isLoading) await settle(page);
   await page.screenshot({ path, animations: 'disabled' });
+  if (skipAxe) return;
   expect.soft(await seriousViolations(page), `what axe finds in ${path}`).toEqual([]);
 }
