@@ -88,6 +88,7 @@ export function PagedList<Item extends { id: string }>({
       onEndReachedThreshold={1.5}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={NO_ANCHORING}
+      scrollEnabled={!query.isLoading}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       {...list}
