@@ -43,11 +43,17 @@ export function ThreadHeader({ thread }: { thread: Thread }): ReactNode {
     <>
       <PeerAvatar profile={peer} size={40} />
       <View style={styles.text}>
-        <Text variant="section" role="heading" numberOfLines={1}>
+        <Text variant="section" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {name}
         </Text>
         {subtitle ? (
-          <Text variant="caption" weight="regular" tone="muted" numberOfLines={1}>
+          <Text
+            variant="caption"
+            weight="regular"
+            tone="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -35,7 +35,11 @@ export function KindPicker({ onChoose }: { onChoose: (kind: PostKind) => void })
           <View style={styles.inset}>
             <Grid narrowest={86}>
               {SHARED_KINDS.map((kind) => (
-                <Touchable key={kind} onPress={() => onChoose(kind)}>
+                <Touchable
+                  key={kind}
+                  aria-label={t(`posts.kinds.${kind}`)}
+                  onPress={() => onChoose(kind)}
+                >
                   <LinearGradient
                     colors={gradientOf(getGradientSeed(kind))}
                     start={[1, 0]}

@@ -89,8 +89,8 @@ export function PostingProfile({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  author: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  author: { flexGrow: 1, flexBasis: 156, flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flexShrink: 1 },
   name: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/themes';
+import { TEXT_STYLES } from '@/constants/typography';
 
 interface FactProps {
   icon: IconName;
@@ -13,9 +14,10 @@ interface FactProps {
 
 /** A detail of a post, after a small icon. */
 export function Fact({ icon, text, tone = 'muted', numberOfLines }: FactProps): ReactNode {
+  const lineHeight = TEXT_STYLES.detail.lineHeight * Math.min(2, useWindowDimensions().fontScale);
   return (
     <View style={styles.fact}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: lineHeight }]}>
         <Icon name={icon} size={16} tone={tone} />
       </View>
       <Text variant="detail" tone={tone} numberOfLines={numberOfLines} style={styles.text}>
@@ -27,6 +29,6 @@ export function Fact({ icon, text, tone = 'muted', numberOfLines }: FactProps): 
 
 const styles = StyleSheet.create({
   fact: { flexDirection: 'row', gap: 6 },
-  icon: { paddingTop: 2 },
+  icon: { justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

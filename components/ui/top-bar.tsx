@@ -26,7 +26,13 @@ export function TopBar({
     <View style={styles.bar}>
       <IconButton icon={icon} label={t(`common.${exit}`)} onPress={onExit} />
       {title ? (
-        <Text variant="title" role="heading" numberOfLines={1} style={styles.title}>
+        <Text
+          variant="title"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
           {title}
         </Text>
       ) : null}

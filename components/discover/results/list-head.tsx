@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { NearChip } from '../near-chip';
@@ -8,9 +8,13 @@ import { LocationBanner } from './location-banner';
 import { NamedResults } from './named-results';
 import { counted, type Findings } from './use-findings';
 
+/** When the count would be narrower than this, the chip wraps under it. */
+const MIN_COUNT_WIDTH = 120;
+
 /** How the search was read, how many it found and in what order. */
 export function ListHead({ findings }: { findings: Findings }): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { firstPage, count, device, understood, change, remember } = findings;
   if (!firstPage) return null;
 
@@ -28,7 +32,11 @@ export function ListHead({ findings }: { findings: Findings }): ReactNode {
       <NamedResults page={firstPage} onOpen={remember} />
       {count !== 0 && (
         <View style={styles.summary}>
-          <View role="status" aria-live="polite" style={styles.count}>
+          <View
+            role="status"
+            aria-live="polite"
+            style={[styles.count, { flexBasis: MIN_COUNT_WIDTH * fontScale }]}
+          >
             <Text weight="semibold">
               {count === undefined ? '…' : t('discover.results', counted(count))}
             </Text>
@@ -51,6 +59,6 @@ const styles = StyleSheet.create({
   correction: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.xs },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   words: { flex: 1, paddingLeft: space.xs },
-  count: { flexGrow: 1, flexBasis: 124, paddingLeft: space.xs },
+  count: { flexGrow: 1, flexShrink: 1, paddingLeft: space.xs },
   near: { maxWidth: '100%' },
 });
