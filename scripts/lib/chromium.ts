@@ -10,6 +10,12 @@ const EXECUTABLE_NAMES = [
   'google-chrome',
 ];
 
+export const CHROMIUM_ARGUMENTS = [
+  // Playwright turns background networking off. With this, no page reaches another host either.
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+  '--disable-gpu',
+];
+
 export function findChromium({ CHROMIUM_PATH, PATH = '' } = process.env): string {
   const directories = PATH.split(delimiter);
   const candidates = CHROMIUM_PATH

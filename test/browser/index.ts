@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { i18n, loadLanguage } from '../../locales/i18n';
-import { findChromium } from '../../scripts/lib/chromium';
+import { CHROMIUM_ARGUMENTS, findChromium } from '../../scripts/lib/chromium';
 import { chooseLooks, formatLookName } from '../../scripts/lib/looks';
 import { deviceOptions } from './device';
 import { watchFaults } from './faults';
@@ -8,9 +8,6 @@ import { inboxAt } from './inbox';
 import { peopleOf } from './people';
 import { takePicture, trackRequests } from './picture';
 import { startWorld } from './world';
-
-/** Playwright turns background networking off. With this, no page reaches another host either. */
-const LOOPBACK_ONLY = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1';
 
 export { expect };
 
@@ -22,7 +19,7 @@ export const test = base.extend({
     provide({
       ...launchOptions,
       executablePath: findChromium(),
-      args: [LOOPBACK_ONLY, '--disable-gpu'],
+      args: CHROMIUM_ARGUMENTS,
     }),
 
   server: [
