@@ -23,7 +23,7 @@ export function ScreenHead({
             {lead}
           </Text>
         ) : null}
-        <Text variant="headline" role="heading">
+        <Text variant="headline" role="heading" maxFontSizeMultiplier={1.2}>
           {title}
         </Text>
       </View>
