@@ -39,12 +39,19 @@ function entriesWhere({ table }: Corpus, condition: string): string {
   return `SELECT word, uses FROM search_words WHERE corpus = '${table}' AND ${condition}`;
 }
 
+/** `IS TRUE` keeps the planner from also reading the corpus's whole range of the primary key. */
+function buildTypoEntriesSql({ table }: Corpus, keysSql: string): string {
+  return `
+    SELECT word, uses FROM search_words
+    WHERE typo_keys(word) && ${keysSql} AND (corpus = '${table}') IS TRUE`;
+}
+
 function lookUpSql(corpus: Corpus): string {
   const askedAndNeighbours = `
     ${entriesWhere(corpus, 'word = ANY ($1)')}
     UNION ALL
     SELECT neighbour.* FROM unnest($2::text[]) AS typed, LATERAL (
-      ${entriesWhere(corpus, 'typo_keys(word) && shortenings(typed)')}
+      ${buildTypoEntriesSql(corpus, 'shortenings(typed)')}
         AND NOT EXISTS (${entriesWhere(corpus, 'word = typed')})
       ORDER BY uses DESC, word LIMIT 10
     ) neighbour`;
@@ -106,7 +113,7 @@ export async function lookUpDistant(
     ${entriesWhere(corpus, 'word = ANY ($2)')}
     UNION ALL
     SELECT alike.* FROM unnest($1::text[]) AS typed, LATERAL (
-      ${entriesWhere(corpus, 'typo_keys(word) && typo_keys(typed)')}
+      ${buildTypoEntriesSql(corpus, 'typo_keys(typed)')}
       ORDER BY least(levenshtein(typed, word), levenshtein(typed, left(word, length(typed)))), uses DESC, word
       LIMIT 20
     ) alike`;
