@@ -28,6 +28,8 @@ import { suspension } from './suspension/routes';
 import { towns } from './towns/routes';
 
 export const features: readonly Feature[] = [
+  // Express tries routes in order, and a search is sent for nearly every keystroke.
+  discover,
   health,
   accounts,
   social,
@@ -50,7 +52,6 @@ export const features: readonly Feature[] = [
   concerts,
   chat,
   suspension,
-  discover,
   adminConsole,
   leaving,
   reports,

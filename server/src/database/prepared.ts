@@ -2,6 +2,14 @@ import { hash } from 'node:crypto';
 import type { Pool, QueryResultRow } from 'pg';
 import type { EntityManager, EntityTarget, ObjectLiteral, SelectQueryBuilder } from 'typeorm';
 
+const statementNames = new Map<string, string>();
+
+function getStatementName(text: string): string {
+  const name = statementNames.get(text) ?? hash('sha1', text, 'base64url');
+  statementNames.set(text, name);
+  return name;
+}
+
 /**
  * Runs SQL as a named statement, which each connection parses and plans once. For reads
  * where planning costs more than running. The text must come from a small, fixed set.
@@ -11,7 +19,7 @@ export async function prepared<Row extends QueryResultRow>(
   text: string,
   values: unknown[],
 ): Promise<Row[]> {
-  const result = await pool.query<Row>({ name: hash('sha1', text, 'base64url'), text, values });
+  const result = await pool.query<Row>({ name: getStatementName(text), text, values });
   return result.rows;
 }
 
