@@ -5,13 +5,12 @@ import { join } from 'node:path';
 const ENV_FILE = join(__dirname, '.env');
 if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
 
-const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+const hasFirebase = Boolean(process.env.GOOGLE_SERVICES_JSON && process.env.GOOGLE_SERVICES_PLIST);
 const UNLINKED = { platforms: { ios: null, android: null } };
 
 // Once linked, Crashlytics adds an Xcode build phase that fails without GoogleService-Info.plist.
 export default {
-  dependencies:
-    GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST
-      ? {}
-      : { '@react-native-firebase/app': UNLINKED, '@react-native-firebase/crashlytics': UNLINKED },
+  dependencies: hasFirebase
+    ? {}
+    : { '@react-native-firebase/app': UNLINKED, '@react-native-firebase/crashlytics': UNLINKED },
 };
