@@ -36,7 +36,8 @@ export class Posts1799000000600 extends ForwardMigration {
       ON posts (profile_id, kind, coalesce(published_at, created_at), id);
     CREATE INDEX posts_own_listings ON posts (user_id, coalesce(published_at, created_at), id)
       WHERE kind = 'marketplace';
-    CREATE INDEX posts_queue ON posts (submitted_at, id) WHERE status = 'pending';
+    CREATE INDEX posts_queue ON posts (submitted_at, id) INCLUDE (user_id, kind)
+      WHERE status = 'pending';
     CREATE INDEX posts_newest ON posts (published_at, id) WHERE NOT is_repost;
     CREATE INDEX posts_by_area ON posts (area, published_at, id) WHERE area IS NOT NULL;
     CREATE INDEX ON posts (repost_of) WHERE repost_of IS NOT NULL;
