@@ -82,3 +82,8 @@ export function rarestOf(conditions: readonly Condition[]): Condition[] {
   const fewest = Math.max(allOf(conditions).rows, 1);
   return conditions.filter(({ rows }) => rows <= fewest * ENTRIES_PER_ROW);
 }
+
+/** The share of rows that satisfy all `conditions`, if those are independent. */
+export function getSelectivity(conditions: readonly Condition[], dictionary: Dictionary): number {
+  return conditions.reduce((share, { rows }) => share * Math.min(rows / dictionary.rows, 1), 1);
+}

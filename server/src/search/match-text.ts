@@ -1,5 +1,5 @@
 import type { Pool } from 'pg';
-import { allOf, rarestOf, textConditions } from './conditions';
+import { allOf, getSelectivity, rarestOf, textConditions } from './conditions';
 import type { Corpus } from './corpus';
 import { correctWords } from './correct-words';
 import { lookUp } from './dictionary';
@@ -10,7 +10,7 @@ export interface TextMatch {
   readonly tsquery: string;
   /** The part of `tsquery` that is worth asking the index for. */
   readonly rarest: string;
-  /** About how many rows match, at most. */
+  /** About how many rows match. */
   readonly estimate: number;
   /** The text as it was read, if a typo was corrected. */
   readonly corrected: string | null;
@@ -37,11 +37,10 @@ export async function matchText(
   );
   const corrected = typed.flatMap((word) => meant.get(word) ?? word);
   const conditions = textConditions(tellingWords(corrected), dictionary);
-  const { tsquery, rows } = allOf(conditions);
   return {
-    tsquery,
+    tsquery: allOf(conditions).tsquery,
     rarest: allOf(rarestOf(conditions)).tsquery,
-    estimate: rows,
+    estimate: dictionary.rows * getSelectivity(conditions, dictionary),
     corrected: meant.size > 0 ? showWords(corrected) : null,
   };
 }

@@ -2,6 +2,7 @@ import {
   allOf,
   anyOf,
   ENTRIES_PER_ROW,
+  getSelectivity,
   holds,
   rarestOf,
   textConditions,
@@ -48,8 +49,6 @@ function toQuery(conditions: readonly Condition[]): string | null {
 
 export function createPlan(criteria: Criteria, limit: number, byPoint: boolean): Plan {
   const { dictionary, fields, town, unmapped } = criteria;
-  const getSelectivity = (conditions: readonly Condition[]): number =>
-    conditions.reduce((share, { rows }) => share * Math.min(rows / dictionary.rows, 1), 1);
 
   const text = textConditions(criteria.words, dictionary);
   const scope = labelCondition(scopeLabel(criteria.scope), criteria);
@@ -64,13 +63,13 @@ export function createPlan(criteria: Criteria, limit: number, byPoint: boolean):
   const scopeAndAnswers = allOf(rarestOf([scope, ...answers]));
   const rarest = rarestOf([...text, ...location, scopeAndAnswers]);
   const hasCounts = dictionary !== NO_DICTIONARY;
-  const candidates = hasCounts ? dictionary.rows * getSelectivity(rarest) : Infinity;
+  const candidates = hasCounts ? dictionary.rows * getSelectivity(rarest, dictionary) : Infinity;
   const affordable = Math.floor(candidates / (byPoint ? WALK_COST.byPoint : WALK_COST.byRow));
 
   // Every walk keeps to its scope and town. A walk by point skips other answers inside the index.
   const rowsPerAnswer = scope.rows / scopeAndAnswers.rows;
   const stepsPerAnswer = byPoint ? Math.max(rowsPerAnswer / ENTRIES_PER_ROW, 1) : rowsPerAnswer;
-  const steps = (limit * stepsPerAnswer) / getSelectivity(text);
+  const steps = (limit * stepsPerAnswer) / getSelectivity(text, dictionary);
   const budget = steps < affordable ? affordable : 0;
 
   return {
