@@ -7,8 +7,8 @@ export const profile: Translated<typeof en.profile> = {
   addType: 'Añadir un tipo de perfil',
   actAs: 'Cambiar a este perfil',
   actingAs: 'Publica, reacciona y sigue como',
-  remove: 'Eliminar este perfil',
-  removeTitle: '¿Eliminar {{name}}?',
+  remove: 'Quitar este perfil',
+  removeTitle: '¿Quitar {{name}}?',
   removeHint:
     'Se borrarán también sus publicaciones, comentarios, seguidores y valoraciones, y no se puede deshacer. Tus otros perfiles se quedan.',
   removed: 'Se ha eliminado {{name}}',
