@@ -13,7 +13,7 @@ import { ProfileRow } from '../profiles/profile.entity';
 @Index('posts_by_profile', { synchronize: false })
 @Index('posts_by_profile_and_kind', { synchronize: false })
 @Index('posts_own_listings', { synchronize: false })
-@Index('posts_queue', ['submitted_at', 'id'], { where: `status = 'pending'` })
+@Index('posts_queue', { synchronize: false })
 @Index('posts_newest', ['published_at', 'id'], { where: 'NOT is_repost' })
 @Index('posts_by_area', ['area', 'published_at', 'id'], { where: 'area IS NOT NULL' })
 @Index('posts_one_plain_repost', ['profile_id', 'repost_of'], {
