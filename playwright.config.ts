@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chooseLooks, formatLookName } from './scripts/lib/looks';
 import { loadEnvFile } from './server/src/command';
@@ -13,6 +14,8 @@ export default defineConfig({
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
+  // Each worker has its own server, and PostgreSQL allows 100 connections by default.
+  workers: Math.min(Math.max(availableParallelism() - 1, 1), 4),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: { actionTimeout: 20_000, screenshot: 'only-on-failure' },
