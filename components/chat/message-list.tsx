@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
-import { IconButton } from '@/components/ui';
+import { IconButton, ListCell } from '@/components/ui';
 import { KEYBOARD_DISMISS_MODE } from '@/constants/keyboard';
 import { FLOATING_SHADOW, space } from '@/constants/layout';
 import type { TimelineItem } from './timeline';
@@ -76,6 +76,7 @@ export function MessageList({
       style={styles.container}
     >
       <FlashList
+        CellRendererComponent={ListCell}
         ref={list}
         data={items}
         keyExtractor={(item) => item.key}

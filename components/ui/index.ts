@@ -15,6 +15,7 @@ export * from './icon-button';
 export * from './icon-disc';
 export * from './input-box';
 export * from './keyboard';
+export * from './list-cell';
 export * from './loaded';
 export * from './menu-sheet';
 export * from './notice';

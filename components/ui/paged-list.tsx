@@ -10,6 +10,7 @@ import { space } from '@/constants/layout';
 import { useLatest } from '@/hooks/use-latest';
 import { itemsOf, type Pages } from '@/utils/pages';
 import { Button } from './button';
+import { ListCell } from './list-cell';
 import { NotLoaded } from './loaded';
 import { usePullToRefresh } from './pull-to-refresh';
 import { Spinner } from './spinner';
@@ -68,6 +69,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={scroller}
       data={items}
       keyExtractor={(item) => item.id}

@@ -3,7 +3,7 @@ import type { Post } from '@tarima/contract';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '@/components/ui';
+import { Icon, ListCell } from '@/components/ui';
 import { themedStyles } from '@/contexts/theme';
 import { getRevisionKey } from '@/utils/review';
 import { QueueRow } from './queue-row';
@@ -30,6 +30,7 @@ export function QueueList({ posts, currentPost, seenPosts, onSelect }: QueueList
   return (
     <View role="group" aria-label={t('admin.queue.list')} style={styles.list}>
       <FlashList
+        CellRendererComponent={ListCell}
         ref={list}
         data={posts}
         keyExtractor={getRevisionKey}
