@@ -11,6 +11,7 @@ import { Touchable, type TouchableProps } from './touchable';
 
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
+  iconSize?: number;
   label: string;
   look?: ButtonLook;
   tone?: Tone;
@@ -19,6 +20,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
 
 export function IconButton({
   icon,
+  iconSize,
   label,
   look = 'plain',
   tone,
@@ -34,7 +36,7 @@ export function IconButton({
       style={[styles.round, colors.surface, style]}
       {...props}
     >
-      <Icon name={icon} tone={tone ?? colors.tone} />
+      <Icon name={icon} size={iconSize} tone={tone ?? colors.tone} />
       <Badge count={unread} style={styles.badge} />
     </Touchable>
   );
