@@ -51,3 +51,19 @@ export function getBlockedPeerId(
 ): string | undefined {
   return blocked_by === userId ? member_user_ids.find((id) => id !== userId) : undefined;
 }
+
+/**
+ * The text of the latest unanswered first message that `userId` sent to a profile of the same type
+ * as the peer of `current`. `conversations` are ordered newest first.
+ */
+export function findOpeningText(
+  conversations: readonly Conversation[],
+  current: Conversation,
+  userId: string,
+): string | null {
+  const opening = conversations
+    .filter(({ peer_profile }) => peer_profile && peer_profile.type === current.peer_profile?.type)
+    .map(({ last_message }) => last_message)
+    .find((message) => message?.seq === 1 && message.sender_id === userId && message.body);
+  return opening?.body ?? null;
+}

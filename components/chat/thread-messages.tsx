@@ -11,6 +11,7 @@ import { useItemOverlay } from '@/hooks/use-item-overlay';
 import { useMessageQueue } from '@/store/unsent-messages';
 import { MessageList } from './message-list';
 import { MessageMenu } from './message-menu';
+import { OpeningSuggestion } from './opening-suggestion';
 import { QueuedBubble } from './queued-bubble';
 import { StoredBubble } from './stored-bubble';
 import { buildTimeline, type TimelineItem } from './timeline';
@@ -83,6 +84,7 @@ export function ThreadMessages({ thread, fetchedAt, history }: ThreadMessagesPro
     return (
       <ScreenScroll centered>
         <BlankSlate icon="waving-hand" title={t('chat.noMessages')} hint={t('chat.privacyHint')} />
+        <OpeningSuggestion thread={thread} />
       </ScreenScroll>
     );
   }

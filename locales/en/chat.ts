@@ -14,6 +14,7 @@ export const chat = {
   unavailableAccount: 'Account unavailable',
   noMessages: 'No messages yet',
   privacyHint: "Other members can't see this conversation.",
+  reuseOpening: 'Use the same message',
   ownPreview: 'You: {{text}}',
   draftPreview: 'Draft: {{text}}',
   photo: 'Photo',

@@ -17,6 +17,7 @@ export const chat: Translated<typeof en.chat> = {
   unavailableAccount: 'Cuenta no disponible',
   noMessages: 'Aún no hay mensajes',
   privacyHint: 'Los demás miembros no pueden ver esta conversación.',
+  reuseOpening: 'Usar el mismo mensaje',
   ownPreview: 'Tú: {{text}}',
   draftPreview: 'Borrador: {{text}}',
   photo: 'Foto',
