@@ -3,9 +3,11 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FormBody } from '@/components/form/form-body';
-import { SubmitButton } from '@/components/form/submit-button';
+import { FormFailure } from '@/components/form/form-failure';
 import { Button, Screen, TopBar } from '@/components/ui';
+import { space } from '@/constants/layout';
 import { useIsPicking } from '@/hooks/use-attachment-picker';
 import { submitWith } from '@/hooks/use-checked-form';
 import { useOnline } from '@/hooks/use-online';
@@ -23,6 +25,9 @@ import { PostingProfile, usePostingProfile } from './posting-profile';
 import { PreviewButton } from './preview';
 import { ReviewNotice } from './review-notice';
 
+/** Two buttons of this width fit side by side in a window 320 wide. */
+const MIN_BUTTON_WIDTH = 136;
+
 export function DraftEditor({ initialDraft }: { initialDraft: Draft }): ReactNode {
   const [draft, setDraft] = useState(initialDraft);
   return <DraftForm key={draft.id} draft={draft} onNextDraft={setDraft} />;
@@ -35,6 +40,7 @@ interface DraftFormProps {
 
 function DraftForm({ draft, onNextDraft }: DraftFormProps): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const isOnline = useOnline();
   const isPicking = useIsPicking(draft.id);
   const [isQueued, setQueued] = useState(false);
@@ -71,13 +77,28 @@ function DraftForm({ draft, onNextDraft }: DraftFormProps): ReactNode {
   });
 
   const isSubmitDisabled = isPicking || isQueued;
-  const submitButton = (
-    <SubmitButton
-      control={form.control}
-      label={t('composer.submit')}
-      disabled={isSubmitDisabled}
-      onPress={submit}
-    />
+  const buttonStyle = [styles.button, { flexBasis: MIN_BUTTON_WIDTH * fontScale }];
+  const footer = (
+    <>
+      <FormFailure control={form.control} onRetry={submit} />
+      <View style={styles.buttons}>
+        {kind === 'marketplace' && !editedPost && (
+          <Button
+            look="tonal"
+            label={t('composer.submitAndAdd')}
+            disabled={isSubmitDisabled}
+            onPress={submitAndListAnother}
+            style={buttonStyle}
+          />
+        )}
+        <Button
+          label={t('composer.submit')}
+          disabled={isSubmitDisabled}
+          onPress={submit}
+          style={buttonStyle}
+        />
+      </View>
+    </>
   );
   return (
     <Screen>
@@ -85,24 +106,20 @@ function DraftForm({ draft, onNextDraft }: DraftFormProps): ReactNode {
         <TopBar exit="close" title={t(editedPost ? 'composer.editPost' : 'composer.newPost')}>
           <PreviewButton profile={profile} />
         </TopBar>
-        <FormBody footer={submitButton}>
+        <FormBody footer={footer}>
           {editedPost && <ReviewNotice post={editedPost} />}
           <PostingProfile profile={profile} isFixed={isIdentityFixed}>
             <KindMenu isFixed={isIdentityFixed} />
           </PostingProfile>
           <KindFields key={kind} kind={kind} draft={draft} />
-          {kind === 'marketplace' && !editedPost && (
-            <Button
-              look="tonal"
-              icon="library-add"
-              label={t('composer.submitAndAdd')}
-              disabled={isSubmitDisabled}
-              onPress={submitAndListAnother}
-            />
-          )}
         </FormBody>
       </FormProvider>
       <DraftGuard draftId={draft.id} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.sm },
+});
