@@ -6,11 +6,17 @@ import { Chip, ChipGroup } from '@/components/ui';
 import { fillIn, useEnclosingForm } from '@/hooks/use-profile-form';
 import { valuesOf } from '@/utils/profile-values';
 
-/** Offers the name, pictures and address of the member's previous profile, a tap each. */
+/** Offers the name, pictures, address and contact of the member's previous profile, a tap each. */
 export function ReuseOffer({ source }: { source: Profile }): ReactNode {
   const { t } = useTranslation();
   const form = useEnclosingForm();
   const { display_name, avatar_id, cover_id, pictures = [], ...where } = valuesOf(source);
+  const { website, phone } = source.details;
+  // Only places have a phone field.
+  const contact = {
+    ...(website && { website }),
+    ...(phone && isPlace(form.getValues('type')) && { phone }),
+  };
   const label = t('setup.reuse', { name: display_name });
 
   function takePictures(): void {
@@ -27,6 +33,10 @@ export function ReuseOffer({ source }: { source: Profile }): ReactNode {
     const pinFits = isPlace(source.type) || !isPlace(form.getValues('type'));
     const pin = pinFits ? { lat, lng } : { lat: null, lng: null };
     fillIn(form, { town, town_id, city, ...pin, ...(address && { address }) });
+  }
+
+  function takeContact(): void {
+    fillIn(form, { details: { ...form.getValues('details'), ...contact } });
   }
 
   return (
@@ -50,6 +60,9 @@ export function ReuseOffer({ source }: { source: Profile }): ReactNode {
             label={t(`profileForm.fields.${where.address ? 'address' : 'city'}`)}
             onPress={takeAddress}
           />
+        )}
+        {Object.keys(contact).length > 0 && (
+          <Chip icon="call" label={t('setup.reuseContact')} onPress={takeContact} />
         )}
       </ChipGroup>
     </Field>

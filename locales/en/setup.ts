@@ -34,6 +34,7 @@ export const setup = {
     fan: 'You, the fan',
   },
   reuse: 'Same as {{name}}?',
+  reuseContact: 'Contact',
   next: 'Save and continue',
   finish: 'Finish',
   waitForPictures: 'A picture is not uploaded yet. Wait for it, or cancel it',

@@ -37,6 +37,7 @@ export const setup: Translated<typeof en.setup> = {
     fan: 'Tú, como fan',
   },
   reuse: '¿Igual que {{name}}?',
+  reuseContact: 'Contacto',
   next: 'Guardar y continuar',
   finish: 'Terminar',
   waitForPictures: 'Falta subir una foto. Espera o cancélala',
