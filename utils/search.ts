@@ -7,11 +7,14 @@ import {
   positionOf,
   profileTypeSchema,
   searchShape,
+  tonight,
+  WEEKDAYS,
   type Position,
   type ProfileType,
   type Recognised,
   type Search,
 } from '@tarima/contract';
+import dayjs from 'dayjs';
 import { without, type Params, type ParamsOf } from './params';
 
 // A position never enters the route, and nor does an area of the map, which would give it away.
@@ -23,6 +26,16 @@ export const SEARCH_RULES = inRoute;
 export type Wish = ParamsOf<typeof SEARCH_RULES>;
 
 export const OPEN_PARAMS = ['open_now', 'open_day', 'open_time'] as const;
+
+/** Most who look for a room or a stage want it for the evening. */
+export const EVENING_TIME = '21:00';
+
+/** Open today at `EVENING_TIME` or, from then until the night ends, open now. */
+export function getTonightParams(now: Date): Params {
+  const eveningDate = dayjs(tonight(now).from).format('YYYY-MM-DD');
+  if (!dayjs(now).isBefore(`${eveningDate}T${EVENING_TIME}`)) return { open_now: true };
+  return { open_day: WEEKDAYS[(now.getDay() + 6) % 7], open_time: EVENING_TIME };
+}
 
 /** A town to be near changes the start page, but is no search yet. */
 export function asksSomething({ near, ...rest }: Wish): boolean {
@@ -63,9 +76,11 @@ function wordsInAll([first = '', ...others]: string[]): string {
 
 /**
  * A change with all that follows from it. A type or town that was typed leaves the text when it is
- * changed, and a type takes its own filters with it.
+ * changed, a type takes its own filters with it, and a town in `near` replaces `town_id`.
  */
-export function withConsequences(changes: Params, recognised: readonly Recognised[]): Params {
+export function expandChanges(requested: Params, recognised: readonly Recognised[]): Params {
+  const changes =
+    requested.near === undefined ? requested : { ...without(['town_id']), ...requested };
   const replaced = recognised.filter(({ kind }) => RECOGNISED_PARAMS[kind] in changes);
   const type = profileTypeSchema.safeParse(changes.type).data;
   return {

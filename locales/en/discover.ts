@@ -82,6 +82,8 @@ export const discover = {
     without: 'Without “{{name}}”',
     withoutWords: 'Without these words',
     startOver: 'Start again',
+    noneYet: 'None on Tarima yet',
+    noneYetHint: 'Yours could be the first. A profile is free.',
   },
   nowhere: {
     title: 'Near where?',
@@ -108,6 +110,7 @@ export const discover = {
     stars: '{{stars}}+ stars',
     open: 'Open',
     now: 'Now',
+    tonight: 'Tonight',
     later: 'Tonight or another time',
     day: 'Day',
     today: 'Today',

@@ -85,6 +85,8 @@ export const discover: Translated<typeof en.discover> = {
     without: 'Sin «{{name}}»',
     withoutWords: 'Sin estas palabras',
     startOver: 'Empezar de nuevo',
+    noneYet: 'Aún no hay perfiles de este tipo',
+    noneYetHint: 'El tuyo puede ser el primero. Es gratis.',
   },
   nowhere: {
     title: '¿Cerca de dónde?',
@@ -111,6 +113,7 @@ export const discover: Translated<typeof en.discover> = {
     stars: '{{stars}}+ estrellas',
     open: 'Abierto',
     now: 'Ahora',
+    tonight: 'Esta noche',
     later: 'Esta noche u otro momento',
     day: 'Día',
     today: 'Hoy',

@@ -2,7 +2,13 @@ import { filtersOf, paramsOf, PROFILE_TYPES, searchSchema, WEEKDAYS } from '@tar
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { readParams, writeParams } from '@/utils/params';
-import { SEARCH_RULES, toSearch, withConsequences, worthFraming } from '@/utils/search';
+import {
+  expandChanges,
+  getTonightParams,
+  SEARCH_RULES,
+  toSearch,
+  worthFraming,
+} from '@/utils/search';
 
 const MADRID = { lat: 40.42, lng: -3.7 };
 const GETAFE = { lat: 40.31, lng: -3.73 };
@@ -69,7 +75,7 @@ describe('changing a search', () => {
   test('a new type keeps only the field filters that it supports', () => {
     fc.assert(
       fc.property(validSearches, fc.constantFrom(...PROFILE_TYPES), (search, type) => {
-        const changed = { ...search, ...withConsequences({ type }, []) };
+        const changed = { ...search, ...expandChanges({ type }, []) };
         const supported = filtersOf(type).flatMap(paramsOf);
         for (const param of ['capacity_min', 'price_hour_max', 'house_pa', 'gear']) {
           expect(changed[param]).toEqual(supported.includes(param) ? search[param] : undefined);
@@ -84,8 +90,22 @@ describe('changing a search', () => {
       { kind: 'type', type: 'studio', q_without: 'drums Sevilla' },
       { kind: 'town', town: { id: 1 }, q_without: 'studio drums' },
     ];
-    expect(withConsequences({ type: undefined, town_id: undefined }, recognised).q).toBe('drums');
+    expect(expandChanges({ type: undefined, town_id: undefined }, recognised).q).toBe('drums');
   });
+
+  test('a town chosen as `near` replaces the town in the text', () => {
+    const recognised = [{ kind: 'town', town: { id: 1 }, q_without: 'venues' }];
+    expect(expandChanges({ near: 2 }, recognised)).toEqual({ q: 'venues', near: 2 });
+  });
+});
+
+test.each([
+  ['2027-04-04T04:59', { open_now: true }],
+  ['2027-04-04T05:00', { open_day: 'sun', open_time: '21:00' }],
+  ['2027-04-05T20:59', { open_day: 'mon', open_time: '21:00' }],
+  ['2027-04-05T21:00', { open_now: true }],
+])('"Tonight" at %s sets %o', (localTime, expected) => {
+  expect(getTonightParams(new Date(localTime))).toEqual(expected);
 });
 
 describe('the initial map frame', () => {

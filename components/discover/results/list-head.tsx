@@ -19,6 +19,8 @@ export function ListHead({ findings }: { findings: Findings }): ReactNode {
   if (!firstPage) return null;
 
   const { order, city, corrected } = firstPage;
+  // An empty search within a distance keeps the chip, because another town may have results.
+  const hasSummary = count !== 0 || understood.radius_km !== undefined;
   return (
     <View style={styles.head}>
       {corrected !== null && (
@@ -30,7 +32,7 @@ export function ListHead({ findings }: { findings: Findings }): ReactNode {
         </View>
       )}
       <NamedResults page={firstPage} onOpen={remember} />
-      {count !== 0 && (
+      {hasSummary && (
         <View style={styles.summary}>
           <View
             role="status"

@@ -7,6 +7,7 @@ import { space } from '@/constants/layout';
 import type { Searching } from '@/hooks/use-search';
 import { failedWith } from '@/services/api-error';
 import { ResultMap } from '../map/result-map';
+import { TonightChip } from '../search-filters/open-filter';
 import { NearWhere } from './near-where';
 import { ResultList } from './result-list';
 import { counted, useFindings } from './use-findings';
@@ -36,6 +37,7 @@ export function Results({ searching }: { searching: Searching }): ReactNode {
           filters={findings.filters}
           values={findings.understood}
           onChange={findings.change}
+          suggestion={<TonightChip values={findings.understood} onChange={findings.change} />}
           showLabel={showLabel()}
           advice={<WaysOut ways={findings.waysOut.slice(0, 1)} />}
         />

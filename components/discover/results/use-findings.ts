@@ -6,7 +6,7 @@ import { useLanguage } from '@/hooks/use-language';
 import type { Searching } from '@/hooks/use-search';
 import { shortCount } from '@/utils/formats';
 import { without } from '@/utils/params';
-import { asUnderstood, withConsequences } from '@/utils/search';
+import { asUnderstood, expandChanges } from '@/utils/search';
 import { useSearchFilters } from '../search-filters/use-search-filters';
 
 export interface WayOut {
@@ -59,7 +59,7 @@ export function useFindings(searching: Searching): Findings {
 
   return {
     ...searching,
-    change: (changes) => searching.change(withConsequences(changes, named)),
+    change: (changes) => searching.change(expandChanges(changes, named)),
     results,
     firstPage,
     count: hasMore ? total : firstPage?.items.length,

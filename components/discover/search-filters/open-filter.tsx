@@ -2,16 +2,14 @@ import { WEEKDAYS, type Weekday } from '@tarima/contract';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { textIn, type Filter, type Filtering } from '@/components/filters';
+import { isActive, textIn, type Filter, type Filtering } from '@/components/filters';
 import { ChoiceChips } from '@/components/form/choice-chips';
 import { DateTimePicker } from '@/components/form/date-time-picker';
+import { Chip } from '@/components/ui';
 import { useFormats } from '@/hooks/use-formats';
 import { formatsFor } from '@/utils/formats';
 import { without, type Params } from '@/utils/params';
-import { OPEN_PARAMS } from '@/utils/search';
-
-/** Most who look for a room or a stage want it for the evening. */
-const USUAL_TIME = '21:00';
+import { EVENING_TIME, getTonightParams, OPEN_PARAMS } from '@/utils/search';
 
 function weekFromToday(): Weekday[] {
   const sinceMonday = (new Date().getDay() + 6) % 7;
@@ -27,7 +25,7 @@ function OpenControl({ values, onChange }: Filtering): ReactNode {
   const formats = useFormats();
   const week = weekFromToday();
   const day = dayIn(values);
-  const ways = { now: { open_now: true }, later: { open_day: week[0], open_time: USUAL_TIME } };
+  const ways = { now: { open_now: true }, later: { open_day: week[0], open_time: EVENING_TIME } };
 
   return (
     <>
@@ -78,4 +76,16 @@ export function openFilter(t: TFunction): Filter {
     },
     control: (filtering) => <OpenControl {...filtering} />,
   };
+}
+
+/** Sets the open filter in one tap, for rehearsal spaces, which are sought at short notice. */
+export function TonightChip({ values, onChange }: Filtering): ReactNode {
+  const { t } = useTranslation();
+  if (values.type !== 'rehearsal_space' || isActive(openFilter(t), values)) return null;
+  return (
+    <Chip
+      label={t('discover.filters.tonight')}
+      onPress={() => onChange(getTonightParams(new Date()))}
+    />
+  );
 }
