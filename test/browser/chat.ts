@@ -1,5 +1,6 @@
 import { accepted, connectSocket } from '../../dev/sockets';
 import { test as base } from '.';
+import { getTranslator } from './language';
 import { button, group, textbox } from './locators';
 
 /** The prefix of the frame with which the server accepts a handshake. */
@@ -46,18 +47,21 @@ export const test = base.extend({
 });
 
 export async function sendText(page, text) {
-  await textbox(page, 'Write a message').fill(text);
-  await button(page, 'Send').click();
+  const t = getTranslator(page);
+  await textbox(page, t('chat.input')).fill(text);
+  await button(page, t('common.send')).click();
 }
 
+const getMessageList = (page) => group(page, getTranslator(page)('chat.messages'));
+
 export const getBubble = (page, text) =>
-  group(page, 'Messages')
+  getMessageList(page)
     .getByRole('button')
     .filter({ has: page.getByText(text, { exact: true }) });
 
 /** The texts that match `pattern`, from top to bottom. Recycled rows are not in DOM order. */
 export const getTextsInOrder = (page, pattern) =>
-  group(page, 'Messages')
+  getMessageList(page)
     .getByText(pattern)
     .evaluateAll((nodes) =>
       nodes

@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 import { canvas } from '../support/media';
-import { button, group } from './locators';
+import { getTranslator } from './language';
+import { button, group, textbox } from './locators';
 import { leaveSheetBy } from './profile-form';
 
-// Operates the Composer as a member does, in English.
+// Operates the Composer as a member does.
 
 export const getDrafts = (page) => group(page, 'Drafts');
 
@@ -13,10 +14,10 @@ export async function createJpegFile(options) {
 }
 
 /** Picks pictures or videos. `files` is anything that Playwright's `setFiles` takes. */
-export async function pickFromLibrary(page, addLabel, files, libraryLabel = 'Choose from library') {
+export async function pickFromLibrary(page, addLabel, files) {
   await button(page, addLabel).click();
   const fileChooser = page.waitForEvent('filechooser');
-  await leaveSheetBy(page, libraryLabel);
+  await leaveSheetBy(page, getTranslator(page)('controls.library'));
   await (await fileChooser).setFiles(files);
 }
 
@@ -26,12 +27,21 @@ export async function pickAudio(page, files, addLabel = 'Add an audio file') {
   await (await fileChooser).setFiles(files);
 }
 
-export async function addPhoto(page, addLabel = 'Add photos') {
-  await pickFromLibrary(page, addLabel, await createJpegFile());
-  await expect(button(page, 'Photo 1')).toBeVisible();
+export async function addPhoto(page, addLabel) {
+  const t = getTranslator(page);
+  await pickFromLibrary(page, addLabel ?? t('composer.media.add.photos'), await createJpegFile());
+  await expect(button(page, t('composer.media.item.image', { number: 1 }))).toBeVisible();
 }
 
-export const pressSubmit = (page) => button(page, 'Send for review').click();
+export async function fillListing(page, { title, price }) {
+  const t = getTranslator(page);
+  await expect(textbox(page, t('composer.listing.title'))).toHaveValue('');
+  await addPhoto(page);
+  await textbox(page, t('composer.listing.title')).fill(title);
+  await textbox(page, t('composer.listing.price')).fill(price);
+}
+
+export const pressSubmit = (page) => button(page, getTranslator(page)('composer.submit')).click();
 
 export const waitUntilSent = (page) => expect(page.getByText('Sent for review')).toBeVisible();
 

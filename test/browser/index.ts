@@ -5,6 +5,7 @@ import { chooseLooks, formatLookName } from '../../scripts/lib/looks';
 import { deviceOptions } from './device';
 import { watchFaults } from './faults';
 import { inboxAt } from './inbox';
+import { registerLanguage } from './language';
 import { peopleOf } from './people';
 import { takePicture, trackRequests } from './picture';
 import { startWorld } from './world';
@@ -49,8 +50,10 @@ export const test = base.extend({
   newDevice: async ({ browser, server, look, faults }, provide) => {
     const contexts = [];
     await provide(async (options) => {
-      const context = await browser.newContext(deviceOptions(server.url, { ...look, ...options }));
+      const device = { ...look, ...options };
+      const context = await browser.newContext(deviceOptions(server.url, device));
       contexts.push(context);
+      await registerLanguage(context, device.language);
       faults.watch(context);
       trackRequests(context);
       return context;

@@ -6,3 +6,4 @@ export const textbox = createLocator('textbox');
 export const group = createLocator('group');
 export const checkbox = createLocator('checkbox');
 export const radio = createLocator('radio');
+export const tab = createLocator('tab');

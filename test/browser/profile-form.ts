@@ -1,8 +1,9 @@
 import { ROOM_FIELDS, sectionsOf } from '@tarima/contract';
 import { expect } from '@playwright/test';
+import { getTranslator } from './language';
 import { button, checkbox, group, radio, textbox } from './locators';
 
-// Works a profile's form as a member does, in English.
+// Works a profile's form as a member does. The helpers for pictures and details expect English.
 
 export const preview = (page) => group(page, 'Your card in Discover');
 
@@ -21,13 +22,22 @@ export async function leaveSheetBy(page, name) {
 
 export async function chooseTypes(page, ...names) {
   for (const name of names) await checkbox(page, name).click();
-  await button(page, 'Continue').click();
+  await button(page, getTranslator(page)('common.continue')).click();
+}
+
+/** Picks the first town called `name` in the open town sheet. */
+export async function pickTown(page, name) {
+  await page.getByRole('dialog').getByRole('searchbox').fill(name);
+  await leaveSheetBy(page, new RegExp(`^${name} `));
 }
 
 export async function chooseTown(page, name) {
-  await page.getByRole('button', { name: /^City/ }).last().click();
-  await page.getByRole('searchbox').fill(name);
-  await leaveSheetBy(page, new RegExp(`^${name} `));
+  const label = getTranslator(page)('profileForm.fields.city');
+  await page
+    .getByRole('button', { name: new RegExp(`^${label}`) })
+    .last()
+    .click();
+  await pickTown(page, name);
 }
 
 export async function addPictures(page, slot, ...buffers) {

@@ -11,7 +11,7 @@ import { inDays, pendingPost } from '../support/posts';
 const PHOTOS = ['shop', 'luthier', 'studio', 'venue'].map((name) => `assets/tiles/${name}.webp`);
 
 const pickFiles = (page, t, purpose, files) =>
-  pickFromLibrary(page, t(`composer.media.add.${purpose}`), files, t('controls.library'));
+  pickFromLibrary(page, t(`composer.media.add.${purpose}`), files);
 
 test('the empty form of each kind', async ({ open, people, picture, t }) => {
   test.slow();
