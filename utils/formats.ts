@@ -64,9 +64,9 @@ export function formatsFor(language: Language): Formats {
   };
 }
 
-/** The muted line under a title: whichever parts there are, joined by dots. */
+/** Joins the non-empty `parts` with dots. A no-break space keeps a dot from starting a line. */
 export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' • ');
+  return parts.filter(Boolean).join('\u00a0• ');
 }
 
 /** A number of results, or "100+" past the point where the server stops counting. */

@@ -26,7 +26,7 @@ export function expectCards(page, names) {
     cards
       .sort((a, b) => a.getBoundingClientRect().left - b.getBoundingClientRect().left)
       .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-      .map(({ ariaLabel }) => ariaLabel);
+      .map(({ ariaLabel }) => ariaLabel.replaceAll('\u00a0', ' '));
   return expect.poll(() => page.getByRole('article').evaluateAll(fromTheTop)).toEqual(names);
 }
 

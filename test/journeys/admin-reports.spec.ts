@@ -174,7 +174,7 @@ test('an approved post is opened from the record, and removed', async ({ open })
   await submitRemoval(page, 'post');
 
   const history = page.getByRole('group', { name: 'History' });
-  await expect(history).toContainText(/Post removed.*DJ Promo • Spam.*Post approved/);
+  await expect(history).toContainText(/Post removed.*DJ Promo\s• Spam.*Post approved/);
   await expect(history).toContainText(admin.user.email);
 });
 

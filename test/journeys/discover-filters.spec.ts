@@ -48,7 +48,7 @@ test('a room for five with drums, under €15 an hour, open at nine tonight, nea
   await button(sheet, 'Show 2 results').click();
 
   await expectCards(page, ['Redoble', 'Trasnoche']);
-  await expect(card(page, 'Redoble')).toContainText(/from €14\/h • 1 room.*2\.0\skm/);
+  await expect(card(page, 'Redoble')).toContainText(/from €14\/h\s• 1 room.*2\.0\skm/);
   for (const chip of ['5+ people', 'Up to €15/h', 'Drums', 'Within 10 km']) {
     await expect(button(page, `Remove ${chip}`)).toBeAttached();
   }

@@ -91,7 +91,7 @@ test('a tile shows price, rent period, condition, seller and town', async ({ peo
   });
   const page = await open('/marketplace', { as: await people.member() });
 
-  await expect(card(page, 'Cello')).toContainText(/€35\/week.*Used • Shop.*Madrid/);
+  await expect(card(page, 'Cello')).toContainText(/€35\/week.*Used\s• Shop.*Madrid/);
 });
 
 test('a search without results offers to clear the filters', async ({ people, open }) => {

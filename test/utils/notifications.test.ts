@@ -31,7 +31,7 @@ test('a hidden actor is counted without being named', () => {
 test('a rating shows its stars and its text', () => {
   const { body } = describeIn('en', { kind: 'rating', rating: { stars: 4, text: 'Tight set' } });
 
-  expect(body).toBe('★★★★ • Tight set');
+  expect(body).toBe('★★★★\u00a0• Tight set');
 });
 
 test('a message without text is described as a photo', () => {
