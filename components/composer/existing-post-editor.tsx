@@ -11,6 +11,7 @@ import { goBack } from '@/services/navigation';
 import { findUnsentEdit } from '@/store/outbox';
 import { createDraft, type Draft } from '@/utils/draft';
 import { createCopyValues, createEditValues } from '@/utils/post-form-defaults';
+import { ComposerSkeleton } from './composer-skeleton';
 import { DraftEditor } from './draft-editor';
 
 type Mode = 'edit' | 'copy';
@@ -48,8 +49,11 @@ export function ExistingPostEditor({ postId, mode }: { postId: string; mode: Mod
   if (!post) {
     return (
       <Screen>
-        <TopBar exit="close" />
-        <NotLoaded query={query} />
+        <TopBar
+          exit="close"
+          title={t(mode === 'edit' ? 'composer.editPost' : 'composer.newPost')}
+        />
+        <NotLoaded query={query} skeleton={<ComposerSkeleton />} />
       </Screen>
     );
   }

@@ -2,7 +2,7 @@ import type { Post } from '@tarima/contract';
 import { useState, type ReactNode } from 'react';
 import { ComposeButton } from '@/components/composer/compose-button';
 import { PostCard } from '@/components/posts/post-card';
-import { PostSkeleton } from '@/components/posts/post-skeleton';
+import { FeedSkeleton } from '@/components/posts/post-skeleton';
 import { FAB_CLEARANCE, PagedList, Screen, usePullToRefresh } from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import { useFeed, useRefreshFeed } from '@/hooks/feed';
@@ -45,7 +45,7 @@ export function FeedScreen(): ReactNode {
         renderItem={renderPost}
         getItemType={getCellType}
         empty={<EmptyFeed />}
-        skeleton={<PostSkeleton count={2} />}
+        skeleton={<FeedSkeleton />}
         refreshControl={refreshControl}
         onViewableItemsChanged={stopHiddenVideo}
         onScroll={({ nativeEvent }) => setAnchored(nativeEvent.contentOffset.y > ANCHORING_OFFSET)}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Loaded, Screen, TopBar } from '@/components/ui';
 import { usePost } from '@/hooks/posts';
 import { getDisplayedPost } from '@/utils/posts';
-import { PostSkeleton } from '../post-skeleton';
+import { ThreadSkeleton } from '../post-skeleton';
 import { PostThread } from './post-thread';
 
 export function PostScreen(): ReactNode {
@@ -20,7 +20,7 @@ export function PostScreen(): ReactNode {
       <TopBar
         title={t(post && post.kind !== 'text' ? `posts.kinds.${post.kind}` : 'posts.title')}
       />
-      <Loaded query={query} skeleton={<PostSkeleton count={1} />}>
+      <Loaded query={query} skeleton={<ThreadSkeleton />}>
         {(data) => <PostThread key={data.id} post={data} refetchPost={query.refetch} />}
       </Loaded>
     </Screen>
