@@ -38,7 +38,7 @@ export function getSubjectPath({ kind, ref_id }: NotificationTarget): SubjectPat
   }
 }
 
-function formatActors({ actors, actor_count }: AppNotification, t: TFunction): string {
+export function formatActors({ actors, actor_count }: AppNotification, t: TFunction): string {
   const [first = '', second] = actors.map((actor) => actor.display_name);
   if (actor_count <= 1) return first;
   if (actor_count === 2 && second) return t('notifications.actors.two', { first, second });
@@ -54,7 +54,7 @@ function formatBody(notification: AppNotification, t: TFunction): string {
     const reason = (kind === 'post_rejected' || kind === 'post_removed') && post.reject_reason;
     return dotted(reason && formatReason(reason, t), getPostTitle(post));
   }
-  return profile?.display_name ?? '';
+  return profile ? t('notifications.ownProfile', { name: profile.display_name }) : '';
 }
 
 export function describeNotification(

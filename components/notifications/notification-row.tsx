@@ -9,15 +9,16 @@ import { NOTIFICATION_STYLES } from '@/constants/notifications';
 import { themedStyles } from '@/contexts/theme';
 import { useFormats } from '@/hooks/use-formats';
 import { dotted } from '@/utils/formats';
-import { describeNotification } from '@/utils/notifications';
+import { describeNotification, formatActors } from '@/utils/notifications';
 
-const PICTURE_SIZE = 48;
+const PICTURE_SIZE = 44;
 
 /** The latest actor's avatar with the kind's icon or, for a decision of the team, the icon alone. */
 function NotificationIcon({ notification }: { notification: AppNotification }): ReactNode {
   const styles = useStyles();
   const {
     kind,
+    read,
     actors: [actor],
   } = notification;
   const { icon } = NOTIFICATION_STYLES[kind];
@@ -28,10 +29,24 @@ function NotificationIcon({ notification }: { notification: AppNotification }): 
   return (
     <View>
       <Avatar profile={actor} size={PICTURE_SIZE} />
-      <View style={styles.kindBadge}>
+      <View style={[styles.kindBadge, !read && styles.unread]}>
         <IconDisc icon={icon} size={22} />
       </View>
     </View>
+  );
+}
+
+/** `title` with its substring `subject` in semibold. Never truncated, since the verb comes last. */
+function NotificationTitle({ title, subject }: { title: string; subject: string }): ReactNode {
+  const start = title.indexOf(subject);
+  return (
+    <Text variant="detail">
+      {title.slice(0, start)}
+      <Text variant="detail" weight="semibold">
+        {subject}
+      </Text>
+      {title.slice(start + subject.length)}
+    </Text>
   );
 }
 
@@ -51,13 +66,11 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
     <Touchable
       aria-label={dotted(!read && t('notifications.unread'), title, body, age)}
       onPress={onPress}
-      style={[styles.row, !read && styles.unreadRow]}
+      style={[styles.row, !read && styles.unread]}
     >
       <NotificationIcon notification={notification} />
       <View style={styles.text}>
-        <Text variant="label" weight={read ? 'regular' : 'semibold'} numberOfLines={4}>
-          {title}
-        </Text>
+        <NotificationTitle title={title} subject={formatActors(notification, t) || title} />
         {body ? (
           <Text variant="detail" tone="muted" numberOfLines={2}>
             {body}
@@ -80,13 +93,12 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: 14,
-    marginHorizontal: space.sm,
-    marginBottom: space.xs,
-    paddingHorizontal: space.sm,
-    paddingVertical: 10,
+    marginHorizontal: space.md,
+    marginBottom: space.sm,
+    padding: 12,
     borderRadius: radius.lg,
   },
-  unreadRow: { backgroundColor: colors.containerLow },
+  unread: { backgroundColor: colors.containerLow },
   kindBadge: {
     position: 'absolute',
     right: -7,

@@ -15,6 +15,7 @@ import { useMinute } from '@/hooks/use-minute';
 import { getPeriod } from '@/utils/notifications';
 import { itemsOf } from '@/utils/pages';
 import { NotificationRow } from './notification-row';
+import { NotificationsSkeleton } from './notifications-skeleton';
 import { PermissionNotice } from './permission-notice';
 
 export function NotificationsScreen(): ReactNode {
@@ -67,6 +68,7 @@ export function NotificationsScreen(): ReactNode {
         query={query}
         header={<PermissionNotice style={styles.notice} />}
         renderItem={renderNotification}
+        skeleton={<NotificationsSkeleton />}
         empty={
           <BlankSlate
             icon="notifications-none"

@@ -16,6 +16,7 @@ export const notifications = {
     many_one: '{{first}} and {{count}} other',
     many_other: '{{first}} and {{count}} others',
   },
+  ownProfile: 'Your profile: {{name}}',
   kinds: {
     like_one: '{{actors}} liked your post',
     like_other: '{{actors}} liked your post',
