@@ -3,7 +3,7 @@ import type { ProfileSummary } from '@tarima/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Avatar, BlankSlate, Button, Card, Shelf, Text, Touchable } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { useMe } from '@/contexts/member';
@@ -40,7 +40,7 @@ function Suggestions(): ReactNode {
   const profiles = [...new Map(candidates.map((profile) => [profile.id, profile])).values()]
     .filter((profile) => profile.user_id !== userId)
     .slice(0, MAX_SUGGESTIONS);
-  if (profiles.length === 0) return null;
+  if (profiles.length === 0) return <FirstPostPrompt />;
 
   return (
     <Shelf
@@ -54,6 +54,19 @@ function Suggestions(): ReactNode {
   );
 }
 
+/** Shown where there is nobody to follow, as on a new server. */
+function FirstPostPrompt(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.prompt}>
+      <Text variant="detail" tone="muted" centered>
+        {t('feed.firstPostHint')}
+      </Text>
+      <Button icon="add" label={t('feed.firstPost')} onPress={() => router.push('/compose')} />
+    </View>
+  );
+}
+
 function SuggestionCard({ profile }: { profile: ProfileSummary }): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
@@ -64,7 +77,7 @@ function SuggestionCard({ profile }: { profile: ProfileSummary }): ReactNode {
     <Card role="group" aria-label={display_name} style={styles.card}>
       <Touchable role="link" onPress={() => router.push(`/profile/${id}`)} style={styles.profile}>
         <Avatar profile={profile} size={72} />
-        <Text variant="label" weight="semibold" centered numberOfLines={2}>
+        <Text variant="label" weight="semibold" centered numberOfLines={2} style={styles.name}>
           {display_name}
         </Text>
         <Text variant="caption" weight="regular" tone="muted" centered numberOfLines={2}>
@@ -82,7 +95,14 @@ function SuggestionCard({ profile }: { profile: ProfileSummary }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  prompt: {
+    alignItems: 'center',
+    gap: space.lg,
+    marginTop: -space.md,
+    paddingHorizontal: space.xl,
+  },
   card: { width: 156, padding: 12 },
-  profile: { flexGrow: 1, alignItems: 'center', gap: space.xs },
+  profile: { flexGrow: 1, alignItems: 'center', gap: 2 },
+  name: { marginTop: 6 },
   follow: { paddingHorizontal: space.xs },
 });
