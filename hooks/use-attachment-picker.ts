@@ -57,6 +57,14 @@ export function useAttachmentPicker({
     return type === 'video' ? media.pickVideos(source, limit) : media.pickAudioFiles(limit);
   }
 
+  /** A video that this device cannot decode may play on others, so it is kept without a frame. */
+  function storeVideoFrame(uri: string): Promise<DeviceAttachment | undefined> {
+    return media
+      .captureVideoFrame(uri)
+      .then((picture) => storeAttachment(draftId, 'image', picture))
+      .catch(() => undefined);
+  }
+
   async function attachFile(file: LocalRecording): Promise<void> {
     const errorCode = findFileError(type, file);
     if (errorCode) {
@@ -64,7 +72,8 @@ export function useAttachmentPicker({
       return;
     }
     try {
-      onPicked(await storeAttachment(draftId, type, file));
+      const frame = type === 'video' ? await storeVideoFrame(file.uri) : undefined;
+      onPicked({ ...(await storeAttachment(draftId, type, file)), frame });
     } catch {
       toast.error(t('composer.media.notStored'), { description: file.fileName });
     }

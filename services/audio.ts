@@ -4,6 +4,8 @@ import type { Track } from '@/utils/tracks';
 export interface AudioProgress {
   readonly status: PlaybackStatus | 'ended';
   readonly positionSeconds: number;
+  /** Absent or 0 until the file has loaded. */
+  readonly durationSeconds?: number;
 }
 
 export type AudioListener = (progress: AudioProgress) => void;

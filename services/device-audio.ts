@@ -32,7 +32,11 @@ export async function createAudioEngine(listener: AudioListener): Promise<AudioE
 
   function handleUpdate(update: AudioStatus): void {
     if (update.isLoaded) clearTimeout(loadTimer);
-    listener({ status: getStatus(update), positionSeconds: update.currentTime });
+    listener({
+      status: getStatus(update),
+      positionSeconds: update.currentTime,
+      durationSeconds: update.duration,
+    });
   }
 
   function resume(): void {

@@ -11,6 +11,7 @@ export function createMedia(http: AxiosInstance): MediaService {
     pickPictures: async (source, limit) => (await import('./picker')).pickPictures(source, limit),
     pickVideos: async (source, limit) => (await import('./picker')).pickVideos(source, limit),
     pickAudioFiles: async (limit) => (await import('./picker')).pickAudioFiles(limit),
+    captureVideoFrame: async (uri) => (await import('./video-frame')).captureVideoFrame(uri),
 
     async upload(file, { signal, idempotencyKey, onProgress } = {}) {
       const form = new FormData();

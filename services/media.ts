@@ -36,5 +36,7 @@ export interface MediaService {
   pickPictures(source: MediaSource, limit: number): Promise<LocalPicture[]>;
   pickVideos(source: MediaSource, limit: number): Promise<LocalRecording[]>;
   pickAudioFiles(limit: number): Promise<LocalRecording[]>;
+  /** A JPEG of an early frame. Rejects if this device cannot decode the video at `uri`. */
+  captureVideoFrame(uri: string): Promise<LocalPicture>;
   upload(file: LocalFile, options?: UploadOptions): Promise<Media>;
 }

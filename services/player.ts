@@ -1,4 +1,5 @@
 import { NO_AUDIO, usePlayback } from '@/store/playback';
+import { replacedAt } from '@/utils/lists';
 import type { Track } from '@/utils/tracks';
 import type { AudioEngine, AudioListener, AudioProgress } from './audio';
 
@@ -24,7 +25,16 @@ export function createPlayer(
     enginePromise?.then(command).catch(() => setState({ status: 'failed' }));
   }
 
-  function handleProgress({ status, positionSeconds }: AudioProgress): void {
+  /** The picker reports no duration for an audio file, so a draft's track takes the engine's. */
+  function fillUnknownDuration(durationSeconds: number): void {
+    const { queue, index } = getState();
+    const track = queue[index];
+    if (track?.durationSeconds !== 0) return;
+    setState({ queue: replacedAt(queue, index, { ...track, durationSeconds }) });
+  }
+
+  function handleProgress({ status, positionSeconds, durationSeconds }: AudioProgress): void {
+    if (durationSeconds) fillUnknownDuration(durationSeconds);
     const { queue, index, status: previousStatus } = getState();
     if (status !== 'ended') {
       setState({ status, positionSeconds });

@@ -4,7 +4,7 @@ import { deleteDraftFiles } from '@/services/draft-files';
 import type { Draft } from '@/utils/draft';
 import { deviceStorage } from './device-storage';
 
-/** A change to `Draft` or `PostFormValues` needs the next version and a `migrate` option below. */
+/** An incompatible change to `Draft` or `PostFormValues` needs a new version and `migrate` below. */
 const DRAFT_FORMAT_VERSION = 1;
 
 interface Outbox {

@@ -13,6 +13,8 @@ export function getAspectRatio(
   expanded: boolean,
 ): number {
   const { min, max } = RATIO_LIMITS[expanded ? 'expanded' : 'abridged'];
+  // A picker may report no dimensions for a video.
+  if (height === 0) return 1;
   return Math.min(max, Math.max(min, width / height));
 }
 

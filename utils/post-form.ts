@@ -21,6 +21,8 @@ export interface DeviceAttachment {
   readonly duration_s: number;
   readonly width: number;
   readonly height: number;
+  /** A frame of a video, if the device could decode one. */
+  readonly frame?: DeviceAttachment;
 }
 
 /** A file of the post that is being edited or copied. */
@@ -55,9 +57,29 @@ export interface PostFormValues {
   listing: Omit<Listing, 'state' | 'price'> & { price: string | null };
 }
 
-/** The attachments that `kind` accepts, in the order of the post's `media_ids`. */
-export function listAttachments({ kind, attachments }: PostFormValues): Attachment[] {
+function listChosenAttachments({ kind, attachments }: PostFormValues): Attachment[] {
   return POST_MEDIA[kind].types.flatMap((type) => attachments[type]);
+}
+
+/** How many more files the member can add to the post. */
+export function countRemainingFiles(values: PostFormValues): number {
+  return POST_MEDIA[values.kind].max - listChosenAttachments(values).length;
+}
+
+export function getVideoFrame(attachment: Attachment | undefined): Attachment | undefined {
+  return attachment?.source === 'device' ? attachment.frame : undefined;
+}
+
+/**
+ * The attachments that `kind` accepts, in the order of the post's `media_ids`. A video post without
+ * a chosen cover takes the frame of its first video.
+ */
+export function listAttachments(values: PostFormValues): Attachment[] {
+  const { image: covers, video: videos } = values.attachments;
+  const chosen = listChosenAttachments(values);
+  const frame = getVideoFrame(videos[0]);
+  const needsCover = values.kind === 'video' && covers.length === 0;
+  return needsCover && frame && countRemainingFiles(values) > 0 ? [...chosen, frame] : chosen;
 }
 
 /** Drops only trailing blank rows, so that the index in a problem's path still matches its row. */

@@ -7,6 +7,7 @@ import {
   type Profile,
 } from '@tarima/contract';
 import { listLinks, type PostFormValues } from './post-form';
+import { DRAFT_POST_ID } from './posts';
 
 function buildConcert({ concert, attachments }: PostFormValues): Concert | null {
   const { date, time, ticket_url, ...venue } = concert;
@@ -28,7 +29,7 @@ export function buildPreviewPost(values: PostFormValues, author: Profile, media:
   const { price } = listing;
   const now = new Date().toISOString();
   return {
-    id: 'preview',
+    id: DRAFT_POST_ID,
     profile_id: author.id,
     author,
     kind,

@@ -1,6 +1,9 @@
-import { linkHost, type Media, type Picture, type Post } from '@tarima/contract';
+import { linkHost, textLength, type Media, type Picture, type Post } from '@tarima/contract';
 
 export type Video = Extract<Media, { type: 'video' }>;
+
+/** Stands for the post id of a draft, in its preview and in the player. */
+export const DRAFT_POST_ID = 'draft';
 
 export function getPictures({ media }: Post): Picture[] {
   return media.filter((file) => file.type === 'image');
@@ -23,6 +26,15 @@ export function acceptsReactions(post: Post): boolean {
 /** The post that a card shows and that reactions go to: for a plain repost, its original. */
 export function getDisplayedPost(post: Post): Post {
   return isPlainRepost(post) && post.original ? post.original : post;
+}
+
+const MAX_TITLE_LENGTH = 32;
+
+/** Takes a short first line of `body` as a title. Otherwise `title` is empty and `body` is whole. */
+export function splitTitle(body: string): { title: string; body: string } {
+  const [firstLine = '', ...otherLines] = body.split('\n');
+  if (textLength(firstLine) > MAX_TITLE_LENGTH) return { title: '', body };
+  return { title: firstLine, body: otherLines.join('\n').trim() };
 }
 
 /** One line that names the post in a tile, the player or the share sheet. May be empty. */

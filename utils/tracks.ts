@@ -34,7 +34,7 @@ export function formatDuration(seconds: number): string {
   return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
 }
 
-/** How much of `track` has played, from 0 to 1. */
-export function getProgress({ durationSeconds }: Track, positionSeconds: number): number {
+/** How much of a track has played, from 0 to 1. */
+export function getProgress(positionSeconds: number, durationSeconds: number): number {
   return durationSeconds > 0 ? Math.min(1, positionSeconds / durationSeconds) : 0;
 }

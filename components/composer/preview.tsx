@@ -43,6 +43,7 @@ function PreviewCard({ values, profile }: { values: PostFormValues; profile: Pro
   const styles = useStyles();
   const media = useAttachmentMedia(listAttachments(values));
   const post = buildPreviewPost(values, profile, media);
+  const isPlayable = post.kind === 'video' || post.kind === 'audio';
   return (
     <View style={styles.body}>
       <Text variant="detail" tone="muted">
@@ -52,7 +53,7 @@ function PreviewCard({ values, profile }: { values: PostFormValues; profile: Pro
         <View style={styles.inert}>
           <PostAuthor post={post} />
         </View>
-        <View style={post.kind !== 'video' && styles.inert}>
+        <View style={!isPlayable && styles.inert}>
           <PostContent post={post} expanded={false} />
         </View>
       </Card>
@@ -63,6 +64,6 @@ function PreviewCard({ values, profile }: { values: PostFormValues; profile: Pro
 const useStyles = themedStyles((colors) => ({
   body: { gap: space.md, paddingHorizontal: space.md },
   card: { gap: 12, borderWidth: 1, borderColor: colors.containerHigh },
-  // A video plays in place. Every other control of a card would lead out of the Composer.
+  // Apart from the players, the controls of a card would lead out of the Composer.
   inert: { pointerEvents: 'none' },
 }));

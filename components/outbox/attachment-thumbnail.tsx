@@ -4,7 +4,7 @@ import { getGradientSeed } from '@/components/composer/kind-artwork';
 import { Artwork } from '@/components/ui';
 import { KIND_ICONS } from '@/constants/icons';
 import { useAttachmentMedia } from '@/hooks/use-attachment-media';
-import type { Attachment } from '@/utils/post-form';
+import { getVideoFrame, type Attachment } from '@/utils/post-form';
 
 interface AttachmentThumbnailProps {
   attachment: Attachment;
@@ -12,7 +12,7 @@ interface AttachmentThumbnailProps {
 }
 
 export function AttachmentThumbnail({ attachment, style }: AttachmentThumbnailProps): ReactNode {
-  const [media] = useAttachmentMedia([attachment]);
+  const [media] = useAttachmentMedia([getVideoFrame(attachment) ?? attachment]);
   const kind = attachment.type === 'image' ? 'photo' : attachment.type;
   return (
     <Artwork

@@ -73,5 +73,5 @@ export function DraftCard({ draft }: { draft: Draft }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: space.xs, paddingHorizontal: 0, paddingVertical: space.sm },
   row: { paddingRight: space.xs },
-  failure: { marginHorizontal: space.sm },
+  failure: { marginHorizontal: space.md, marginBottom: space.sm },
 });

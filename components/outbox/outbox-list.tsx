@@ -21,5 +21,5 @@ export function OutboxList(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
+  list: { gap: 12, paddingHorizontal: space.md },
 });

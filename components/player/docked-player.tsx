@@ -55,7 +55,9 @@ export function DockedPlayer(): ReactNode {
 
 function TrackProgress({ track }: { track: Track }): ReactNode {
   const { t } = useTranslation();
-  const progress = usePlayback(({ positionSeconds }) => getProgress(track, positionSeconds));
+  const progress = usePlayback(({ positionSeconds }) =>
+    getProgress(positionSeconds, track.durationSeconds),
+  );
   return <ProgressBar label={t('player.position')} progress={progress} height={2} />;
 }
 

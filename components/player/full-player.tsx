@@ -6,10 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton, Text } from '@/components/ui';
-import { space } from '@/constants/layout';
+import { radius, space } from '@/constants/layout';
 import { THEMES } from '@/constants/themes';
 import { usePlayback } from '@/store/playback';
 import { deepened, gradientOf } from '@/utils/colors';
+import { DRAFT_POST_ID } from '@/utils/posts';
 import type { Track } from '@/utils/tracks';
 import { SeekBar } from './seek-bar';
 import { TrackCover } from './track-cover';
@@ -41,7 +42,7 @@ export function FullPlayer({ track, onClose }: { track: Track; onClose: () => vo
       <StatusBar style="light" />
       <SafeAreaProvider>
         <LinearGradient colors={[topColor, THEMES.black.colors.background]} style={styles.fill}>
-          <SafeAreaView style={styles.column}>
+          <SafeAreaView onAccessibilityEscape={onClose} style={styles.column}>
             <View style={styles.bar}>
               <IconButton
                 icon="expand-more"
@@ -56,6 +57,7 @@ export function FullPlayer({ track, onClose }: { track: Track; onClose: () => vo
                 icon="chat-bubble-outline"
                 tone="onArtwork"
                 label={t('posts.open')}
+                disabled={track.postId === DRAFT_POST_ID}
                 onPress={openPost}
               />
             </View>
@@ -92,6 +94,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingBottom: space.lg,
   },
-  cover: { alignSelf: 'center' },
+  // The outline separates a dark cover from the background, which has the same colour.
+  cover: { alignSelf: 'center', borderRadius: radius.xxl, boxShadow: '0 0 0 1px #ffffff24' },
   details: { gap: space.xs },
 });

@@ -19,8 +19,18 @@ const VideoPlayer = onDemand(
   <Spinner tone="onArtwork" />,
 );
 
+interface InlineVideoProps {
+  video: Video;
+  cover?: Picture;
+  aspectRatio?: number;
+}
+
 /** A cover until it is pressed, so that a list holds at most one native player. */
-export function InlineVideo({ video, cover }: { video: Video; cover?: Picture }): ReactNode {
+export function InlineVideo({
+  video,
+  cover,
+  aspectRatio = getAspectRatio(video, false),
+}: InlineVideoProps): ReactNode {
   const { t } = useTranslation();
   const { player } = useServices();
   const viewId = useId();
@@ -31,7 +41,7 @@ export function InlineVideo({ video, cover }: { video: Video; cover?: Picture })
   const duration = formatDuration(video.duration_s);
 
   return (
-    <View style={[styles.frame, { aspectRatio: getAspectRatio(video, false) }]}>
+    <View style={[styles.frame, { aspectRatio }]}>
       {isActive ? (
         <VideoPlayer url={video.url} viewId={viewId} />
       ) : (

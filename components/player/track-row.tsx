@@ -16,7 +16,10 @@ export function TrackRow({ track, queue }: { track: Track; queue: readonly Track
   const { t } = useTranslation();
   const styles = useStyles();
   const { player } = useServices();
-  const isCurrent = useCurrentTrack()?.id === track.id;
+  const currentTrack = useCurrentTrack();
+  const isCurrent = currentTrack?.id === track.id;
+  // The duration of a draft's file is 0 until the player has loaded it.
+  const { durationSeconds } = isCurrent ? currentTrack : track;
   const status = usePlayback((state) => (isCurrent ? state.status : 'paused'));
   const positionSeconds = usePlayback((state) => (isCurrent ? state.positionSeconds : 0));
   const canPlay = useCanPlay(track.url);
@@ -37,12 +40,11 @@ export function TrackRow({ track, queue }: { track: Track; queue: readonly Track
         onPress={handlePress}
       />
       <View style={styles.bar}>
-        <View style={[styles.elapsed, { flex: getProgress(track, positionSeconds) }]} />
+        <View style={[styles.elapsed, { flex: getProgress(positionSeconds, durationSeconds) }]} />
       </View>
-      {/* The duration of a local file is unknown until it is uploaded. */}
-      {track.durationSeconds > 0 && (
+      {durationSeconds > 0 && (
         <Text variant="label" tone="onArtwork" style={styles.time}>
-          {formatDuration(track.durationSeconds - Math.floor(positionSeconds))}
+          {formatDuration(durationSeconds - Math.floor(positionSeconds))}
         </Text>
       )}
     </View>

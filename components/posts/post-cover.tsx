@@ -6,7 +6,7 @@ import { KIND_ICONS } from '@/constants/icons';
 import { radius } from '@/constants/layout';
 import { getPictures } from '@/utils/posts';
 
-const POSTER_ASPECT_RATIO = 4 / 5;
+export const POSTER_ASPECT_RATIO = 4 / 5;
 
 interface PostCoverProps {
   post: Post;

@@ -56,6 +56,7 @@ export const composer = {
       video: 'Add a video',
       audio: 'Add an audio file',
     },
+    replace: 'Replace',
     limits: {
       video: 'Up to {{minutes}} minutes and {{size}}',
       audio: 'MP3, M4A, AAC, WAV, FLAC or Ogg, up to {{size}}',

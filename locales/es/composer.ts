@@ -26,7 +26,7 @@ export const composer: Translated<typeof en.composer> = {
   rejectedNotice: 'No aprobada: {{reason}}',
   leave: {
     title: '¿Guardar este borrador?',
-    message: 'Se queda en este dispositivo, arriba en Inicio, hasta que lo envíes.',
+    message: 'Se guarda en este dispositivo y lo verás en Inicio hasta que lo envíes.',
     keep: 'Guardar borrador',
   },
   body: {
@@ -59,6 +59,7 @@ export const composer: Translated<typeof en.composer> = {
       video: 'Añadir un vídeo',
       audio: 'Añadir un archivo de audio',
     },
+    replace: 'Cambiar',
     limits: {
       video: 'Hasta {{minutes}} minutos y {{size}}',
       audio: 'MP3, M4A, AAC, WAV, FLAC u Ogg, hasta {{size}}',
@@ -75,8 +76,8 @@ export const composer: Translated<typeof en.composer> = {
   order: {
     options: 'Opciones: {{name}}',
     first: 'Mover al principio',
-    earlier: 'Mover antes',
-    later: 'Mover después',
+    earlier: 'Adelantar un puesto',
+    later: 'Retrasar un puesto',
   },
   link: {
     url: 'Enlace',
@@ -94,7 +95,7 @@ export const composer: Translated<typeof en.composer> = {
     venueProfile: 'Sala en Tarima (opcional)',
     venueProfileHint: 'Rellena su nombre y dirección, y muestra el concierto en su perfil.',
     findVenue: 'Busca la sala',
-    noVenues: 'No hay ninguna sala así. Cierra y escribe su nombre y dirección.',
+    noVenues: 'No encontramos esa sala. Vuelve al formulario y escribe su nombre y dirección.',
     venueName: 'Nombre de la sala',
     address: 'Dirección',
     date: 'Fecha',

@@ -30,7 +30,7 @@ const CASES = {
       await pickFromLibrary(page, 'Add a video', fixturePath('video.webm'));
       await textbox(page, 'Caption (optional)').fill('The encore');
     },
-    expected: { media: [{ type: 'video' }] },
+    expected: { media: [{ type: 'video' }, { type: 'image' }] },
     visibleText: 'The encore',
   },
   audio: {

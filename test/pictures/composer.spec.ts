@@ -89,6 +89,8 @@ test('the outbox', async ({ open, people, picture, t, allow }) => {
   const page = await open('/compose?kind=audio', { as: await people.signIn(TEST_LOGINS.member) });
   const damagedFile = { name: 'take-3.mp3', mimeType: 'audio/mpeg', buffer: Buffer.from('<html>') };
   await pickAudio(page, damagedFile, t('composer.media.add.audio'));
+  await expect(button(page, t('player.play'))).toBeEnabled();
+  await picture(page, 'composer-audio');
   await button(page, t('composer.submit')).click();
   await expect(button(page, t('outbox.fix'))).toBeVisible();
 

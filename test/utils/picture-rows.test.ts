@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { buildPictureRows } from '@/utils/picture-rows';
+import { buildPictureRows, getAspectRatio } from '@/utils/picture-rows';
 
 const arbitraryPictures = (edge) =>
   fc.array(fc.record({ width: fc.integer(edge), height: fc.integer(edge) }), { maxLength: 10 });
@@ -25,4 +25,8 @@ test('expanded rows crop no picture with an aspect ratio from 1:2 to 2:1', () =>
 
 test('a very tall picture is cropped to 4:5 on a card', () => {
   expect(buildPictureRows([{ width: 10, height: 2048 }], false)[0].aspectRatio).toBe(0.8);
+});
+
+test('a video of unknown dimensions is square', () => {
+  expect(getAspectRatio({ width: 0, height: 0 }, false)).toBe(1);
 });

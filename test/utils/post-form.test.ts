@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { check } from '@tarima/contract';
 import { expect, test } from 'vitest';
-import { buildPostInput, hasContent } from '@/utils/post-form';
+import { buildPostInput, hasContent, listAttachments } from '@/utils/post-form';
 import { changePostingProfile, createEmptyValues } from '@/utils/post-form-defaults';
 import { createPostFormSchema } from '@/utils/post-form-schema';
 import { aProfile } from '../stand-ins/records';
@@ -87,4 +87,35 @@ test('another posting profile changes neither an entered city nor the currency o
   Object.assign(values.listing, { city: 'Vigo', price: '40.00' });
   const { listing } = changePostingProfile(values, band, shop);
   expect(listing).toMatchObject({ city: 'Vigo', currency: 'EUR' });
+});
+
+function createVideoPost(videoCount, coverCount) {
+  const values = createEmptyValues('video', band);
+  values.attachments.image = createFiles('image', coverCount);
+  values.attachments.video = createFiles('video', videoCount).map((video) => ({
+    ...video,
+    source: 'device',
+    frame: createFiles('image', 1)[0],
+  }));
+  return values;
+}
+
+test("a video post without a cover takes its first video's frame", () => {
+  const values = createVideoPost(2, 0);
+  const { video } = values.attachments;
+
+  expect(listAttachments(values)).toEqual([...video, video[0].frame]);
+});
+
+test('a chosen cover replaces the frame', () => {
+  const values = createVideoPost(1, 1);
+  const { video, image } = values.attachments;
+
+  expect(listAttachments(values)).toEqual([...video, ...image]);
+});
+
+test('the frame is omitted from a post that already has ten files', () => {
+  const values = createVideoPost(10, 0);
+
+  expect(listAttachments(values)).toEqual(values.attachments.video);
 });

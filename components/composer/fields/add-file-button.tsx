@@ -4,8 +4,8 @@ import { radius, space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
 
 interface AddFileButtonProps extends Required<Action> {
-  /** `large` for a post's first required file, `cell` within a grid, where the label is hidden. */
-  layout: 'large' | 'row' | 'cell';
+  /** `large` for a post's first required file. A `cell` of a grid hides the label. */
+  layout: 'large' | 'row' | 'cell' | 'labelledCell';
   busy: boolean;
   invalid?: boolean;
 }
@@ -54,6 +54,7 @@ const useStyles = themedStyles((colors) => ({
   large: { minHeight: 160, justifyContent: 'center', padding: space.md },
   row: { minHeight: 66, flexDirection: 'row' },
   cell: { flex: 1, justifyContent: 'center' },
+  labelledCell: { flex: 1, justifyContent: 'center', gap: space.sm },
   invalid: { borderColor: colors.error },
   label: { flexShrink: 1 },
 }));

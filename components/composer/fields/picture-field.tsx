@@ -5,6 +5,7 @@ import { Field } from '@/components/form/field';
 import { PictureBadge } from '@/components/form/picture-badge';
 import { PictureSourceSheet } from '@/components/form/picture-source-sheet';
 import { AttachmentThumbnail } from '@/components/outbox/attachment-thumbnail';
+import { POSTER_ASPECT_RATIO } from '@/components/posts/post-cover';
 import { Grid, Touchable } from '@/components/ui';
 import { radius } from '@/constants/layout';
 import { useOverlay } from '@/hooks/use-overlay';
@@ -31,10 +32,11 @@ export function PictureField({ draft, purpose }: PictureFieldProps): ReactNode {
   const sourceSheet = useOverlay();
   const { isRequired, maxCount } = PURPOSES[purpose];
   const { fieldRef, ...list } = useAttachmentList(draft, 'image', maxCount);
-  const { count, remainingCount, error } = list;
+  const { count, remainingCount, canReplace, error } = list;
+  const aspectRatio = purpose === 'poster' ? POSTER_ASPECT_RATIO : 1;
   const addButton = {
-    label: t(`composer.media.add.${purpose}`),
-    icon: 'add-photo-alternate',
+    label: t(canReplace ? 'composer.media.replace' : `composer.media.add.${purpose}`),
+    icon: canReplace ? 'swap-horiz' : 'add-photo-alternate',
     busy: list.isPicking,
     onPress: sourceSheet.open,
   } as const;
@@ -55,7 +57,7 @@ export function PictureField({ draft, purpose }: PictureFieldProps): ReactNode {
           {...addButton}
         />
       ) : (
-        <Grid narrowest={maxCount > 1 ? 86 : 136} cellStyle={styles.cell}>
+        <Grid narrowest={maxCount > 1 ? 86 : 136} cellStyle={{ aspectRatio }}>
           {list.attachments.map((attachment, index) => (
             <PictureTile
               key={attachment.id}
@@ -67,6 +69,7 @@ export function PictureField({ draft, purpose }: PictureFieldProps): ReactNode {
             />
           ))}
           {remainingCount > 0 && <AddFileButton layout="cell" {...addButton} />}
+          {canReplace && <AddFileButton layout="labelledCell" {...addButton} />}
         </Grid>
       )}
       <PictureSourceSheet overlay={sourceSheet} title={addButton.label} onChoose={list.pick} />
@@ -93,6 +96,5 @@ function PictureTile({ attachment, isRefused, ...item }: PictureTileProps): Reac
 }
 
 const styles = StyleSheet.create({
-  cell: { aspectRatio: 1 },
   tile: { flex: 1, borderRadius: radius.lg },
 });

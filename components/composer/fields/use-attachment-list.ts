@@ -1,4 +1,4 @@
-import { POST_MEDIA, type MediaType } from '@tarima/contract';
+import type { MediaType } from '@tarima/contract';
 import { useController, useWatch } from 'react-hook-form';
 import type { FieldProps } from '@/components/form/field';
 import { useAttachmentPicker } from '@/hooks/use-attachment-picker';
@@ -7,7 +7,7 @@ import { formatDraftFailure } from '@/services/failure-text';
 import type { MediaSource } from '@/services/media';
 import type { Draft } from '@/utils/draft';
 import { moveItem, removedAt } from '@/utils/lists';
-import { listAttachments, type Attachment } from '@/utils/post-form';
+import { countRemainingFiles, type Attachment } from '@/utils/post-form';
 import type { EditableList } from './item-menu';
 
 interface AttachmentList extends EditableList, Pick<FieldProps, 'error'> {
@@ -15,6 +15,8 @@ interface AttachmentList extends EditableList, Pick<FieldProps, 'error'> {
   fieldRef: FieldProps['ref'];
   /** How many more files can be added. */
   remainingCount: number;
+  /** Whether `pick` replaces the list's only file, instead of adding one. */
+  canReplace: boolean;
   isPicking: boolean;
   pick: (source: MediaSource) => void;
 }
@@ -29,16 +31,15 @@ export function useAttachmentList(
   const name = `attachments.${type}` as const;
   const { field, fieldState } = useController({ control, name });
   const { value: attachments, onChange, ref: fieldRef } = field;
-  const remainingInPost = useWatch({
-    control,
-    compute: (values) => POST_MEDIA[values.kind].max - listAttachments(values).length,
-  });
+  const remainingInPost = useWatch({ control, compute: countRemainingFiles });
   const remainingCount = Math.min(remainingInPost, maxCount - attachments.length);
+  const canReplace = maxCount === 1 && attachments.length === 1;
   const picker = useAttachmentPicker({
     draftId,
     type,
-    limit: remainingCount,
-    onPicked: (attachment) => onChange([...getValues(name), attachment]),
+    limit: canReplace ? 1 : remainingCount,
+    onPicked: (attachment) =>
+      onChange(canReplace ? [attachment] : [...getValues(name), attachment]),
   });
   const hasRefusedFile = failure && attachments.some(({ id }) => id === failure.attachmentId);
 
@@ -48,6 +49,7 @@ export function useAttachmentList(
     error: hasRefusedFile ? formatDraftFailure(failure) : fieldState.error?.message,
     count: attachments.length,
     remainingCount,
+    canReplace,
     isPicking: picker.isPending,
     pick: picker.mutate,
     move: (fromIndex, toIndex) => onChange(moveItem(attachments, fromIndex, toIndex)),

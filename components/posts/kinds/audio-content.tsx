@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TrackRow } from '@/components/player/track-row';
-import { getPictures } from '@/utils/posts';
+import { getPictures, splitTitle } from '@/utils/posts';
 import { buildTracks } from '@/utils/tracks';
 import { PostPictures } from '../post-pictures';
 import type { PostContentProps } from '../post-props';
@@ -12,13 +12,15 @@ export function AudioContent({ post, expanded }: PostContentProps): ReactNode {
   const { t } = useTranslation();
   const tracks = buildTracks(post, t('player.recording'));
   const count = tracks.length;
+  const { title, body } = splitTitle(post.body);
+  const defaultTitle = count > 1 ? t('posts.linkCount', { count }) : t('player.recording');
   return (
     <>
-      <PostText post={post} expanded={expanded} />
+      <PostText post={{ body }} expanded={expanded} />
       <CoverPanel
         post={post}
         cover={tracks[0]?.cover}
-        title={count > 1 ? t('posts.linkCount', { count }) : t('player.recording')}
+        title={title || defaultTitle}
         detail={post.author.display_name}
       >
         {tracks.map((track, index) => (

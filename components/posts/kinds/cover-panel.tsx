@@ -34,7 +34,7 @@ export function CoverPanel({
           style={styles.cover}
         />
         <View style={styles.texts}>
-          <Text variant="title" tone="onArtwork" numberOfLines={2}>
+          <Text variant="section" tone="onArtwork">
             {title}
           </Text>
           <Text variant="detail" tone="onArtwork" numberOfLines={2}>
@@ -50,6 +50,6 @@ export function CoverPanel({
 const styles = StyleSheet.create({
   panel: { gap: space.sm, padding: 12, borderRadius: radius.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  cover: { width: 96, height: 96, borderRadius: radius.md },
+  cover: { width: '32%', maxWidth: 96, aspectRatio: 1, borderRadius: radius.md },
   texts: { flex: 1 },
 });

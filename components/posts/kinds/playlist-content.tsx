@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { openLink } from '@/services/open-link';
-import { getPictures } from '@/utils/posts';
+import { getPictures, splitTitle } from '@/utils/posts';
 import type { PostContentProps } from '../post-props';
 import { PostText } from '../post-text';
 import { CoverPanel } from './cover-panel';
@@ -16,26 +16,27 @@ export function PlaylistContent({ post, expanded }: PostContentProps): ReactNode
   const { t } = useTranslation();
   const links = expanded ? post.links : post.links.slice(0, ABRIDGED_LINK_COUNT);
   const hiddenCount = post.links.length - links.length;
+  const { title, body } = splitTitle(post.body);
   return (
     <>
-      <PostText post={post} expanded={expanded} />
+      <PostText post={{ body }} expanded={expanded} />
       <CoverPanel
         post={post}
         cover={getPictures(post)[0]}
-        title={t('posts.kinds.playlist')}
+        title={title || t('posts.kinds.playlist')}
         detail={t('posts.linkCount', { count: post.links.length })}
       >
-        {links.map(({ url, title }, index) => (
-          <Touchable key={index} role="link" onPress={() => openLink(url)} style={styles.row}>
+        {links.map((link, index) => (
+          <Touchable key={index} role="link" onPress={() => openLink(link.url)} style={styles.row}>
             <Text variant="label" tone="onArtwork" centered style={styles.number}>
               {index + 1}
             </Text>
             <View style={styles.texts}>
               <Text variant="label" tone="onArtwork" numberOfLines={expanded ? 4 : 1}>
-                {title || url}
+                {link.title || link.url}
               </Text>
               <Text variant="caption" weight="regular" tone="onArtwork" numberOfLines={1}>
-                {linkHost(url)}
+                {linkHost(link.url)}
               </Text>
             </View>
             <Icon name="open-in-new" size={18} tone="onArtwork" />
