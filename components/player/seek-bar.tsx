@@ -19,6 +19,12 @@ export function SeekBar({ durationSeconds }: { durationSeconds: number }): React
   const [drag, setDrag] = useState<{ start: number; current: number }>();
   const displayedSeconds = Math.floor(drag?.current ?? positionSeconds);
 
+  /** A screen reader changes the value without starting or finishing a drag. */
+  function handleValueChange(seconds: number): void {
+    if (drag) setDrag((previous) => previous && { ...previous, current: seconds });
+    else player.seekTo(seconds);
+  }
+
   function finishDrag(seconds: number): void {
     player.seekTo(seconds);
     setDrag(undefined);
@@ -36,7 +42,7 @@ export function SeekBar({ durationSeconds }: { durationSeconds: number }): React
         value={drag?.start ?? positionSeconds}
         maximumValue={Math.max(1, durationSeconds)}
         onSlidingStart={(start) => setDrag({ start, current: start })}
-        onValueChange={(current) => setDrag((previous) => previous && { ...previous, current })}
+        onValueChange={handleValueChange}
         onSlidingComplete={finishDrag}
         tapToSeek
         minimumTrackTintColor={onArtwork}

@@ -8,6 +8,7 @@ import { usePlayback } from '@/store/playback';
 import { PlayButton } from './play-button';
 
 const SKIP_SECONDS = 10;
+const SKIP_BUTTON = { tone: 'onArtwork', iconSize: 32 } as const;
 
 export function TransportControls(): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ export function TransportControls(): ReactNode {
       {hasSeveralTracks && (
         <IconButton
           icon="skip-previous"
-          tone="onArtwork"
+          {...SKIP_BUTTON}
           label={t('player.previous')}
           disabled={index === 0}
           onPress={() => player.playQueue(queue, index - 1)}
@@ -27,26 +28,27 @@ export function TransportControls(): ReactNode {
       )}
       <IconButton
         icon="replay-10"
-        tone="onArtwork"
+        {...SKIP_BUTTON}
         label={t('player.rewind')}
         onPress={() => player.seekTo(positionSeconds - SKIP_SECONDS)}
       />
       <PlayButton
         look="filledOnArtwork"
+        iconSize={40}
         status={status}
         onPress={player.togglePlayback}
         style={styles.play}
       />
       <IconButton
         icon="forward-10"
-        tone="onArtwork"
+        {...SKIP_BUTTON}
         label={t('player.forward')}
         onPress={() => player.seekTo(positionSeconds + SKIP_SECONDS)}
       />
       {hasSeveralTracks && (
         <IconButton
           icon="skip-next"
-          tone="onArtwork"
+          {...SKIP_BUTTON}
           label={t('player.next')}
           disabled={index === queue.length - 1}
           onPress={() => player.playQueue(queue, index + 1)}

@@ -1,3 +1,4 @@
+import Slider from '@react-native-community/slider';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { endSession } from '@/store/session';
@@ -71,6 +72,16 @@ test('a track that never loads fails after a timeout, and can be retried', async
   fireEvent.press(getDock().getByLabelText('Retry'));
 
   await waitFor(() => expect(audio.replace).toHaveBeenCalledWith({ uri: firstTrack.url }));
+});
+
+test("a screen reader's adjustment of the slider seeks", async () => {
+  const audio = await startAudio();
+  fireEvent.press(screen.getByLabelText('Open the player: 1. Azoteas'));
+  await screen.findByLabelText('Back 10 seconds');
+
+  fireEvent(screen.UNSAFE_getByType(Slider), 'valueChange', 3);
+
+  await waitFor(() => expect(audio.seekTo).toHaveBeenCalledWith(3));
 });
 
 test('a video pauses the audio', async () => {
