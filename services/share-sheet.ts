@@ -3,6 +3,17 @@ import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import type { Sharing } from './sharing';
 
+const SHEET_OPEN_TIMEOUT_MS = 1000;
+
+/**
+ * Resolves without waiting for the sheet to close. On iOS, `shareAsync` never settles if the member
+ * picks a destination and then cancels it, so only a failure to open the sheet is awaited.
+ */
+function openFileSheet(file: File, mimeType: string): Promise<void> {
+  const timeout = new Promise<void>((resolve) => setTimeout(resolve, SHEET_OPEN_TIMEOUT_MS));
+  return Promise.race([shareAsync(file.uri, { mimeType }), timeout]);
+}
+
 export function createSharing(serverUrl: string): Sharing {
   return {
     async share({ title, path }) {
@@ -17,12 +28,12 @@ export function createSharing(serverUrl: string): Sharing {
       const file = new File(Paths.cache, name);
       file.create({ overwrite: true });
       file.write(text);
-      await shareAsync(file.uri, { mimeType });
+      await openFileSheet(file, mimeType);
     },
     async shareFile({ name, mimeType, url }) {
       const destination = new File(Paths.cache, name);
       await File.downloadFileAsync(url, destination, { idempotent: true });
-      await shareAsync(destination.uri, { mimeType });
+      await openFileSheet(destination, mimeType);
     },
   };
 }
