@@ -6,6 +6,7 @@ import {
   hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
   type LocationObject,
+  type LocationPermissionResponse,
 } from 'expo-location';
 import { Linking, Platform } from 'react-native';
 import {
@@ -32,12 +33,22 @@ async function recentFix(): Promise<LocationObject | null> {
   return known ?? freshFix(Accuracy.Balanced);
 }
 
+/**
+ * Android reports `canAskAgain: false` after an "Only this time" grant has expired, although it
+ * would prompt again. There, only a request can tell that the permission is blocked.
+ */
+async function getPermission(): Promise<LocationPermissionResponse> {
+  const permission = await getForegroundPermissionsAsync();
+  return Platform.OS === 'android' ? { ...permission, canAskAgain: true } : permission;
+}
+
 async function locate({ ask, precise }: LocateOptions = {}): Promise<Whereabouts> {
   // This comes first because iOS reports every app as denied while location is off.
   if (!(await hasServicesEnabledAsync())) return { obstacle: 'off' };
 
-  const permit = ask ? requestForegroundPermissionsAsync : getForegroundPermissionsAsync;
-  const { granted, canAskAgain } = await permit();
+  const { granted, canAskAgain } = await (ask
+    ? requestForegroundPermissionsAsync()
+    : getPermission());
   if (!granted) return { obstacle: canAskAgain ? 'denied' : 'blocked' };
 
   const fix = await (precise ? freshFix(Accuracy.High) : recentFix());
