@@ -5,6 +5,7 @@ import {
   type AudioPlayer,
   type AudioStatus,
 } from 'expo-audio';
+import { Platform } from 'react-native';
 import type { Track } from '@/utils/tracks';
 import type { AudioEngine, AudioListener, AudioProgress } from './audio';
 
@@ -14,6 +15,12 @@ const LOAD_TIMEOUT_MS = 20_000;
 /** The `playbackState` after an error on iOS, on Android and in a browser. */
 const ERROR_STATES = ['failed', 'idle', ''];
 const LOCK_SCREEN_OPTIONS = { showSeekBackward: true, showSeekForward: true };
+const AUDIO_MODE = {
+  playsInSilentMode: true,
+  shouldPlayInBackground: true,
+  // Lock screen controls need exclusive audio focus.
+  interruptionMode: 'doNotMix',
+} as const;
 
 /** One native player serves a whole queue: Android may refuse to start another in the background. */
 export async function createAudioEngine(listener: AudioListener): Promise<AudioEngine> {
@@ -41,6 +48,8 @@ export async function createAudioEngine(listener: AudioListener): Promise<AudioE
 
   function resume(): void {
     isPauseRequested = false;
+    // expo-video shares the iOS audio session, and makes it mixable whenever a video pauses or ends.
+    if (Platform.OS === 'ios') void setAudioModeAsync(AUDIO_MODE);
     player?.play();
   }
 
@@ -83,11 +92,6 @@ export async function createAudioEngine(listener: AudioListener): Promise<AudioE
     player = undefined;
   }
 
-  await setAudioModeAsync({
-    playsInSilentMode: true,
-    shouldPlayInBackground: true,
-    // Lock screen controls need exclusive audio focus.
-    interruptionMode: 'doNotMix',
-  });
+  await setAudioModeAsync(AUDIO_MODE);
   return { playTrack, resume, pause, release, seekTo: (seconds) => void player?.seekTo(seconds) };
 }

@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 import { endSession } from '@/store/session';
 import { buildMedia, buildPost } from '../stand-ins/posts';
 import { aPage } from '../stand-ins/records';
@@ -91,6 +92,18 @@ test('a video pauses the audio', async () => {
 
   expect(view.props.player.play).toHaveBeenCalled();
   expect(audio.playing).toBe(false);
+});
+
+test('audio that resumes after a video restores the exclusive session on iOS', async () => {
+  const audio = await startAudio();
+  await startVideo();
+  setAudioModeAsync.mockClear();
+
+  fireEvent.press(getDock().getByLabelText('Play'));
+
+  await waitFor(() => expect(audio.playing).toBe(true));
+  const modes = setAudioModeAsync.mock.calls.map(([mode]) => mode.interruptionMode);
+  expect(modes).toEqual(Platform.OS === 'ios' ? ['doNotMix'] : []);
 });
 
 test('a second video replaces the first', async () => {
