@@ -24,6 +24,9 @@ import { useOnline } from './use-online';
 
 export const accountKeys = { me: ACCOUNT_KEY, about: ['about'] } as const;
 
+/** The server refuses a suspended account's socket, so no event may announce its restoration. */
+const SUSPENDED_POLL_INTERVAL_MS = 30_000;
+
 export function useAccount(): UseQueryResult<Me | 'suspended'> {
   const { api } = useServices();
   return useQuery({
@@ -34,6 +37,7 @@ export function useAccount(): UseQueryResult<Me | 'suspended'> {
         if (failedWith(error, 'suspended')) return 'suspended' as const;
         throw error;
       }),
+    refetchInterval: ({ state }) => state.data === 'suspended' && SUSPENDED_POLL_INTERVAL_MS,
   });
 }
 

@@ -60,3 +60,17 @@ test('a suspended account is told so, with the support address', async () => {
   expect(await screen.findByText('Your account is suspended')).toBeOnTheScreen();
   expect(await screen.findByText(/help@example.org/)).toBeOnTheScreen();
 });
+
+test('an app that started while suspended reconnects once the account is restored', async () => {
+  const { api, chat, store } = await openApp('/', {
+    answers: { getMe: () => Promise.reject(new ApiError('suspended')) },
+  });
+  await screen.findByText('Your account is suspended');
+  chat.reconnect.mockClear();
+
+  api.getMe.mockResolvedValue({ user: store.user, profiles: store.profiles });
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+  expect(await screen.findByText(EMPTY_FEED)).toBeOnTheScreen();
+  expect(chat.reconnect).toHaveBeenCalledTimes(1);
+});
