@@ -26,6 +26,24 @@ const zones = [
   { target: './server/src/**/*.entity.ts', from: './server/src/!(database)/**/!(*.entity).ts' },
 ];
 
+/** The type checker's DOM and ES2022 libraries declare these, and Hermes or React Native lacks them. */
+const BROWSER_ONLY_GLOBALS = [
+  'window',
+  'document',
+  'navigator',
+  'localStorage',
+  'sessionStorage',
+  'indexedDB',
+  'crypto',
+];
+const BROWSER_ONLY_PROPERTIES = [
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'AbortSignal' },
+  { property: 'throwIfAborted' },
+  { property: 'formatRange' },
+  { property: 'formatToParts' },
+].map((restriction) => ({ ...restriction, message: 'It is missing or incomplete on phones.' }));
+
 export default defineConfig(
   globalIgnores(['**/dist', 'var', '.expo', 'ios', 'android', 'expo-env.d.ts']),
   expo,
@@ -66,10 +84,11 @@ export default defineConfig(
     rules: { 'max-lines': ['error', 300] },
   },
   {
-    files: APP.map((folder) => `${folder}/**`),
+    files: ['index.tsx', ...[...APP, 'contract'].map((directory) => `${directory}/**`)],
     ignores: ['**/*.web.*'],
     rules: {
-      'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'localStorage'],
+      'no-restricted-globals': ['error', ...BROWSER_ONLY_GLOBALS],
+      'no-restricted-properties': ['error', ...BROWSER_ONLY_PROPERTIES],
     },
   },
 );
