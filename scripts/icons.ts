@@ -1,14 +1,21 @@
 // Subsets the two icon fonts of @expo/vector-icons to the glyphs that the source names. The full
 // fonts and their glyph maps would add about 1.9 MB to every start of the app.
 import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { build } from 'esbuild';
 import subsetFont from 'subset-font';
 
 const SOURCE_DIRECTORIES = ['components', 'constants', 'contract/src', 'hooks', 'utils'];
 const OUTPUT_DIRECTORY = 'assets/icons';
-const VENDOR_PATH = '@expo/vector-icons/build/vendor/react-native-vector-icons';
+const BUNDLE_DIRECTORY = 'var/icon-sets';
 const STRING_LITERAL = /(?<=['"])[a-z][a-z0-9-]*(?=['"])/g;
+
+interface IconSet {
+  glyphMap: Record<string, number>;
+  /** One entry: the font's family name, and its file in base64. */
+  font: Record<string, string>;
+}
 
 async function findStringLiterals(): Promise<Set<string>> {
   const literals = new Set<string>();
@@ -22,20 +29,34 @@ async function findStringLiterals(): Promise<Set<string>> {
   return literals;
 }
 
-function readVendorFile(path: string): Promise<Buffer> {
-  return readFile(createRequire(import.meta.url).resolve(`${VENDOR_PATH}/${path}`));
+/** Node cannot import a React Native module, so this bundles the icon set as for a browser. */
+async function loadIconSet(name: string): Promise<IconSet> {
+  const outfile = resolve(BUNDLE_DIRECTORY, `${name}.mjs`);
+  await build({
+    entryPoints: [`@expo/vector-icons/${name}`],
+    outfile,
+    bundle: true,
+    format: 'esm',
+    alias: { 'react-native': 'react-native-web' },
+    resolveExtensions: ['.web.ts', '.web.js', '.ts', '.tsx', '.js'],
+    loader: { '.js': 'jsx', '.ttf': 'base64' },
+    define: { __DEV__: 'false' },
+    external: ['node:*'],
+  });
+  const bundle = (await import(pathToFileURL(outfile).href)) as { default: IconSet };
+  return bundle.default;
 }
 
 /** Writes the subset of `fontName` for `names`, and returns the names that the font lacks. */
 async function writeSubset(fontName: string, names: string[]): Promise<string[]> {
-  const glyphMapFile = await readVendorFile(`glyphmaps/${fontName}.json`);
-  const glyphMap = JSON.parse(String(glyphMapFile)) as Record<string, number>;
+  const { glyphMap, font } = await loadIconSet(fontName);
+  const [fontBase64 = ''] = Object.values(font);
   const glyphs = Object.entries(glyphMap).filter(([name]) => names.includes(name));
   const text = String.fromCodePoint(...glyphs.map(([, codePoint]) => codePoint));
-  const font = await subsetFont(await readVendorFile(`Fonts/${fontName}.ttf`), text);
+  const subset = await subsetFont(Buffer.from(fontBase64, 'base64'), text);
 
   const outputPath = join(OUTPUT_DIRECTORY, fontName);
-  await writeFile(`${outputPath}.ttf`, font);
+  await writeFile(`${outputPath}.ttf`, subset);
   await writeFile(`${outputPath}.json`, `${JSON.stringify(Object.fromEntries(glyphs), null, 2)}\n`);
   return names.filter((name) => !(name in glyphMap));
 }
