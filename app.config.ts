@@ -1,4 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
+import {
+  AndroidConfig,
+  withAndroidColors,
+  withAndroidColorsNight,
+  withAndroidStyles,
+  type ConfigPlugin,
+  type Mod,
+} from 'expo/config-plugins';
 import english from './locales/native/en.json';
 import { version } from './package.json';
 
@@ -26,6 +34,10 @@ const config: ExpoConfig = {
     supportsTablet: true,
     googleServicesFile: crashlytics ? process.env.GOOGLE_SERVICES_PLIST : undefined,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Without it, iOS terminates the app on "Save Image" in the share sheet.
+      NSPhotoLibraryAddUsageDescription: english.ios.NSPhotoLibraryAddUsageDescription,
+    },
   },
   android: {
     package: APP_ID,
@@ -89,7 +101,8 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       {
         image: './assets/brand/splash-light.png',
-        imageWidth: 160,
+        // Android 12 and later crop the image to a circle of 192 dp.
+        imageWidth: 144,
         backgroundColor: '#fffdf9',
         dark: { image: './assets/brand/splash.png', backgroundColor: BLACK },
       },
@@ -98,4 +111,26 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+function assignAccentColor(value: string): Mod<AndroidConfig.Resources.ResourceXML> {
+  return (mod) => ({
+    ...mod,
+    modResults: AndroidConfig.Colors.assignColorValue(mod.modResults, { name: 'accent', value }),
+  });
+}
+
+/** Android draws its date and time pickers and its selection handles in `colorAccent`, teal by default. */
+const withAccentColor: ConfigPlugin<{ light: string; dark: string }> = (baseConfig, colors) => {
+  const lightConfig = withAndroidColors(baseConfig, assignAccentColor(colors.light));
+  const darkConfig = withAndroidColorsNight(lightConfig, assignAccentColor(colors.dark));
+  return withAndroidStyles(darkConfig, (mod) => ({
+    ...mod,
+    modResults: AndroidConfig.Styles.assignStylesValue(mod.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: 'colorAccent',
+      value: '@color/accent',
+    }),
+  }));
+};
+
+export default withAccentColor(config, { light: '#785900', dark: '#a8c7fa' });

@@ -90,6 +90,10 @@ test('iOS has our own text for each permission that it can request', () => {
   expect(Object.fromEntries(descriptions)).toEqual(english.ios);
 });
 
+test('iOS can save a shared picture to the photo library', () => {
+  expect(infoPlist.NSPhotoLibraryAddUsageDescription).toMatch(/^Tarima /);
+});
+
 test('each iOS permission text has a Spanish translation', () => {
   expect(Object.keys(spanish.ios)).toEqual(Object.keys(english.ios));
 });
