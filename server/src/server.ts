@@ -1,10 +1,10 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { Context } from './context';
 import { openDatabase } from './data-source';
 import { createPool } from './database/connect';
 import { features } from './features';
 import { createApp } from './http/app';
+import { createHttpServer } from './http/create-http-server';
 import { unlockStaleJobs } from './jobs/unlock-stale-jobs';
 import { startWorker } from './jobs/worker';
 import { createLimits } from './limits/limits';
@@ -21,10 +21,6 @@ export interface RunningServer {
 }
 
 const SHUTDOWN_GRACE_MS = 10_000;
-/** Long enough for a 100 MB video over a slow connection. */
-const REQUEST_TIMEOUT_MS = 30 * 60_000;
-/** Longer than the minute for which proxies commonly keep an idle connection. */
-const KEEP_ALIVE_MS = 65_000;
 
 export async function startServer(settings: Settings, ports: Ports): Promise<RunningServer> {
   const scratchTimer = await startScratchCleanup(settings, ports.log);
@@ -34,10 +30,7 @@ export async function startServer(settings: Settings, ports: Ports): Promise<Run
   const { live, closeLive } = await openLive({ settings, pool, limits, log: ports.log });
   const context: Context = { ...ports, settings, db: dataSource.manager, pool, limits, live };
 
-  const http = createServer(
-    { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_MS },
-    createApp(context, features),
-  );
+  const http = createHttpServer(createApp(context, features));
   live.attach(http).on('connection', (socket) => {
     for (const feature of features) feature.onSocket?.(context, socket);
   });
