@@ -12,7 +12,7 @@ import {
 } from '@tarima/contract';
 import type { SelectQueryBuilder } from 'typeorm';
 import { z } from 'zod';
-import type { Viewer } from '../access/posts';
+import type { Caller } from '../accounts/caller';
 import type { Context } from '../context';
 import { cityAsked } from '../posts/home';
 import { pagePosts, type PostOrder } from '../posts/page-posts';
@@ -41,7 +41,7 @@ function bound(dateOrTime: string, timeOfBareDate: string): string {
 
 export async function listConcerts(
   context: Context,
-  viewer: Viewer,
+  viewer: Caller,
   query: ConcertsQuery,
 ): Promise<Page<Post>> {
   const { from, to } = query;
@@ -57,7 +57,7 @@ export async function listConcerts(
 
 export function listProfileConcerts(
   context: Context,
-  viewer: Viewer,
+  viewer: Caller,
   profileId: string,
   paging: PageQuery,
 ): Promise<Page<Post>> {

@@ -1,8 +1,8 @@
 import type { FilterField, FilterKey } from '@tarima/contract';
-import { label, type Corpus } from '../search/corpus';
+import { defineCorpus, label } from '../search/corpus';
 import type { Scope } from './scopes';
 
-export const PROFILES: Corpus = { table: 'profile_search', visible: 'NOT hidden' };
+export const PROFILES = defineCorpus({ table: 'profile_search', visible: 'NOT hidden' });
 
 export const UNMAPPED_LABEL = label('map', 'none');
 

@@ -5,9 +5,10 @@ import {
   type Position,
   type RouteOutput,
 } from '@tarima/contract';
-import { isSharedSql, type Viewer } from '../access/posts';
+import { isSharedSql } from '../access/posts';
+import type { Caller } from '../accounts/caller';
 import type { Context } from '../context';
-import { cityMeant, homeOf } from '../posts/home';
+import { cityMeant } from '../posts/home';
 import { areasAround } from './areas';
 import { pageMerged } from './merge';
 
@@ -29,18 +30,17 @@ const ANYWHERE = {
 };
 
 async function positionMeant(
-  { db, pool }: Context,
-  viewer: Viewer,
+  { db }: Context,
+  { home }: Caller,
   { city, town_id }: Query,
 ): Promise<Position | null> {
-  const home = await homeOf(pool, viewer.profile_id);
   const { town } = await cityMeant(db, home, { city, town_id });
   return positionOf(town ?? home ?? {});
 }
 
 export async function listNearby(
   context: Context,
-  viewer: Viewer,
+  viewer: Caller,
   query: Query,
 ): Promise<RouteOutput<Route>> {
   const position = positionOf(query) ?? (await positionMeant(context, viewer, query));

@@ -1,11 +1,12 @@
 import { check, type Route } from '@tarima/contract';
 import express, { Router, type Request, type RequestHandler, type Response } from 'express';
-import { admit, type Caller } from '../accounts/caller';
+import { admit, type Caller, type Credentials } from '../accounts/caller';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
 import { Refusal, valid } from '../refusal';
 import { getClientNetwork } from './client-network';
 import { createOnce } from './create-once';
+import { createAdmitAndRead, type AdmitAndRead } from './overlap-admission';
 import { requireConnection } from './require-connection';
 
 const BODY_LIMIT = '256kb';
@@ -14,16 +15,20 @@ const readForm = express.urlencoded({ limit: BODY_LIMIT });
 
 type AnyHandler = (call: object) => unknown;
 
+function readCredentials(request: Request): Credentials {
+  return {
+    token: /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1],
+    profileId: request.get('X-Profile-Id'),
+  };
+}
+
 async function admitRequest(
   { pool, limits }: Context,
   { access, rate }: Route,
   request: Request,
 ): Promise<Caller | undefined> {
-  const credentials = {
-    token: /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1],
-    profileId: request.get('X-Profile-Id'),
-  };
-  const caller = access === 'public' ? undefined : await admit(pool, access, credentials);
+  const caller =
+    access === 'public' ? undefined : await admit(pool, access, readCredentials(request));
   if (rate) await limits.spend(rate, caller?.user_id ?? getClientNetwork(request));
   return caller;
 }
@@ -49,12 +54,23 @@ async function readInput(route: Route, request: Request, response: Response): Pr
   };
 }
 
-function serve(context: Context, route: Route, handler: AnyHandler): RequestHandler {
+function serveRoute(
+  context: Context,
+  admitAndRead: AdmitAndRead,
+  route: Route,
+  handler: AnyHandler,
+): RequestHandler {
+  const hasSideEffects = route.method !== 'GET' || Boolean(route.rate ?? route.produces);
   return async (request, response) => {
-    const caller = await admitRequest(context, route, request);
-    const input = await readInput(route, request, response);
-    const once = route.creates && createOnce(context.db, request, caller);
-    const output = await handler({ ...input, caller, once, request, response });
+    async function runHandler(caller: Caller | undefined): Promise<unknown> {
+      const input = await readInput(route, request, response);
+      const once = route.creates && createOnce(context.db, request, caller);
+      return handler({ ...input, caller, once, request, response });
+    }
+    const output =
+      hasSideEffects || route.access === 'public'
+        ? await runHandler(await admitRequest(context, route, request))
+        : await admitAndRead(route.access, readCredentials(request), runHandler);
 
     if (route.produces) return;
     response.setHeader('Cache-Control', 'no-store');
@@ -63,14 +79,16 @@ function serve(context: Context, route: Route, handler: AnyHandler): RequestHand
   };
 }
 
-/** Serves each declared route: access, rate and input are settled before its handler runs. */
+/** Serves each declared route: access, rate and input are checked here, not in its handler. */
 export function apiRouter(context: Context, features: readonly Feature[]): Router {
   const router = Router();
+  const admitAndRead = createAdmitAndRead(context.pool);
   for (const feature of features) {
     const handlers = feature.handlers(context);
     for (const [name, route] of Object.entries(feature.routes)) {
       const method = route.method.toLowerCase() as Lowercase<Route['method']>;
-      router[method](route.path, serve(context, route, handlers[name] as AnyHandler));
+      const handler = handlers[name] as AnyHandler;
+      router[method](route.path, serveRoute(context, admitAndRead, route, handler));
     }
   }
   return router;

@@ -1,5 +1,5 @@
 import type { LessonsQuery, Page, Post } from '@tarima/contract';
-import type { Viewer } from '../access/posts';
+import type { Caller } from '../accounts/caller';
 import type { Context } from '../context';
 import { cityAsked } from '../posts/home';
 import { newestFirst, pagePosts } from '../posts/page-posts';
@@ -8,7 +8,7 @@ import { readSubject } from './subjects';
 
 export async function listLessons(
   context: Context,
-  viewer: Viewer,
+  viewer: Caller,
   query: LessonsQuery,
 ): Promise<Page<Post>> {
   const { subject, mode = 'both' } = query;

@@ -7,9 +7,9 @@ import {
   type Post,
 } from '@tarima/contract';
 import { z } from 'zod';
-import type { Viewer } from '../access/posts';
+import type { Caller } from '../accounts/caller';
 import type { Context } from '../context';
-import { cityAsked, homeOf } from '../posts/home';
+import { cityAsked } from '../posts/home';
 import { newestFirst, pagePosts, type PostOrder } from '../posts/page-posts';
 import { matchText } from '../search/match-text';
 import { listingCorpus, ON_SALE } from './corpus';
@@ -23,27 +23,26 @@ const ORDERS: Record<MarketplaceQuery['sort'], PostOrder> = {
   price_desc: { by: 'price_cents', direction: 'DESC', position: pricePosition },
 };
 
-async function currencyAsked(
-  { pool }: Context,
-  viewer: Viewer,
+function getComparedCurrency(
+  { home }: Caller,
   { currency, price_min, price_max, sort }: MarketplaceQuery,
-): Promise<string | undefined> {
+): string | undefined {
   const comparesPrices = Boolean(price_min ?? price_max) || sort !== 'newest';
   if (currency || !comparesPrices) return currency;
-  return (await homeOf(pool, viewer.profile_id))?.currency ?? currencyOfCountry(null);
+  return home?.currency ?? currencyOfCountry(null);
 }
 
 export async function searchListings(
   context: Context,
-  viewer: Viewer,
+  viewer: Caller,
   query: MarketplaceQuery,
 ): Promise<Page<Post> & { corrected: string | null }> {
   const { q = '', deal, condition, category, price_min, price_max, sort } = query;
-  const [text, city_key, currency] = await Promise.all([
+  const [text, city_key] = await Promise.all([
     matchText(context.pool, listingCorpus, q),
     cityAsked(context, viewer, query),
-    currencyAsked(context, viewer, query),
   ]);
+  const currency = getComparedCurrency(viewer, query);
 
   const candidates = context.db.createQueryBuilder(ListingRow, 'listing').where(ON_SALE);
   for (const [column, value] of Object.entries({ deal, condition, category, city_key, currency })) {

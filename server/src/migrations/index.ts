@@ -14,6 +14,7 @@ import { AdminActions1799000000640 } from './1799000000640-admin-actions';
 import { Chat1799000000700 } from './1799000000700-chat';
 import { Moderation1799000000800 } from './1799000000800-moderation';
 import { Notifications1799000000900 } from './1799000000900-notifications';
+import { NearestIndexes1799000001000 } from './1799000001000-nearest-indexes';
 
 // TypeORM runs these in the order of the timestamps in their names.
 export const migrations = [
@@ -33,4 +34,5 @@ export const migrations = [
   Chat1799000000700,
   Moderation1799000000800,
   Notifications1799000000900,
+  NearestIndexes1799000001000,
 ];

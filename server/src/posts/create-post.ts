@@ -3,8 +3,8 @@ import type { PostContent } from '@tarima/contract';
 import type { Pool } from 'pg';
 import type { EntityManager } from 'typeorm';
 import type { ActingCaller } from '../accounts/caller';
+import { findHome } from '../profiles/home';
 import { found } from '../refusal';
-import { homeOf } from './home';
 import { PostRow } from './post.entity';
 import { saveContent } from './save-content';
 
@@ -15,7 +15,7 @@ export async function createPost(
   { user_id, profile_id }: Pick<ActingCaller, 'user_id' | 'profile_id'>,
   content: PostContent,
 ): Promise<string> {
-  const home = found(await homeOf(pool, profile_id));
+  const home = found(await findHome(pool, profile_id));
   const post = { id: randomUUID(), profile_id, user_id, kind: content.kind };
   await tx.insert(PostRow, post);
   await saveContent({ tx, post, home }, content);

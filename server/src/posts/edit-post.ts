@@ -5,9 +5,9 @@ import type { Context } from '../context';
 import { transaction } from '../database/transaction';
 import { setListingState } from '../marketplace/my-listings';
 import { setMediaPublic } from '../media/claim';
+import { findHome } from '../profiles/home';
 import { found, Refusal, valid } from '../refusal';
 import { applyChanges } from './apply-changes';
-import { homeOf } from './home';
 import { loadPost } from './load-posts';
 import { mediaIdsOf } from './post-media';
 import { PostRow } from './post.entity';
@@ -44,7 +44,7 @@ export function editPost(
     if (post.is_repost) {
       await tx.update(PostRow, id, { body: content.body });
     } else {
-      const home = found(await homeOf(context.pool, post.profile_id));
+      const home = found(await findHome(context.pool, post.profile_id));
       await saveContent({ tx, post, home }, content);
     }
     await returnToQueue(tx, post);

@@ -1,5 +1,5 @@
 import type { EntityManager } from 'typeorm';
-import type { Home } from './home';
+import type { Home } from '../profiles/home';
 import type { PostRow } from './post.entity';
 
 /** A post whose content is being saved, for the first time or in an edit. */

@@ -9,29 +9,49 @@ import type { TypedWord } from './typed-words';
 export interface Condition {
   readonly tsquery: string;
   readonly rows: number;
+  /** The time that the index of words takes to find them, in row fetches. */
+  readonly indexCost: number;
 }
 
 /** Reading this many index entries costs about as much as fetching and checking one row. */
 export const ENTRIES_PER_ROW = 25;
+/** The entries of a prefix are first merged in a bitmap, which is slower. */
+const PREFIX_ENTRIES_PER_ROW = 6;
 
-function join(conditions: readonly Condition[], operator: string): string {
-  return `(${conditions.map(({ tsquery }) => tsquery).join(operator)})`;
+export function sumIndexCosts(conditions: readonly Condition[]): number {
+  return conditions.reduce((sum, { indexCost }) => sum + indexCost, 0);
 }
 
-export function anyOf(conditions: readonly Condition[]): Condition {
+function joinConditions(
+  conditions: readonly Condition[],
+  operator: string,
+  rows: number,
+): Condition {
   return {
-    tsquery: join(conditions, '|'),
-    rows: conditions.reduce((sum, { rows }) => sum + rows, 0),
+    tsquery: `(${conditions.map(({ tsquery }) => tsquery).join(operator)})`,
+    rows,
+    indexCost: sumIndexCosts(conditions),
   };
 }
 
+export function anyOf(conditions: readonly Condition[]): Condition {
+  const rowCount = conditions.reduce((sum, { rows }) => sum + rows, 0);
+  return joinConditions(conditions, '|', rowCount);
+}
+
 export function allOf(conditions: readonly Condition[]): Condition {
-  return { tsquery: join(conditions, '&'), rows: Math.min(...conditions.map(({ rows }) => rows)) };
+  return joinConditions(conditions, '&', Math.min(...conditions.map(({ rows }) => rows)));
 }
 
 /** Holds exactly this word or label. */
 export function holds(word: string, { uses }: Dictionary): Condition {
-  return { tsquery: lexeme(word), rows: uses.get(word) ?? 0 };
+  const rows = uses.get(word) ?? 0;
+  return { tsquery: lexeme(word), rows, indexCost: rows / ENTRIES_PER_ROW };
+}
+
+function holdsPrefix(prefix: string, { uses, completions }: Dictionary): Condition {
+  const rows = (uses.get(prefix) ?? 0) + completions;
+  return { tsquery: `${lexeme(prefix)}:*`, rows, indexCost: rows / PREFIX_ENTRIES_PER_ROW };
 }
 
 function holdsAnyForm(word: string, dictionary: Dictionary): Condition {
@@ -45,9 +65,8 @@ export function holdsTyped(typed: TypedWord, dictionary: Dictionary): Condition 
   if (!typed.unfinished) return whole;
   const started = (form: string): boolean => form.startsWith(typed.word);
   const shorterForms = wordForms(typed.word).filter((form) => !started(form));
-  const { tsquery, rows } = holds(typed.word, dictionary);
   return anyOf([
-    { tsquery: `${tsquery}:*`, rows: rows + dictionary.completions },
+    holdsPrefix(typed.word, dictionary),
     ...shorterForms.map((form) => holds(form, dictionary)),
   ]);
 }
@@ -59,28 +78,48 @@ function holdsPhrase({ words, meaning }: Phrase<string[][]>, dictionary: Diction
   return anyOf(words.some(({ mistyped }) => mistyped) ? [...names, asTyped] : names);
 }
 
-/** One condition for each word or music term. Two words that a member wrote as one make one. */
+/** The last word of `before` and the first of `after` as one word, if both phrases exist. */
+function joinPhrases(before?: Phrase<unknown>, after?: Phrase<unknown>): string[] {
+  const [end, start] = [before?.words.at(-1), after?.words[0]];
+  return end && start ? [end.word + start.word] : [];
+}
+
+/** One condition for each word or music term. "Soundgarden" satisfies both of "sound garden". */
 export function textConditions(words: readonly TypedWord[], dictionary: Dictionary): Condition[] {
-  const conditions: Condition[] = [];
-  let previousWord: string | undefined;
-  for (const phrase of musicTerms.read(words)) {
-    const condition = holdsPhrase(phrase, dictionary);
-    const joined = previousWord && `${previousWord}${phrase.words[0]?.word}`;
-    if (joined && dictionary.uses.has(joined)) {
-      const apart = allOf([...conditions.splice(-1), condition]);
-      conditions.push(anyOf([apart, holds(joined, dictionary)]));
-    } else {
-      conditions.push(condition);
-    }
-    previousWord = phrase.words.at(-1)?.word;
-  }
-  return conditions;
+  const phrases = musicTerms.read(words);
+  return phrases.map((phrase, index) => {
+    const joinedWords = [
+      ...joinPhrases(phrases[index - 1], phrase),
+      ...joinPhrases(phrase, phrases[index + 1]),
+    ];
+    return anyOf([
+      holdsPhrase(phrase, dictionary),
+      ...joinedWords.map((word) => holds(word, dictionary)),
+    ]);
+  });
+}
+
+function getFetchCost({ rows, indexCost }: Condition): number {
+  return rows + indexCost;
 }
 
 /** The conditions worth asking the index for. The commoner ones are cheaper to check row by row. */
-export function rarestOf(conditions: readonly Condition[]): Condition[] {
-  const fewest = Math.max(allOf(conditions).rows, 1);
-  return conditions.filter(({ rows }) => rows <= fewest * ENTRIES_PER_ROW);
+export function selectRarest(
+  conditions: readonly Condition[],
+  dictionary: Dictionary,
+): Condition[] {
+  const [rarest, ...others] = conditions.toSorted((a, b) => getFetchCost(a) - getFetchCost(b));
+  if (!rarest) return [];
+
+  const selected = [rarest];
+  let candidateCount = Math.max(rarest.rows, 1);
+  for (const condition of others) {
+    if (condition.indexCost > candidateCount) continue;
+    selected.push(condition);
+    // The square root allows for conditions that correlate.
+    candidateCount *= Math.sqrt(getSelectivity([condition], dictionary));
+  }
+  return selected;
 }
 
 /** The share of rows that satisfy all `conditions`, if those are independent. */

@@ -1,8 +1,15 @@
+import { createWordCountsLoader, type WordCountsLoader } from './load-word-counts';
+
 /** A table that can be searched by text. It has a `words` tsvector column with a GIN index. */
 export interface Corpus {
   readonly table: string;
   /** SQL that holds for rows that anyone may find. Only their words are offered as corrections. */
   readonly visible: string;
+  readonly loadWordCounts: WordCountsLoader;
+}
+
+export function defineCorpus({ table, visible }: Pick<Corpus, 'table' | 'visible'>): Corpus {
+  return { table, visible, loadWordCounts: createWordCountsLoader(table) };
 }
 
 /**

@@ -4,6 +4,7 @@ import { prepared } from '../database/prepared';
 import { label, LAST_CHARACTER, type Corpus } from './corpus';
 import { isMusicWord, musicTerms } from './music-words';
 import { isFiller, type TypedWord } from './typed-words';
+import type { WordCounts } from './word-counts';
 
 /** What a corpus holds of the words of one search. Counts are estimates. */
 export interface Dictionary {
@@ -26,10 +27,12 @@ const COMPLETIONS = label('count', 'completions');
 const COMPLETIONS_COUNTED = 200;
 const CORRECTABLE = /^\p{L}{4,}$/u;
 
-/** A word with few uses may have lost them all since the last recount, so its rows are counted. */
+/** A word with no more uses than this may have lost them all since the last recount. */
+const FEW_USES = 2;
+
 function withCurrentUses({ table, visible }: Corpus, entries: string): string {
   return `
-    SELECT word, CASE WHEN uses > 2 THEN uses ELSE (
+    SELECT word, CASE WHEN uses > ${FEW_USES} THEN uses ELSE (
       SELECT count(*)::integer FROM ${table}
       WHERE words @@ array_to_tsvector(ARRAY[entry.word])::text::tsquery AND ${visible}
     ) END AS uses FROM (${entries}) entry`;
@@ -78,7 +81,41 @@ export function joinedPairs(words: readonly TypedWord[]): string[] {
   return words.slice(1).map(({ word }, index) => `${words[index]?.word}${word}`);
 }
 
-/** One query for all that reading these words and weighing these labels usually needs. */
+function getUnfinishedWord(typed: readonly TypedWord[]): string | undefined {
+  return typed.find(({ unfinished }) => unfinished)?.word;
+}
+
+/** Null if a typed word may be a typo, which only the current table can tell. */
+function lookUpInMemory(
+  counts: WordCounts,
+  typed: readonly TypedWord[],
+  asked: readonly string[],
+): Dictionary | null {
+  const uses = toUses(asked.map((word) => ({ word, uses: counts.countWord(word) })));
+  const unfinishedWord = getUnfinishedWord(typed);
+  const completions = unfinishedWord ? counts.countCompletions(unfinishedWord) : 0;
+  const areAllKnown = typed.every(
+    ({ word, unfinished }) => (uses.get(word) ?? 0) + (unfinished ? completions : 0) > FEW_USES,
+  );
+  return areAllKnown ? { rows: Math.max(counts.rowCount, 1), uses, completions } : null;
+}
+
+async function lookUpInDatabase(
+  pool: Pool,
+  corpus: Corpus,
+  typed: readonly TypedWord[],
+  asked: readonly string[],
+): Promise<Dictionary> {
+  const suspects = typed.map(({ word }) => word).filter(mayBeMistyped);
+  const uses = toUses(
+    await prepared<Entry>(pool, lookUpSql(corpus), [asked, suspects, getUnfinishedWord(typed)]),
+  );
+  const rows = Math.max(uses.get(ROWS) ?? 0, 1);
+  const completions = uses.get(COMPLETIONS) ?? 0;
+  return { rows, uses, completions: completions < 0 ? rows : completions };
+}
+
+/** All that reading these words and weighing these labels usually needs, in at most one query. */
 export async function lookUp(
   pool: Pool,
   corpus: Corpus,
@@ -88,18 +125,14 @@ export async function lookUp(
   const words = typed.map(({ word }) => word);
   const synonyms = musicTerms.read(typed).flatMap(({ meaning = [] }) => meaning.flat());
   const asked = [...words, ...synonyms].flatMap(wordForms).concat(joinedPairs(typed), labels);
-  const unfinished = typed.find((word) => word.unfinished)?.word;
-  const uses = toUses(
-    await prepared<Entry>(pool, lookUpSql(corpus), [
-      asked,
-      words.filter(mayBeMistyped),
-      unfinished,
-    ]),
-  );
+  const counts = await corpus.loadWordCounts(pool);
+  const dictionary = counts && lookUpInMemory(counts, typed, asked);
+  return dictionary ?? lookUpInDatabase(pool, corpus, typed, asked);
+}
 
-  const rows = Math.max(uses.get(ROWS) ?? 0, 1);
-  const completions = uses.get(COMPLETIONS) ?? 0;
-  return { rows, uses, completions: completions < 0 ? rows : completions };
+export async function hasWord(pool: Pool, corpus: Corpus, word: string): Promise<boolean> {
+  const entries = await prepared<Entry>(pool, entriesWhere(corpus, 'word = $1'), [word]);
+  return entries.length > 0;
 }
 
 /** Words that start or end nearly as these do: a wider and slower net, for two slips in a word. */

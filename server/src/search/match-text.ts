@@ -1,5 +1,5 @@
 import type { Pool } from 'pg';
-import { allOf, getSelectivity, rarestOf, textConditions } from './conditions';
+import { allOf, getSelectivity, selectRarest, textConditions } from './conditions';
 import type { Corpus } from './corpus';
 import { correctWords } from './correct-words';
 import { lookUp } from './dictionary';
@@ -39,7 +39,7 @@ export async function matchText(
   const conditions = textConditions(tellingWords(corrected), dictionary);
   return {
     tsquery: allOf(conditions).tsquery,
-    rarest: allOf(rarestOf(conditions)).tsquery,
+    rarest: allOf(selectRarest(conditions, dictionary)).tsquery,
     estimate: dictionary.rows * getSelectivity(conditions, dictionary),
     corrected: meant.size > 0 ? showWords(corrected) : null,
   };

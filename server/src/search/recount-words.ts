@@ -1,5 +1,6 @@
 import type { EntityManager } from 'typeorm';
 import { z } from 'zod';
+import { transaction } from '../database/transaction';
 import { defineJob, type Job } from '../jobs/job';
 import type { Corpus } from './corpus';
 
@@ -38,9 +39,11 @@ export function recountJob(corpus: Corpus): Job {
     name: `recount_${corpus.table}_words`,
     payload: z.unknown(),
     schedule: '* * * * *',
-    async run({ db }) {
-      const due = await db.query<unknown[]>(CLAIM_RECOUNT, [corpus.table]);
-      if (due.length > 0) await recountWords(db, corpus);
-    },
+    // One transaction, since servers reload their counts when they see the claim.
+    run: ({ db }) =>
+      transaction(db, async (tx) => {
+        const due = await tx.query<unknown[]>(CLAIM_RECOUNT, [corpus.table]);
+        if (due.length > 0) await recountWords(tx, corpus);
+      }),
   });
 }

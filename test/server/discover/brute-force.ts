@@ -71,6 +71,21 @@ const bounds = fc
   .tuple(position, position)
   .map(([a, b]) => [a.lng, Math.min(a.lat, b.lat), b.lng, Math.max(a.lat, b.lat)]);
 
+/** Nearest-first among one type of place with an answer, which has an index of its own. */
+export const placeSearches = merged(
+  position,
+  fc.record({
+    q: fc.constant(''),
+    limit: between(1, 4),
+    bounds: maybe(bounds, 5),
+    radius_km: maybe(between(10, 60), 4),
+  }),
+  fc.oneof(
+    fc.record({ type: fc.constant('venue'), capacity_min: between(100, 400) }),
+    fc.record({ type: fc.constant('rehearsal_space'), people_min: between(2, 6) }),
+  ),
+);
+
 export const searches = merged(
   fc.record({
     q: words(2),

@@ -3,7 +3,15 @@ import { expect, test, vi } from 'vitest';
 import { sweepPoints } from '../../../server/src/discover/indexing/points';
 import { ProfileRow } from '../../../server/src/profiles/profile.entity';
 import { testServer } from '../../support/server';
-import { compare, haversine, matches, profileOf, profiles, searches } from './brute-force';
+import {
+  compare,
+  haversine,
+  matches,
+  placeSearches,
+  profileOf,
+  profiles,
+  searches,
+} from './brute-force';
 
 // So few profiles would always get the same plan, while every plan has to give the same answer.
 const forced = vi.hoisted(() => ({ plan: {} }));
@@ -65,10 +73,10 @@ async function expectBruteForce(search, everyone) {
   return expected.length;
 }
 
-async function expectSearchesToAgree(seed, numRuns) {
+async function expectSearchesToAgree(seed, numRuns, queries = searches) {
   const everyone = await server.db.findBy(ProfileRow, { hidden: false });
   let withResults = 0;
-  const property = fc.asyncProperty(searches, plans, async (search, plan) => {
+  const property = fc.asyncProperty(queries, plans, async (search, plan) => {
     forced.plan = plan;
     if (await expectBruteForce(search, everyone)) withResults += 1;
   });
@@ -78,6 +86,10 @@ async function expectSearchesToAgree(seed, numRuns) {
 
 test('walking all pages, counting and the map equal a brute-force search', async () => {
   await expectSearchesToAgree(2, 200);
+});
+
+test('so do short pages of filtered places that share points', async () => {
+  await expectSearchesToAgree(5, 50, placeSearches);
 });
 
 test('they still do right after edits, deletions and suspensions', async () => {

@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 import { statement } from '../../database/statement';
 import type { CardColumns } from '../../profiles/cards';
-import { allOf, holdsTyped, rarestOf } from '../../search/conditions';
+import { allOf, holdsTyped, selectRarest } from '../../search/conditions';
 import { LAST_CHARACTER } from '../../search/corpus';
 import { tellingWords } from '../../search/typed-words';
 import { nameKey } from '../name-key';
@@ -60,7 +60,7 @@ export async function findNamed(pool: Pool, { text, criteria }: Reading): Promis
     keys: [key, typedKey],
     start: mayBePart ? key : null,
     words: allOf(conditions).tsquery,
-    rarest: singlesOut ? allOf(rarestOf(conditions)).tsquery : null,
+    rarest: singlesOut ? allOf(selectRarest(conditions, text.dictionary)).tsquery : null,
     from_lat: from?.lat,
     from_lng: from?.lng,
   });

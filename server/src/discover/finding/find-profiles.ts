@@ -4,9 +4,8 @@ import { z } from 'zod';
 import { readCursor, toPage } from '../../database/paging';
 import type { CardColumns } from '../../profiles/cards';
 import type { Criteria } from '../criteria';
-import { cardOf } from '../present';
-import { matches } from './fragments';
-import { orderOf, ORDERS, SORT_KEY, type OrderName } from './orders';
+import { CARD_OF_HIT, matches } from './fragments';
+import { IS_AFTER_CURSOR, orderOf, ORDERS, SORT_KEY, type OrderName } from './orders';
 import { runPlan } from './run-plan';
 import { defineStatements, type Statements } from './statements';
 
@@ -34,7 +33,7 @@ function statementsFor<Row extends QueryResultRow>(
       gather: (shape, candidates) => `
         SELECT *, false AS spent
         FROM (SELECT ${ORDERS[name].key} FROM ${candidates} WHERE ${matches(shape)} OFFSET 0) found
-        WHERE (${SORT_KEY.join()}) > (${SORT_KEY.map((column) => `$after_${column}`).join()})
+        WHERE ${IS_AFTER_CURSOR}
         ORDER BY ${SORT_KEY.join()} LIMIT $limit`,
     });
   return {
@@ -44,7 +43,7 @@ function statementsFor<Row extends QueryResultRow>(
   };
 }
 
-const CARDS = statementsFor<Hit>(`${SORT_KEY.join()}, spent, ${cardOf('hit.profile_id')} AS card`);
+const CARDS = statementsFor<Hit>(`${SORT_KEY.join()}, spent, ${CARD_OF_HIT} AS card`);
 const COUNT = statementsFor<{ count: number }>('count(*)::integer, bool_or(spent) AS spent');
 
 function find<Row>(

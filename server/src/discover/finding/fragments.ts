@@ -7,6 +7,8 @@ export interface Shape {
   readonly measured: boolean;
   /** It has labels that a point must hold. */
   readonly labelled: boolean;
+  /** A nearest-first walk goes over places instead of points. */
+  readonly byPlace: boolean;
 }
 
 /** The year 2024 began on a Monday. */
@@ -35,16 +37,18 @@ export function matches({ measured }: Shape): string {
   return `(NOT s.hidden AND ($words::tsquery IS NULL OR s.words @@ $words) ${measured ? MEASURES : ''})`;
 }
 
+/** Cards are large, so they are read last, by the physical address of each `hit`. */
+export const CARD_OF_HIT = '(SELECT card FROM profile_search WHERE ctid = hit.row_id)';
+
 const START = '(SELECT globe_point($globe, $from_lat, $from_lng))';
 
 /** The straight line from the start to a row, through a globe of radius 1. */
 export const CHORD = `globe_point($globe, s.lat, s.lng) <-> ${START}`;
 
+const AREA = '(SELECT cube_enlarge(globe_point($globe, $area_lat, $area_lng), $area_reach, 3))';
+
 function pointsInArea({ labelled }: Shape): string {
-  return `
-    search_points p
-    WHERE spot <@ (SELECT cube_enlarge(globe_point($globe, $area_lat, $area_lng), $area_reach, 3))
-      ${labelled ? 'AND labels @@ $labels::tsquery' : ''}`;
+  return `search_points p WHERE spot <@ ${AREA} ${labelled ? 'AND labels @@ $labels::tsquery' : ''}`;
 }
 
 /**
@@ -60,14 +64,23 @@ export function pointsOutwards(shape: Shape, condition = 'true'): string {
     ) p WHERE ${condition} AND ${inBounds('p')}`;
 }
 
+const PLACE_SPOT = 'globe_point(s.type_number, s.lat, s.lng)';
+
+/** Equals `CHORD` within a single type, in the form that `profile_search_place_idx` orders by. */
+export const PLACE_CHORD = `${PLACE_SPOT} <-> ${START}`;
+
+/** The conditions that `profile_search_place_idx` evaluates. */
+export const IN_PLACE_INDEX = `
+  s.type_number < 100 AND s.lat IS NOT NULL AND ${PLACE_SPOT} <@ ${AREA} AND s.words @@ $words::tsquery`;
+
 /** Rows to gather from, in no order: those that the index of words offers, or that of points. */
 export function candidates(shape: Shape, by: 'words' | 'area'): string {
   if (by === 'words') {
-    return `(SELECT * FROM profile_search s WHERE words @@ $rarest::tsquery AND (${IN_SCOPE}) IS TRUE) s`;
+    return `(SELECT ctid, * FROM profile_search s WHERE words @@ $rarest::tsquery AND (${IN_SCOPE}) IS TRUE) s`;
   }
   return `
     (SELECT lat, lng FROM ${pointsInArea(shape)} AND ${inBounds('p')}) p,
-    LATERAL (SELECT * FROM profile_search s WHERE lat = p.lat AND lng = p.lng AND ${IN_SCOPE} OFFSET 0) s`;
+    LATERAL (SELECT ctid, * FROM profile_search s WHERE lat = p.lat AND lng = p.lng AND ${IN_SCOPE} OFFSET 0) s`;
 }
 
 /**

@@ -60,7 +60,7 @@ export async function runPlan<Row>(
     ? { ...question.criteria, scope: 'places' }
     : question.criteria;
 
-  const plan = createPlan(criteria, limit, from !== null);
+  const plan = createPlan(criteria, limit, from);
   const values = Object.assign(
     valuesOf(criteria, from),
     numbersOf(criteria.scope),
@@ -68,7 +68,11 @@ export async function runPlan<Row>(
     plan,
     { limit },
   );
-  const shape = { measured: isMeasured(criteria), labelled: plan.labels !== null };
+  const shape = {
+    measured: isMeasured(criteria),
+    labelled: plan.labels !== null,
+    byPlace: plan.byPlace,
+  };
   if (plan.budget > 0) {
     const rows = await statements('walk', shape)(pool, values);
     if (!rows.at(-1)?.spent) return rows;

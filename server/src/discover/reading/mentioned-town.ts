@@ -1,9 +1,13 @@
 import type { Position } from '@tarima/contract';
+import type { Pool } from 'pg';
+import { hasWord } from '../../search/dictionary';
 import { isMusicWord } from '../../search/music-words';
 import { isFiller, type TypedWord } from '../../search/typed-words';
+import { findTownsByName } from '../../towns/find-towns';
 import { likeliestTown } from '../../towns/nearest-town';
 import type { TownRow } from '../../towns/town.entity';
-import { WELL_KNOWN_POPULATION } from '../../towns/well-known-names';
+import { getWellKnownNames, WELL_KNOWN_POPULATION } from '../../towns/well-known-names';
+import { PROFILES, townLabel } from '../labels';
 import { spanOf, type Mention } from './spans';
 
 const LONGEST_NAME_WORDS = 6;
@@ -12,26 +16,20 @@ const WITHIN = new Set(['in', 'en']);
 
 const KNOWN_ABROAD_POPULATION = 200_000;
 
-/** A town with one of the names that a text may hold. */
-export interface Namesake extends TownRow {
-  readonly typed_name: string;
-  readonly has_members: boolean;
-}
-
 export interface TownMention extends Mention<TownRow> {
   /** "Near Bilbao" orders by distance, where "Bilbao" leaves other towns out. */
   readonly kind: 'town' | 'near';
 }
 
 /** A run of words that could be a town's name, with the fillers that lead up to it. */
-export interface PossibleTown extends Mention<string> {
+interface PossibleTown extends Mention<string> {
   readonly kind: TownMention['kind'];
   /** It follows "in" or "near". */
   readonly introduced: boolean;
 }
 
 /** The longest first. */
-export function possibleTowns(
+function listPossibleTowns(
   words: readonly TypedWord[],
   wellKnown: ReadonlySet<string>,
 ): PossibleTown[] {
@@ -52,22 +50,32 @@ export function possibleTowns(
   return possible;
 }
 
-function isMeant(town: Namesake, { meaning, introduced }: PossibleTown, country: string): boolean {
-  if (town.typed_name !== meaning) return false;
+async function isMeant(
+  pool: Pool,
+  town: TownRow,
+  { introduced }: PossibleTown,
+  country: string,
+): Promise<boolean> {
   if (town.country === country) return introduced || town.population >= WELL_KNOWN_POPULATION;
-  return town.has_members && (introduced || town.population >= KNOWN_ABROAD_POPULATION);
+  const isKnown = introduced || town.population >= KNOWN_ABROAD_POPULATION;
+  return isKnown && hasWord(pool, PROFILES, townLabel(town.id));
 }
 
-/** The town that a text names, among `namesakes`, which come likeliest first. */
-export function mentionedTown(
-  possible: readonly PossibleTown[],
-  { namesakes, country }: { readonly namesakes: readonly Namesake[]; readonly country: string },
+/** The town that a text names, for a searcher from `country` who is at `position`. */
+export async function findMentionedTown(
+  pool: Pool,
+  words: readonly TypedWord[],
+  country: string,
   position: Position | null,
-): TownMention | null {
-  for (const name of possible) {
-    const towns = namesakes.filter((town) => isMeant(town, name, country));
+): Promise<TownMention | null> {
+  if (words.length === 0) return null;
+  for (const possible of listPossibleTowns(words, await getWellKnownNames(pool))) {
+    const towns: TownRow[] = [];
+    for (const town of await findTownsByName(pool, possible.meaning, country)) {
+      if (await isMeant(pool, town, possible, country)) towns.push(town);
+    }
     const town = (position && likeliestTown(towns, position)) ?? towns[0];
-    if (town) return { meaning: town, words: name.words, kind: name.kind };
+    if (town) return { meaning: town, words: possible.words, kind: possible.kind };
   }
   return null;
 }

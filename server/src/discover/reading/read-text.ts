@@ -1,14 +1,13 @@
-import type { Position, ProfileType, Recognised, Search } from '@tarima/contract';
+import type { ProfileType, Recognised } from '@tarima/contract';
 import type { Pool } from 'pg';
 import { correctWords } from '../../search/correct-words';
 import type { Dictionary } from '../../search/dictionary';
 import { showWords, tellingWords, type TypedWord } from '../../search/typed-words';
 import { presentTown } from '../../towns/present';
 import { PROFILES } from '../labels';
-import { mentionedTown, type PossibleTown, type TownMention } from './mentioned-town';
+import type { TownMention } from './mentioned-town';
 import { mentionedType } from './mentioned-type';
 import { textWithout, wordsWithout, type Mention } from './spans';
-import type { Surroundings } from './surroundings';
 
 export interface TextReading {
   /** The whole text, with its typos corrected. */
@@ -21,28 +20,23 @@ export interface TextReading {
   readonly dictionary: Dictionary;
 }
 
-interface Setting {
-  readonly search: Search;
-  readonly position: Position | null;
-  readonly towns: readonly PossibleTown[];
-  readonly surroundings: Surroundings;
-  readonly dictionary: Dictionary;
+interface TextContext extends Pick<TextReading, 'town' | 'dictionary'> {
+  readonly chosenType: ProfileType | undefined;
 }
 
-/** Finds the town first, since its name is no typo, and the type last, since its name may hold one. */
+/** The town's name is never corrected. The type is found last, since its name may hold a typo. */
 export async function readText(
   pool: Pool,
   typed: readonly TypedWord[],
-  setting: Setting,
+  context: TextContext,
 ): Promise<TextReading> {
-  const { search, position, surroundings } = setting;
-  const town = mentionedTown(setting.towns, surroundings, position);
+  const { town, chosenType } = context;
   const uncertain = tellingWords(wordsWithout(typed, town?.words ?? []));
-  const { meant, dictionary } = await correctWords(pool, PROFILES, uncertain, setting.dictionary);
+  const { meant, dictionary } = await correctWords(pool, PROFILES, uncertain, context.dictionary);
 
   const words = typed.flatMap((word) => meant.get(word) ?? word);
   const besideTown = wordsWithout(words, town?.words ?? []);
-  const type = mentionedType(besideTown, search.type);
+  const type = mentionedType(besideTown, chosenType);
   const rest = wordsWithout(besideTown, type?.words ?? []);
   return {
     words,
