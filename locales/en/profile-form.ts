@@ -56,7 +56,7 @@ export const profileForm = {
     place: 'Place the pin',
     map: 'Map',
     none: 'Until you place the pin, you appear at the centre of your town.',
-    move: 'Tap the map or drag the pin to move it.',
+    move: 'To move the pin, tap the map, or hold the pin and drag it.',
     exact: 'Everyone can see exactly where the pin is.',
     blurred: 'This may be your home, so the pin is kept only to about a kilometre.',
     far: 'This pin is {{distance}} from {{town}}. Is that right?',

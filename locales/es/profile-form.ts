@@ -59,7 +59,7 @@ export const profileForm: Translated<typeof en.profileForm> = {
     place: 'Colocar el punto',
     map: 'Mapa',
     none: 'Hasta que coloques el punto, apareces en el centro de tu localidad.',
-    move: 'Toca el mapa o arrastra el punto para moverlo.',
+    move: 'Para mover el punto, toca el mapa, o mantenlo pulsado y arrástralo.',
     exact: 'Todo el mundo ve dónde está el punto exactamente.',
     blurred: 'Puede ser tu casa, así que el punto se guarda con un margen de un kilómetro.',
     far: 'Este punto está a {{distance}} de {{town}}. ¿Es correcto?',
