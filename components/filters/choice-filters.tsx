@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { ChoiceChips } from '@/components/form/choice-chips';
 import { TermChips } from '@/components/form/term-chips';
 import { TownPicker } from '@/components/form/town-picker';
+import { TownSheet, type CityChoice } from '@/components/form/town-sheet';
 import { Icon, ToggleRow } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import { space } from '@/constants/layout';
@@ -81,6 +82,10 @@ export function termsFilter({
   };
 }
 
+function toCityParams({ city, town }: CityChoice): Params {
+  return { city, town_id: town?.id };
+}
+
 /** A listed town or a typed name, as `city` and `town_id`. */
 export function cityFilter(label: string): Filter {
   return {
@@ -92,7 +97,14 @@ export function cityFilter(label: string): Filter {
       <TownPicker
         label={label}
         value={textIn(values, 'city')}
-        onChange={({ city, town }) => onChange({ city, town_id: town?.id })}
+        onChange={(choice) => onChange(toCityParams(choice))}
+      />
+    ),
+    sheet: ({ onChange }, overlay) => (
+      <TownSheet
+        overlay={overlay}
+        title={label}
+        onChoose={(choice) => onChange(toCityParams(choice))}
       />
     ),
   };

@@ -32,6 +32,7 @@ export function FilterBar({
   const active = filters.filter((filter) => isActive(filter, values));
   const unused = offered.filter((filter) => !isActive(filter, values));
   const usedCount = offered.length - unused.length;
+  const soleFilter = offered.find((filter) => keyOf(filter) === soleKey);
 
   function open(sole?: Filter): void {
     setSoleKey(sole ? keyOf(sole) : null);
@@ -66,11 +67,11 @@ export function FilterBar({
           />
         ))}
       </ChipRow>
-      <FilterSheet
-        overlay={overlay}
-        filters={offered.filter((filter) => soleKey === null || keyOf(filter) === soleKey)}
-        {...sheet}
-      />
+      {soleFilter?.sheet ? (
+        soleFilter.sheet({ values, onChange }, overlay)
+      ) : (
+        <FilterSheet overlay={overlay} filters={soleFilter ? [soleFilter] : offered} {...sheet} />
+      )}
     </>
   );
 }

@@ -2,6 +2,7 @@ import type { Language } from '@tarima/contract';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import type { IconName } from '@/constants/icons';
+import type { Overlay } from '@/hooks/use-overlay';
 import { isSet, type Params } from '@/utils/params';
 
 export interface Filtering {
@@ -28,6 +29,8 @@ export interface Filter extends FilterName {
   describe: (values: Params, wording: Wording) => string;
   /** Without one, it is set from elsewhere and can only be removed here. */
   control?: (filtering: Filtering) => ReactNode;
+  /** What its chip opens, where `control` would only lead on to that sheet. */
+  sheet?: (filtering: Filtering, overlay: Overlay) => ReactNode;
   /** What one tap on its chip sets, where there is nothing to choose. */
   shortcut?: Params;
 }
