@@ -7,6 +7,9 @@ export const FONT_FAMILIES = {
 
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
+/** The system's text size setting enlarges text by at most this factor. */
+export const MAX_FONT_SCALE = 2;
+
 const { regular, medium, semibold, bold } = FONT_FAMILIES;
 
 export const TEXT_STYLES = {

@@ -1,8 +1,9 @@
 import { factsOf, SECTIONS, termName, type Fact } from '@tarima/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { space } from '@/constants/layout';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useLanguage } from '@/hooks/use-language';
 import { CardSection } from './card-section';
 import type { ProfileProps } from './profile-props';
@@ -30,7 +31,7 @@ export function Facts({ profile }: ProfileProps): ReactNode {
 
 function OneFact({ fact }: { fact: Fact }): ReactNode {
   const language = useLanguage();
-  const minWidth = MIN_HALF_ROW_WIDTH * Math.min(2, useWindowDimensions().fontScale);
+  const minWidth = MIN_HALF_ROW_WIDTH * useFontScale();
   const width = fact.text.length > MAX_HALF_ROW_LENGTH ? '100%' : '50%';
   return (
     <View accessible style={[styles.fact, { width, minWidth }]}>

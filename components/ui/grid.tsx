@@ -1,12 +1,7 @@
 import { Children, useState, type PropsWithChildren, type ReactNode } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { space } from '@/constants/layout';
+import { useFontScale } from '@/hooks/use-font-scale';
 
 interface GridProps {
   /** The least width of a cell, at the usual size of text. */
@@ -18,7 +13,7 @@ const COLUMNS_UNTIL_MEASURED = 3;
 
 /** A few children in as many equal columns as fit. */
 export function Grid({ narrowest, cellStyle, children }: PropsWithChildren<GridProps>): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [width, setWidth] = useState(0);
   const fitting = Math.max(1, Math.floor(width / (narrowest * fontScale + space.sm)));
   const columns = width > 0 ? fitting : COLUMNS_UNTIL_MEASURED;

@@ -1,6 +1,6 @@
 import { use, type ComponentType, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { TEXT_STYLES } from '@/constants/typography';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
 import { InSheet } from '@/contexts/in-sheet';
 import { themedStyles, useTheme } from '@/contexts/theme';
 import { translucent } from '@/utils/colors';
@@ -20,7 +20,7 @@ export function Input({ style, ...props }: InputProps): ReactNode {
       placeholderTextColor={translucent(colors.muted, 0.8)}
       cursorColor={colors.primary}
       keyboardAppearance={dark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles.input, style]}
       {...props}
     />

@@ -1,13 +1,8 @@
 import type { ReactNode } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { radius, space, TOUCH_TARGET } from '@/constants/layout';
+import { useFontScale } from '@/hooks/use-font-scale';
 import type { Action } from './button';
 import { useButtonLook } from './button-looks';
 import { Icon } from './icon';
@@ -28,7 +23,7 @@ const MIN_BODY_WIDTH = 160;
 /** A banner within a screen: something to know and, at most, one thing to do about it. */
 export function Notice({ icon, message, look = 'neutral', action, style }: NoticeProps): ReactNode {
   const { tone, surface } = useButtonLook(look);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View
       role={look === 'danger' ? 'alert' : 'status'}

@@ -3,6 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import type { Tone } from '@/constants/themes';
 import {
   FONT_FAMILIES,
+  MAX_FONT_SCALE,
   TEXT_STYLES,
   type FontWeight,
   type TextVariant,
@@ -31,7 +32,7 @@ export function Text({
   const base = TEXT_STYLES[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(2, LARGEST_SIZE / base.fontSize)}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, LARGEST_SIZE / base.fontSize)}
       style={[
         base,
         { color: colors[tone] },
