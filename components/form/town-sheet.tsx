@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Icon,
-  Notice,
+  RetryNotice,
   Row,
   SearchField,
   Sheet,
@@ -65,14 +65,7 @@ export function TownSheet({
   const results = (
     <>
       {suggestions.isLoading && <Spinner />}
-      {(suggestions.isError || suggestions.isPaused) && (
-        <Notice
-          icon="cloud-off"
-          message={t('controls.townsFailed')}
-          action={{ label: t('common.retry'), onPress: () => void suggestions.refetch() }}
-          style={styles.inset}
-        />
-      )}
+      <RetryNotice query={suggestions} message={t('controls.townsFailed')} style={styles.inset} />
       {suggestions.data?.map((town) => (
         <Row
           key={town.id}

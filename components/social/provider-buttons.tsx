@@ -1,6 +1,9 @@
+import { SOCIAL_PROVIDERS } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Text } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Bone, Button, Notice, RetryNotice, Skeleton, Text } from '@/components/ui';
+import { radius, space } from '@/constants/layout';
 import { PROVIDERS } from '@/constants/providers';
 import { useAbout } from '@/hooks/account';
 import { useSocialSignIn } from '@/hooks/sign-in';
@@ -11,7 +14,8 @@ import { NoEmailDialog } from './no-email-dialog';
 /** A button for each enabled provider, and the dialogs for outcomes that need confirmation. */
 export function ProviderButtons(): ReactNode {
   const { t } = useTranslation();
-  const enabledProviders = useAbout().data?.social_providers ?? [];
+  const about = useAbout();
+  const enabledProviders = about.data?.social_providers ?? [];
   const signIn = useSocialSignIn();
   const dialogProps = signIn.isSuccess && {
     provider: PROVIDERS[signIn.variables].name,
@@ -20,6 +24,8 @@ export function ProviderButtons(): ReactNode {
 
   return (
     <>
+      {about.isLoading && <ProvidersSkeleton />}
+      <RetryNotice query={about} message={t('social.loadFailed')} />
       {signIn.error && (
         <Notice look="danger" icon="error-outline" message={failureText(signIn.error)} />
       )}
@@ -48,3 +54,18 @@ export function ProviderButtons(): ReactNode {
     </>
   );
 }
+
+/** As tall as the buttons and their note, so that none of them loads under a finger. */
+function ProvidersSkeleton(): ReactNode {
+  return (
+    <Skeleton style={styles.skeleton}>
+      {SOCIAL_PROVIDERS.map((provider) => (
+        <Bone key={provider} height={48} borderRadius={radius.full} />
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: space.sm, paddingBottom: space.lg },
+});

@@ -1,11 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { failedWith } from '@/services/api-error';
 import { recheckConnection } from '@/services/connection';
 import { failureText } from '@/services/failure-text';
 import { goBack } from '@/services/navigation';
 import { BlankSlate } from './blank-slate';
+import type { Action } from './button';
+import { Notice } from './notice';
 import { RowsSkeleton } from './skeleton';
 
 type Read = Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching'> & { refetch: () => unknown };
@@ -15,16 +18,36 @@ interface NotLoadedProps {
   skeleton?: ReactNode;
 }
 
-/** The three ways for a read to have no data: loading, offline and failed. */
-export function NotLoaded({ query, skeleton = <RowsSkeleton /> }: NotLoadedProps): ReactNode {
+function useRetryAction(query: Read): Action {
   const { t } = useTranslation();
-  const retry = {
+  return {
     label: t('common.retry'),
-    onPress(): void {
+    onPress() {
       recheckConnection();
       query.refetch();
     },
   };
+}
+
+interface RetryNoticeProps {
+  query: Read & Pick<UseQueryResult, 'data' | 'isPlaceholderData'>;
+  message: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Shown while `query`, which fills only part of a screen, has no data and is failed or offline. */
+export function RetryNotice({ query, ...notice }: RetryNoticeProps): ReactNode {
+  const retry = useRetryAction(query);
+  const isStalled = query.isPaused || (query.error !== null && !query.isFetching);
+  const hasData = query.data !== undefined && !query.isPlaceholderData;
+  if (hasData || !isStalled) return null;
+  return <Notice icon="cloud-off" action={retry} {...notice} />;
+}
+
+/** The three ways for a read to have no data: loading, offline and failed. */
+export function NotLoaded({ query, skeleton = <RowsSkeleton /> }: NotLoadedProps): ReactNode {
+  const { t } = useTranslation();
+  const retry = useRetryAction(query);
 
   if (query.isFetching) return skeleton;
   if (query.isPaused || failedWith(query.error, 'unreachable')) {

@@ -4,6 +4,7 @@ export const ratings = {
   count_other: '{{total}} ratings',
   stars_one: '{{stars}} star',
   stars_other: '{{stars}} stars',
+  loadFailed: 'The latest ratings did not load.',
   none: 'No ratings yet',
   noneHint: 'Have you played, worked or dealt with them? Say how it went.',
   noneOwnHint: 'Share your profile with people you have worked with, so they can rate it.',

@@ -1,5 +1,6 @@
 export const social = {
   continueWith: 'Continue with {{provider}}',
+  loadFailed: 'The other ways to sign in did not load.',
   instagramNote: 'Instagram admits Business and Creator accounts only.',
   noEmail: {
     title: 'No e-mail address',

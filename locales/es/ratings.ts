@@ -7,6 +7,7 @@ export const ratings: Translated<typeof en.ratings> = {
   count_other: '{{total}} valoraciones',
   stars_one: '{{stars}} estrella',
   stars_other: '{{stars}} estrellas',
+  loadFailed: 'No se han cargado las últimas valoraciones.',
   none: 'Aún no hay valoraciones',
   noneHint: '¿Habéis tocado, trabajado o hecho algún trato? Cuenta cómo fue.',
   noneOwnHint: 'Comparte tu perfil con quienes han trabajado contigo para que lo valoren.',

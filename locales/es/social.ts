@@ -3,6 +3,7 @@ import type { Translated } from '../translated';
 
 export const social: Translated<typeof en.social> = {
   continueWith: 'Continuar con {{provider}}',
+  loadFailed: 'No se han cargado las demás formas de entrar.',
   instagramNote: 'Instagram solo admite cuentas de empresa y de creador.',
   noEmail: {
     title: 'Sin correo electrónico',
@@ -12,9 +13,9 @@ export const social: Translated<typeof en.social> = {
   match: {
     title: '¿Vincular a tu cuenta?',
     byPassword:
-      '{{email}} ya tiene cuenta en Tarima. Escribe su contraseña para vincularle {{provider}}.',
+      '{{email}} ya tiene cuenta en Tarima. Escribe su contraseña para vincularla con {{provider}}.',
     needsCode:
-      '{{email}} ya tiene cuenta en Tarima. Para vincularle {{provider}}, te enviaremos un código.',
+      '{{email}} ya tiene cuenta en Tarima. Para vincularla con {{provider}}, te enviaremos un código.',
     byCode: 'Escribe el código que hemos enviado a {{email}}.',
     useCode: 'Prefiero recibir un código',
   },

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform, RefreshControl } from 'react-native';
+import { ApiError } from '@/services/api-error';
 import { buildPost } from '../stand-ins/posts';
 import { aPage, aProfile } from '../stand-ins/records';
 import { findNativeMap, HAS_NATIVE_MAP } from './native-map';
@@ -83,3 +84,12 @@ if (HAS_NATIVE_MAP) {
     expect(screen.queryByLabelText('Map of where Zubia is')).toBeNull();
   });
 }
+
+test('a failure to load the latest ratings is shown in their section', async () => {
+  await openVenue({
+    getProfile: () => ({ ...VENUE, rating_avg: 4, rating_count: 1 }),
+    listRatings: () => Promise.reject(new ApiError('malformed')),
+  });
+
+  expect(await screen.findByText('The latest ratings did not load.')).toBeOnTheScreen();
+});

@@ -74,3 +74,18 @@ test('an app that started while suspended reconnects once the account is restore
   expect(await screen.findByText(EMPTY_FEED)).toBeOnTheScreen();
   expect(chat.reconnect).toHaveBeenCalledTimes(1);
 });
+
+test('Welcome offers Retry when the sign-in providers fail to load', async () => {
+  const getAbout = jest.fn().mockRejectedValue(new ApiError('malformed'));
+  await openApp('/', { signedIn: false, answers: { getAbout } });
+  const retryButton = await screen.findByText('Retry');
+
+  getAbout.mockResolvedValue({
+    support_email: 'help@example.org',
+    social_providers: ['facebook'],
+    map_tiles: null,
+  });
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByText('Continue with Facebook')).toBeOnTheScreen();
+});

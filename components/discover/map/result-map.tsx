@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { TarimaMap } from '@/components/map';
-import { Button, FAB_CLEARANCE, NotLoaded, Spinner } from '@/components/ui';
+import { Bone, Button, FAB_CLEARANCE, NotLoaded, Skeleton } from '@/components/ui';
 import { FLOATING_SHADOW, radius, space } from '@/constants/layout';
 import { useMarkers } from '@/hooks/discover';
 import { useTown } from '@/hooks/towns';
@@ -41,7 +41,7 @@ export function ResultMap({ findings }: { findings: Findings }): ReactNode {
   if (!query.data) {
     return (
       <ScrollView contentContainerStyle={styles.notLoaded}>
-        <NotLoaded query={query} skeleton={<Spinner />} />
+        <NotLoaded query={query} skeleton={<MapSkeleton />} />
       </ScrollView>
     );
   }
@@ -97,6 +97,14 @@ export function ResultMap({ findings }: { findings: Findings }): ReactNode {
         <ViewSwitch findings={findings} />
       </View>
     </View>
+  );
+}
+
+function MapSkeleton(): ReactNode {
+  return (
+    <Skeleton style={styles.frame}>
+      <Bone flex={1} borderRadius={0} />
+    </Skeleton>
   );
 }
 

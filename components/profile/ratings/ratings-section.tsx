@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RowsSkeleton, Section } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { RetryNotice, RowsSkeleton, Section } from '@/components/ui';
+import { space } from '@/constants/layout';
 import { useRatings } from '@/hooks/ratings';
 import { itemsOf } from '@/utils/pages';
 import type { ProfileProps } from '../profile-props';
@@ -28,9 +30,16 @@ export function RatingsSection({ profile }: ProfileProps): ReactNode {
       {ratings.isLoading && (
         <RowsSkeleton rows={Math.min(profile.rating_count, LATEST)} picture={40} />
       )}
+      {profile.rating_count > 0 && (
+        <RetryNotice query={ratings} message={t('ratings.loadFailed')} style={styles.notice} />
+      )}
       {latest.map((rating) => (
         <RatingItem key={rating.id} rating={rating} />
       ))}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: space.md },
+});
