@@ -1,6 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
 import { SEARCH_TEXT_LIMIT } from '@tarima/contract';
-import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +10,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, SearchField } from '@/components/ui';
+import { IconButton, ScreenStatusBar, SearchField } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { themedStyles, useTheme } from '@/contexts/theme';
 
@@ -48,8 +46,6 @@ export function Banner({
   const { dark } = useTheme();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const isUnderStatusBar = useIsFocused() && top > 0;
-
   const forced = useDerivedValue(() => withTiming(isFolded ? 1 : 0, { duration: 200 }));
   const folded = useDerivedValue(() => clamp(scrolled.get() / foldHeight, forced.get(), 1));
   const slide = useAnimatedStyle(() => ({
@@ -59,7 +55,7 @@ export function Banner({
 
   return (
     <Animated.View style={[styles.banner, { paddingTop: top, marginBottom: -foldHeight }, slide]}>
-      {isUnderStatusBar && <StatusBar style={dark ? 'dark' : 'light'} />}
+      <ScreenStatusBar style={dark ? 'dark' : 'light'} />
       {isFolded ? (
         <View style={{ height: foldHeight }} />
       ) : (

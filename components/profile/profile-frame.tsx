@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { StatusBar } from 'expo-status-bar';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Screen, ScreenScroll, usePullToRefresh } from '@/components/ui';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Screen, ScreenScroll, ScreenStatusBar, usePullToRefresh } from '@/components/ui';
 import { postKeys } from '@/hooks/posts';
 import { profileKeys } from '@/hooks/profiles';
 import { Hero, NAME_DEPTH } from './hero';
@@ -13,16 +12,18 @@ import type { ProfileProps } from './profile-props';
 /** The cover over the scrolling sections, and the bar that takes over the name as it leaves. */
 export function ProfileFrame({ profile, children }: PropsWithChildren<ProfileProps>): ReactNode {
   const client = useQueryClient();
-  const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
   const [isPastName, setPastName] = useState(false);
   const queryKeys = [profileKeys.about(profile.id), postKeys.byProfile(profile.id)];
-  const refreshControl = usePullToRefresh(() =>
-    Promise.all(queryKeys.map((queryKey) => client.refetchQueries({ queryKey, type: 'active' }))),
+  const refreshControl = usePullToRefresh(
+    () =>
+      Promise.all(queryKeys.map((queryKey) => client.refetchQueries({ queryKey, type: 'active' }))),
+    insets.top,
   );
 
   return (
     <Screen bleed>
-      {isFocused && <StatusBar style="light" />}
+      <ScreenStatusBar style="light" />
       <ProfileBar profile={profile} solid={isPastName} />
       <ScreenScroll
         refreshControl={refreshControl}

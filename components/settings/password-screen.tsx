@@ -40,6 +40,9 @@ export function PasswordScreen(): ReactNode {
             name="current_password"
             label={t('account.password.current')}
             autoComplete="current-password"
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('password')}
           />
         )}
         <PasswordField

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { isPlace, type CheckedProfile, type Profile, type ProfileType } from '@tarima/contract';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -60,7 +61,7 @@ export function FormStep({ type, number, total, onBack, onSaved }: FormStepProps
     if (uploads.unfinished.length > 0) toast.info(t('setup.waitForPictures'));
     else if (!isSubmitting) onBack();
   }
-  useBackKey(true, goBack);
+  useBackKey(useIsFocused(), goBack);
 
   async function saveAndMoveOn(body: CheckedProfile): Promise<void> {
     const profile = await save(body);

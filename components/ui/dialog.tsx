@@ -1,12 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { radius, space } from '@/constants/layout';
-import { InSheet } from '@/contexts/in-sheet';
 import { themedStyles } from '@/contexts/theme';
 import type { Overlay } from '@/hooks/use-overlay';
 import { Button, type Action } from './button';
 import { KeyboardAvoidingView } from './keyboard';
+import { Modal } from './modal';
 import { Text } from './text';
 
 interface DialogProps {
@@ -35,35 +36,33 @@ export function Dialog({
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Modal
-      visible={overlay.isOpen}
-      onRequestClose={overlay.close}
-      aria-label={title}
-      animationType="fade"
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-    >
+    <Modal visible={overlay.isOpen} label={title} onClose={overlay.close}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
-          <View style={styles.dialog}>
-            <Text variant="title" role="heading" aria-level={2}>
-              {title}
-            </Text>
-            {message ? <Text tone="muted">{message}</Text> : null}
-            <InSheet value={false}>{children}</InSheet>
-            <View style={styles.answers}>
-              <Button
-                look="neutral"
-                label={cancelLabel ?? t('common.cancel')}
-                onPress={overlay.close}
-                style={styles.answer}
-              />
-              {discard && <Button look="danger" style={styles.answer} {...discard} />}
-              <Button look={destructive ? 'danger' : 'filled'} style={styles.answer} {...confirm} />
+        <SafeAreaView style={styles.safeArea}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+            <View style={styles.dialog}>
+              <Text variant="title" role="heading" aria-level={2}>
+                {title}
+              </Text>
+              {message ? <Text tone="muted">{message}</Text> : null}
+              {children}
+              <View style={styles.answers}>
+                <Button
+                  look="neutral"
+                  label={cancelLabel ?? t('common.cancel')}
+                  onPress={overlay.close}
+                  style={styles.answer}
+                />
+                {discard && <Button look="danger" style={styles.answer} {...discard} />}
+                <Button
+                  look={destructive ? 'danger' : 'filled'}
+                  style={styles.answer}
+                  {...confirm}
+                />
+              </View>
             </View>
-          </View>
-        </ScrollView>
+          </ScrollView>
+        </SafeAreaView>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -71,6 +70,7 @@ export function Dialog({
 
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
+  safeArea: { flex: 1 },
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.md },
   dialog: {
     width: '100%',

@@ -3,9 +3,10 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useTheme } from '@/contexts/theme';
 import { useOnline } from '@/hooks/use-online';
 
-/** The `refreshControl` of a list or a scrolling screen. */
+/** The `refreshControl` of a list or a scrolling screen. Its spinner appears below `topInset`. */
 export function usePullToRefresh(
   refetch: () => Promise<unknown>,
+  topInset = 0,
 ): ReactElement<RefreshControlProps> {
   const { colors } = useTheme();
   const [pulled, setPulled] = useState(false);
@@ -22,6 +23,7 @@ export function usePullToRefresh(
     <RefreshControl
       refreshing={pulled && isOnline}
       onRefresh={refresh}
+      progressViewOffset={topInset}
       tintColor={colors.primary}
       colors={[colors.onPrimary]}
       progressBackgroundColor={colors.primary}
