@@ -6,7 +6,7 @@ export const radius = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 28, full: 999
 export const TOUCH_TARGET = 44;
 
 /** How wide content grows in a large window. */
-export const COLUMN_WIDTH = { readable: 680, wide: 1120 } as const;
+export const COLUMN_WIDTH = { narrow: 460, readable: 680, wide: 1120 } as const;
 
 /** Below this width, the largest type steps down a size. */
 export const SMALL_PHONE_WIDTH = 360;

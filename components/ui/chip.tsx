@@ -1,12 +1,15 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { radius, space, TOUCH_TARGET } from '@/constants/layout';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { COLUMN_WIDTH, radius, space, TOUCH_TARGET } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import type { Action } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+const CHIP_HEIGHT = 36;
 
 interface ChipProps extends Action {
   /** `checkbox` and `radio` choose, `remove` takes a choice back, `menu` opens a sheet. */
@@ -24,6 +27,7 @@ export function Chip({
 }: ChipProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const tone = selected ? 'onPrimaryContainer' : 'text';
   const chooses = kind === 'checkbox' || kind === 'radio';
   const leadingIcon = kind === 'checkbox' && selected ? 'check' : icon;
@@ -38,7 +42,7 @@ export function Chip({
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {leadingIcon && <Icon name={leadingIcon} size={18} tone={selected ? tone : 'muted'} />}
-        <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+        <Text variant="label" tone={tone} numberOfLines={isLargeText ? 2 : 1} style={styles.label}>
           {label}
         </Text>
         {kind === 'remove' && <Icon name="close" size={18} tone={tone} />}
@@ -48,9 +52,20 @@ export function Chip({
   );
 }
 
+interface ChipRowProps {
+  /** In a window wider than the column, wraps the chips instead of clipping them at its edge. */
+  wrapsWhenWide?: boolean;
+}
+
 /** One line of chips that scrolls sideways, from edge to edge of the screen. */
-export function ChipRow({ children }: PropsWithChildren): ReactNode {
+export function ChipRow({
+  wrapsWhenWide = false,
+  children,
+}: PropsWithChildren<ChipRowProps>): ReactNode {
   const styles = useStyles();
+  const isWide = useWindowDimensions().width > COLUMN_WIDTH.readable;
+  if (wrapsWhenWide && isWide)
+    return <View style={[styles.group, styles.margins]}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -75,9 +90,13 @@ export function ChipGroup({ label, children }: PropsWithChildren<{ label?: strin
 }
 
 const useStyles = themedStyles((colors) => ({
-  target: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: (TOUCH_TARGET - CHIP_HEIGHT) / 2,
+  },
   chip: {
-    minHeight: 36,
+    minHeight: CHIP_HEIGHT,
     minWidth: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
@@ -90,6 +109,7 @@ const useStyles = themedStyles((colors) => ({
   selected: { backgroundColor: colors.primaryContainer },
   label: { flexShrink: 1 },
   scroller: { flexGrow: 0, flexShrink: 0 },
+  margins: { paddingHorizontal: space.md },
   row: { gap: space.sm, paddingHorizontal: space.md },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 }));

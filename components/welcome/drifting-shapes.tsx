@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent, type ViewStyle } from 'react-native';
 import Animated, {
   cancelAnimation,
   Easing,
@@ -21,18 +21,32 @@ const GROOVES = [
   [28, '24 64'],
 ] as const;
 
+/** `scale` is a shape's size as a fraction of the frame's shorter side. */
+const LAYOUTS = {
+  above: {
+    record: { scale: 1.15, left: '42%', bottom: '8%' },
+    plectrum: { scale: 0.42, left: '3%', bottom: '10%' },
+  },
+  beside: {
+    record: { scale: 0.78, right: '4%', top: '14%' },
+    plectrum: { scale: 0.3, left: '4%', bottom: '12%' },
+  },
+} as const;
+
 /** A record and a plectrum in outline. They fill the room that the words leave, and no more. */
-export function DriftingShapes(): ReactNode {
-  const [room, setRoom] = useState(0);
+export function DriftingShapes({ layout }: { layout: keyof typeof LAYOUTS }): ReactNode {
+  const [frameSize, setFrameSize] = useState(0);
+  const { record, plectrum } = LAYOUTS[layout];
+
+  function measureFrame({ nativeEvent }: LayoutChangeEvent): void {
+    setFrameSize(Math.min(nativeEvent.layout.width, nativeEvent.layout.height));
+  }
+
   return (
-    <View
-      aria-hidden
-      style={styles.room}
-      onLayout={({ nativeEvent: { layout } }) => setRoom(Math.min(layout.height, layout.width))}
-    >
-      {room > 0 && (
+    <View aria-hidden style={styles.frame} onLayout={measureFrame}>
+      {frameSize > 0 && (
         <>
-          <Drift size={room * 1.15} turn={140} seconds={40} place={styles.record}>
+          <Drift frameSize={frameSize} turn={140} seconds={40} placement={record}>
             <Circle cx={50} cy={50} r={49} />
             {GROOVES.map(([r, dashes]) => (
               <Circle key={r} cx={50} cy={50} r={r} strokeDasharray={dashes} opacity={0.55} />
@@ -40,7 +54,7 @@ export function DriftingShapes(): ReactNode {
             <Circle cx={50} cy={50} r={16} />
             <Circle cx={50} cy={50} r={2} />
           </Drift>
-          <Drift size={room * 0.42} turn={-35} seconds={14} place={styles.plectrum}>
+          <Drift frameSize={frameSize} turn={-35} seconds={14} placement={plectrum}>
             <Path d={PLECTRUM} />
             <Path d={SOUND_BARS} opacity={0.55} />
           </Drift>
@@ -51,14 +65,22 @@ export function DriftingShapes(): ReactNode {
 }
 
 interface DriftProps {
-  size: number;
+  frameSize: number;
   turn: number;
   seconds: number;
-  place: ViewStyle;
+  placement: Pick<ViewStyle, 'top' | 'right' | 'bottom' | 'left'> & { scale: number };
 }
 
-function Drift({ size, turn, seconds, place, children }: PropsWithChildren<DriftProps>): ReactNode {
+function Drift({
+  frameSize,
+  turn,
+  seconds,
+  placement,
+  children,
+}: PropsWithChildren<DriftProps>): ReactNode {
   const { colors } = useTheme();
+  const { scale, ...offsets } = placement;
+  const size = frameSize * scale;
   const phase = useSharedValue(0);
   // Welcome stays mounted under the sign-in screens, where the animation would keep running.
   useFocusEffect(
@@ -74,7 +96,7 @@ function Drift({ size, turn, seconds, place, children }: PropsWithChildren<Drift
   }));
 
   return (
-    <Animated.View style={[place, drift]}>
+    <Animated.View style={[styles.shape, offsets, drift]}>
       <Svg width={size} height={size} viewBox="0 0 100 100">
         <G fill="none" stroke={colors.primary} strokeWidth={250 / size} strokeLinecap="round">
           {children}
@@ -85,7 +107,6 @@ function Drift({ size, turn, seconds, place, children }: PropsWithChildren<Drift
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1, minHeight: 120, pointerEvents: 'none' },
-  record: { position: 'absolute', left: '42%', bottom: '8%' },
-  plectrum: { position: 'absolute', left: '3%', bottom: '10%' },
+  frame: { flex: 1, minHeight: 120, pointerEvents: 'none' },
+  shape: { position: 'absolute' },
 });

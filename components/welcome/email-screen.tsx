@@ -44,7 +44,7 @@ export function EmailScreen(): ReactNode {
   }
 
   return (
-    <Screen>
+    <Screen width="narrow">
       <TopBar />
       <FormBody
         footer={

@@ -17,7 +17,7 @@ import { beginSession } from '@/store/session';
 export function ResetScreen(): ReactNode {
   const [mailedTo, setMailedTo] = useState<string>();
   return (
-    <Screen>
+    <Screen width="narrow">
       <TopBar />
       {mailedTo ? <NewPasswordStep email={mailedTo} /> : <AddressStep onMailed={setMailedTo} />}
     </Screen>

@@ -7,7 +7,7 @@ import { Mark } from '@/components/shell/mark';
 import { ProviderButtons } from '@/components/social/provider-buttons';
 import { Button, Icon, Screen, ScreenScroll, Text, Touchable } from '@/components/ui';
 import { LANGUAGE_NAMES } from '@/constants/languages';
-import { radius, SMALL_PHONE_WIDTH, space, TOUCH_TARGET } from '@/constants/layout';
+import { COLUMN_WIDTH, radius, SMALL_PHONE_WIDTH, space, TOUCH_TARGET } from '@/constants/layout';
 import { useLanguage } from '@/hooks/use-language';
 import { useOverlay } from '@/hooks/use-overlay';
 import { Consent } from './consent';
@@ -18,13 +18,15 @@ export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const languageName = LANGUAGE_NAMES[useLanguage()];
   const languageSheet = useOverlay();
-  const isSmallPhone = useWindowDimensions().width < SMALL_PHONE_WIDTH;
+  const { width } = useWindowDimensions();
+  const isSmallPhone = width < SMALL_PHONE_WIDTH;
+  const hasTwoColumns = width >= 2 * COLUMN_WIDTH.narrow;
 
   return (
-    <Screen bleed>
-      <ScreenScroll contentContainerStyle={styles.page}>
-        <DriftingShapes />
-        <View style={styles.words}>
+    <Screen bleed width={hasTwoColumns ? 'wide' : 'readable'}>
+      <ScreenScroll contentContainerStyle={[styles.page, hasTwoColumns && styles.columns]}>
+        <DriftingShapes layout={hasTwoColumns ? 'beside' : 'above'} />
+        <View style={[styles.words, hasTwoColumns && styles.wordsColumn]}>
           <View style={styles.line}>
             <Mark size={32} />
             <Text variant="title">Tarima</Text>
@@ -62,6 +64,8 @@ export function WelcomeScreen(): ReactNode {
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: 0, paddingTop: 0, paddingHorizontal: 0, overflow: 'hidden' },
   words: { gap: space.sm, paddingHorizontal: space.lg },
+  columns: { flexDirection: 'row', gap: space.xl, paddingTop: space.lg },
+  wordsColumn: { width: COLUMN_WIDTH.narrow, justifyContent: 'center' },
   line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   language: { minHeight: TOUCH_TARGET, alignSelf: 'flex-start', borderRadius: radius.md },
   smallPrint: { marginTop: space.sm, marginBottom: -space.md },

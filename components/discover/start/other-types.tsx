@@ -9,7 +9,7 @@ const OTHER_TYPES = PROFILE_TYPES.filter((type) => !isPlace(type));
 export function OtherTypes({ onChoose }: { onChoose: (type: ProfileType) => void }): ReactNode {
   const language = useLanguage();
   return (
-    <ChipRow>
+    <ChipRow wrapsWhenWide>
       {OTHER_TYPES.map((type) => (
         <Chip
           key={type}

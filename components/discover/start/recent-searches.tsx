@@ -20,7 +20,7 @@ export function RecentSearches({ onChoose }: RecentSearchesProps): ReactNode {
   if (wishes.length === 0) return null;
   return (
     <View role="group" aria-label={t('discover.recent')}>
-      <ChipRow>
+      <ChipRow wrapsWhenWide>
         {wishes.map((wish) => (
           <RecentSearch key={JSON.stringify(wish)} wish={wish} onChoose={onChoose} />
         ))}
