@@ -27,9 +27,12 @@ export function OpenLine({ profile }: OpenLineProps): ReactNode {
   const now = openState(profile.details.hours, profile.time_zone, useMinute());
   if (now.state === 'unknown') return null;
 
-  function moment({ day, time, inDays }: NextChange): string {
-    const isTonight = now.state === 'open' && inDays === 1 && time < MORNING;
-    return inDays === 0 || isTonight ? time : `${formats.weekday(day, 'short')}\u00a0${time}`;
+  function describeChange(change: 'opens' | 'closes', { day, time, inDays }: NextChange): string {
+    const isTonight = change === 'closes' && inDays === 1 && time < MORNING;
+    return t(`openLine.${change}.${inDays === 0 || isTonight ? 'soon' : 'later'}`, {
+      day: formats.weekday(day, 'short'),
+      time: t('openLine.time', { time, count: parseInt(time, 10) }),
+    });
   }
 
   return (
@@ -37,8 +40,8 @@ export function OpenLine({ profile }: OpenLineProps): ReactNode {
       <Text variant="label" tone={TONES[now.state]}>
         {t(`openLine.${now.state}`)}
       </Text>
-      {now.state === 'open' && ` • ${t('openLine.until', { moment: moment(now.until) })}`}
-      {now.state === 'closed' && ` • ${t('openLine.opens', { moment: moment(now.opens) })}`}
+      {now.state === 'open' && `\u00a0• ${describeChange('closes', now.until)}`}
+      {now.state === 'closed' && `\u00a0• ${describeChange('opens', now.opens)}`}
     </Text>
   );
 }

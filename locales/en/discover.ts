@@ -47,7 +47,7 @@ export const discover = {
     title: 'Search near',
     me: 'Near me',
     town: 'Near {{town}}',
-    choose: 'Near…',
+    choose: 'Choose area',
     locating: 'Finding you…',
     device: 'Use my location',
     home: "Your profile's town",

@@ -3,6 +3,9 @@ export const openLine = {
   closed: 'Closed',
   always_open: 'Open 24 hours',
   by_appointment: 'By appointment',
-  until: 'until {{moment}}',
-  opens: 'opens {{moment}}',
+  closes: { soon: 'until {{time}}', later: 'until {{day}}\u00a0{{time}}' },
+  opens: { soon: 'opens {{time}}', later: 'opens {{day}}\u00a0{{time}}' },
+  // The count is the hour.
+  time_one: '{{time}}',
+  time_other: '{{time}}',
 } as const;

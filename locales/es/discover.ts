@@ -50,7 +50,7 @@ export const discover: Translated<typeof en.discover> = {
     title: 'Buscar cerca de',
     me: 'Cerca de mí',
     town: 'Cerca de {{town}}',
-    choose: 'Cerca de…',
+    choose: 'Elegir zona',
     locating: 'Buscándote…',
     device: 'Usar mi ubicación',
     home: 'La localidad de tu perfil',
@@ -80,7 +80,7 @@ export const discover: Translated<typeof en.discover> = {
   empty: {
     title: 'Sin resultados',
     hint: 'Revisa cómo está escrito o prueba con menos palabras y filtros.',
-    loosen: 'Nada lo cumple todo. Prueba a quitar algo:',
+    loosen: 'Nada cumple todos los filtros. Prueba a quitar uno:',
     nothingElse: 'No hay nada más que encaje',
     without: 'Sin «{{name}}»',
     withoutWords: 'Sin estas palabras',

@@ -32,7 +32,7 @@ export const profile: Translated<typeof en.profile> = {
   },
   call: 'Llamar',
   website: 'Sitio web',
-  others: 'Del mismo miembro',
+  others: 'Sus otros perfiles',
   ownOthers: 'Tus otros perfiles',
   rooms: 'Salas y precios',
   allRooms: 'Ver las {{total}} salas',

@@ -4,7 +4,7 @@ import type { Translated } from '../translated';
 export const states: Translated<typeof en.states> = {
   offline: 'Sin conexión',
   offlineTitle: 'No hay conexión',
-  offlineHint: 'Esto se cargará en cuanto se pueda conectar con Tarima.',
+  offlineHint: 'Se cargará en cuanto vuelva la conexión.',
   failed: 'No se ha podido cargar',
   gone: 'Aquí no hay nada',
   goBack: 'Volver',

@@ -118,7 +118,7 @@ test('a link with a distance asks for a town when there is nowhere to count from
   const page = await open('/discover?type=studio&radius_km=10', { as: await people.member() });
 
   await expect(page.getByText('Near where?')).toBeVisible();
-  await button(page, 'Near…').click();
+  await button(page, 'Choose area').click();
   await page.getByRole('searchbox', { name: 'Town or city' }).fill('bilba');
   await page.getByRole('button', { name: /^Bilbao.*ES$/ }).click();
   await expectCards(page, ['Zubia']);
