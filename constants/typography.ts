@@ -10,6 +10,9 @@ export type FontWeight = keyof typeof FONT_FAMILIES;
 /** The system's text size setting enlarges text by at most this factor. */
 export const MAX_FONT_SCALE = 2;
 
+/** A tile has a fixed size, so its text stops sooner. */
+export const MAX_TILE_FONT_SCALE = 1.4;
+
 const { regular, medium, semibold, bold } = FONT_FAMILIES;
 
 export const TEXT_STYLES = {

@@ -36,7 +36,14 @@ export function BannerHead({ searching }: { searching: Searching }): ReactNode {
           onPress={() => router.push('/saved')}
         />
       </View>
-      <Text variant="headline" weight="bold" tone="onPrimary" role="heading" style={styles.title}>
+      <Text
+        variant="headline"
+        weight="bold"
+        tone="onPrimary"
+        role="heading"
+        maxFontSizeMultiplier={1.2}
+        style={styles.title}
+      >
         {t('discover.title')}
       </Text>
     </View>

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { RatingLine, Tag, Text, Touchable } from '@/components/ui';
 import { FLOATING_SHADOW, radius, SMALL_PHONE_WIDTH, space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useFormats } from '@/hooks/use-formats';
 import { useLanguage } from '@/hooks/use-language';
 import { dotted } from '@/utils/formats';
@@ -32,28 +33,35 @@ export function ResultCard({ profile, onPress, action, elevated }: ResultCardPro
   const km = profile.distance_km ?? null;
   const isUnmapped = onPress !== undefined && isPlace(profile.type) && profile.lat === null;
   const pictureSize = useWindowDimensions().width < SMALL_PHONE_WIDTH ? 64 : 88;
+  // A card over the map cannot scroll, so it keeps its compact layout.
+  const isStacked = useIsLargeText() && !elevated;
+  const maxLines = isStacked ? undefined : 2;
   const cardStyle = [styles.card, elevated && styles.elevated];
 
   const content = (
     <>
-      <View style={styles.main}>
+      <View style={[styles.main, isStacked && styles.stack]}>
         <CardPicture
           profile={profile}
           size="small"
           style={[styles.picture, { width: pictureSize, height: pictureSize }]}
         />
-        <View style={styles.words}>
-          <Text weight="semibold" numberOfLines={2} style={action ? styles.besideAction : null}>
+        <View style={!isStacked && styles.words}>
+          <Text
+            weight="semibold"
+            numberOfLines={maxLines}
+            style={action && !isStacked ? styles.besideAction : null}
+          >
             {profile.display_name}
           </Text>
           <View style={styles.standing}>
             <RatingLine profile={profile} />
-            <Text variant="detail" tone="muted" numberOfLines={1}>
+            <Text variant="detail" tone="muted" numberOfLines={maxLines}>
               {formats.type(profile.type)}
             </Text>
           </View>
           {address ? (
-            <Text variant="detail" tone="muted" numberOfLines={elevated ? 1 : 2}>
+            <Text variant="detail" tone="muted" numberOfLines={elevated ? 1 : maxLines}>
               {address}
             </Text>
           ) : null}
@@ -61,8 +69,8 @@ export function ResultCard({ profile, onPress, action, elevated }: ResultCardPro
         </View>
       </View>
       {(facts !== '' || km !== null || isUnmapped) && (
-        <View style={styles.foot}>
-          <Text variant="label" numberOfLines={2} style={styles.facts}>
+        <View style={[styles.foot, isStacked && styles.stack]}>
+          <Text variant="label" numberOfLines={maxLines} style={!isStacked && styles.facts}>
             {facts}
           </Text>
           {km !== null && <Distance km={km} approximate={profile.approximate} />}
@@ -95,5 +103,6 @@ const useStyles = themedStyles((colors) => ({
   standing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   foot: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: space.xs },
   facts: { flex: 1 },
+  stack: { flexDirection: 'column', alignItems: 'stretch', gap: space.xs, paddingHorizontal: 0 },
   action: { position: 'absolute', top: 0, right: 0 },
 }));

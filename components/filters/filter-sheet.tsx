@@ -64,6 +64,11 @@ export function FilterSheet({
 
 const styles = StyleSheet.create({
   controls: { gap: 20, paddingHorizontal: space.md, paddingVertical: 12 },
-  buttons: { flexDirection: 'row', gap: space.sm },
-  show: { flex: 1, paddingHorizontal: space.sm },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: space.sm,
+  },
+  show: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.sm },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, Text, Touchable, useBoxStyle } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import { space } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 
 interface PickerBoxProps {
   label: string;
@@ -27,6 +28,7 @@ export function PickerBox({
   onClear,
 }: PickerBoxProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <View style={useBoxStyle({ invalid })}>
       <Touchable
@@ -35,7 +37,11 @@ export function PickerBox({
         style={styles.opener}
       >
         {icon && <Icon name={icon} size={22} tone="muted" />}
-        <Text tone={text ? 'text' : 'muted'} numberOfLines={1} style={styles.text}>
+        <Text
+          tone={text ? 'text' : 'muted'}
+          numberOfLines={isLargeText ? 2 : 1}
+          style={styles.text}
+        >
           {text || placeholder}
         </Text>
       </Touchable>

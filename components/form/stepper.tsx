@@ -1,9 +1,10 @@
-import { parseTypedAmount, unitName, type Unit } from '@tarima/contract';
+import { parseTypedAmount, termName, unitName, type Unit } from '@tarima/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, InputBox, Text } from '@/components/ui';
 import { space } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useLanguage } from '@/hooks/use-language';
 import type { ControlProps } from './bind';
 import { Field } from './field';
@@ -30,7 +31,11 @@ export function Stepper({
   const { t } = useTranslation();
   const language = useLanguage();
   const [typing, setTyping] = useState<string | null>(null);
+  const isLargeText = useIsLargeText();
   const count = value ?? 0;
+  // Large text leaves no room for the unit beside the number.
+  const label =
+    unit && isLargeText ? `${field.label} (${termName(unit.many, language)})` : field.label;
 
   function type(text: string): void {
     const figure = text.replace(/[^\d.,]/g, '');
@@ -48,7 +53,7 @@ export function Stepper({
 
   const buttons = (
     <View style={styles.buttons}>
-      {unit && (
+      {unit && !isLargeText && (
         <Text tone="muted" style={styles.unit}>
           {unitName(unit, count, language)}
         </Text>
@@ -68,7 +73,7 @@ export function Stepper({
     </View>
   );
   return (
-    <Field {...field}>
+    <Field {...field} label={label}>
       <InputBox
         aria-label={field.label}
         inputMode="numeric"

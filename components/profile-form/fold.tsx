@@ -6,6 +6,7 @@ import { Card, Icon, IconDisc, Text, Touchable } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import { radius, space } from '@/constants/layout';
 import { SoughtFields } from '@/contexts/sought-fields';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { faultsIn, isWithin } from '@/utils/faults';
 
 interface FoldProps {
@@ -32,6 +33,7 @@ export function Fold({
   children,
 }: PropsWithChildren<FoldProps>): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const holds = (path: string): boolean => fields.some((field) => isWithin(path, field));
   const hasFault = faultsIn(useFormState().errors).some(({ path }) => holds(path));
 
@@ -53,11 +55,15 @@ export function Fold({
         onPress={() => setOpen(!isOpen)}
         style={styles.head}
       >
-        {icon && <IconDisc icon={icon} look={hasFault ? 'danger' : calmLook} />}
+        {icon && !isLargeText && <IconDisc icon={icon} look={hasFault ? 'danger' : calmLook} />}
         <View style={styles.words}>
           <Text variant="subtitle">{title}</Text>
           {!isOpen && note !== '' && (
-            <Text variant="detail" tone={hasFault ? 'error' : 'muted'} numberOfLines={1}>
+            <Text
+              variant="detail"
+              tone={hasFault ? 'error' : 'muted'}
+              numberOfLines={isLargeText ? 2 : 1}
+            >
               {note}
             </Text>
           )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import type { ProfileUploads } from '@/hooks/use-profile-form';
 import { Gallery } from './gallery';
 import { PICTURE_HEIGHT, SinglePicture } from './single-picture';
@@ -12,11 +13,12 @@ export function Pictures({
   uploads: ProfileUploads;
   hasGallery: boolean;
 }): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <>
-      <View style={styles.pair}>
+      <View style={isLargeText ? styles.stack : styles.pair}>
         <SinglePicture slot="avatar_id" uploads={uploads} style={styles.avatar} />
-        <SinglePicture slot="cover_id" uploads={uploads} style={styles.cover} />
+        <SinglePicture slot="cover_id" uploads={uploads} style={!isLargeText && styles.cover} />
       </View>
       {hasGallery && <Gallery uploads={uploads} />}
     </>
@@ -25,6 +27,7 @@ export function Pictures({
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: space.sm },
+  stack: { gap: space.md },
   avatar: { width: PICTURE_HEIGHT },
   cover: { flex: 1 },
 });

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Bind } from '@/components/form/bind';
 import { Field } from '@/components/form/field';
+import { PictureBadge } from '@/components/form/picture-badge';
 import { PictureSourceSheet } from '@/components/form/picture-source-sheet';
-import { IconDisc, Photo, Touchable } from '@/components/ui';
-import { radius, space } from '@/constants/layout';
+import { Photo, Touchable } from '@/components/ui';
+import { radius } from '@/constants/layout';
 import { useOverlay } from '@/hooks/use-overlay';
 import { usePicturePicker } from '@/hooks/use-picture-picker';
 import { fillIn, useEnclosingForm, type ProfileUploads } from '@/hooks/use-profile-form';
@@ -39,9 +40,7 @@ export function SinglePicture({ slot, uploads, style }: SinglePictureProps): Rea
       {picture && !picker.isBusy ? (
         <>
           <Photo picture={picture} size="medium" style={styles.fill} />
-          <View style={styles.pencil}>
-            <IconDisc icon="edit" look="onArtwork" size={32} />
-          </View>
+          <PictureBadge icon="edit" />
         </>
       ) : (
         <EmptyFrame busy={picker.isBusy} />
@@ -75,5 +74,4 @@ export const PICTURE_HEIGHT = 112;
 const styles = StyleSheet.create({
   frame: { height: PICTURE_HEIGHT, overflow: 'hidden', borderRadius: radius.lg },
   fill: { flex: 1 },
-  pencil: { position: 'absolute', right: space.sm, bottom: space.sm },
 });

@@ -6,6 +6,7 @@ import { useRevealedFrame } from '@/components/form/field';
 import { Chip, ChipGroup, Icon, Text } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import { space } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 
 /** Yes, no, or not said. A second tap takes an answer back. */
 export function YesOrNo({
@@ -16,11 +17,12 @@ export function YesOrNo({
   ref,
 }: ControlProps<boolean> & { icon: IconName }): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const frame = useRevealedFrame(ref);
   return (
-    <View ref={frame} collapsable={false} style={styles.row}>
-      <Icon name={icon} size={20} tone="muted" />
-      <Text variant="label" style={styles.label}>
+    <View ref={frame} collapsable={false} style={isLargeText ? styles.stack : styles.row}>
+      {!isLargeText && <Icon name={icon} size={20} tone="muted" />}
+      <Text variant="label" style={!isLargeText && styles.label}>
         {label}
       </Text>
       <ChipGroup label={label}>
@@ -46,5 +48,6 @@ const styles = StyleSheet.create({
     marginVertical: -space.xs,
     paddingLeft: space.xs,
   },
+  stack: { paddingLeft: space.xs },
   label: { flex: 1 },
 });

@@ -67,8 +67,8 @@ function OwnersButton({ profile }: ProfileProps): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   block: { gap: space.xs, paddingHorizontal: space.md },
-  buttons: { flexDirection: 'row', gap: space.sm },
-  wide: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  wide: { flexGrow: 1, maxWidth: '100%' },
   // Translucent, so that it takes on the tint that the cover casts behind it.
   neutral: { backgroundColor: translucent(colors.outline, 0.22) },
 }));

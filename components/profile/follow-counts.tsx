@@ -7,11 +7,13 @@ import { space, TOUCH_TARGET } from '@/constants/layout';
 import { useFormats } from '@/hooks/use-formats';
 import type { ProfileProps } from './profile-props';
 
+interface FollowCountsProps extends ProfileProps {
+  centered?: boolean;
+  onLeave?: () => void;
+}
+
 /** "12 followers" and "3 following", each leading to its list. */
-export function FollowCounts({
-  profile,
-  onLeave,
-}: ProfileProps & { onLeave?: () => void }): ReactNode {
+export function FollowCounts({ profile, centered = false, onLeave }: FollowCountsProps): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
   const counts = [
@@ -20,7 +22,7 @@ export function FollowCounts({
   ] as const;
 
   return (
-    <View style={styles.counts}>
+    <View style={[styles.counts, centered && styles.centered]}>
       {counts.map(([list, count]) => (
         <Touchable
           key={list}
@@ -44,5 +46,6 @@ export function FollowCounts({
 
 const styles = StyleSheet.create({
   counts: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  centered: { justifyContent: 'center' },
   count: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
 });

@@ -5,13 +5,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Artwork, Avatar, IconButton, RatingLine, Text } from '@/components/ui';
 import { TYPE_ICONS } from '@/constants/icons';
-import { radius, SMALL_PHONE_WIDTH, space } from '@/constants/layout';
-import type { TextVariant } from '@/constants/typography';
+import { COLUMN_WIDTH, radius, space } from '@/constants/layout';
 import { useTheme } from '@/contexts/theme';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useFormats } from '@/hooks/use-formats';
 import { useLanguage } from '@/hooks/use-language';
 import { fadeInto } from '@/utils/colors';
 import { dotted } from '@/utils/formats';
+import { chooseNameVariant } from '@/utils/name-variant';
 import { coverOf } from './cover';
 import type { ProfileProps } from './profile-props';
 import { useMainActions } from './use-main-actions';
@@ -23,12 +24,9 @@ const UNDER_WORDS = 36;
 /** Keeps the light status bar legible on a light cover. */
 const STATUS_BAR_SCRIM = ['#00000080', '#00000000'] as const;
 const AVATAR_SIZE = 72;
-
-function nameVariant({ length }: string, width: number): TextVariant {
-  const longestInDisplay = width < SMALL_PHONE_WIDTH ? 10 : 24;
-  if (length <= longestInDisplay) return 'display';
-  return length <= 40 ? 'headline' : 'title';
-}
+const ACTION_SIZE = 60;
+const ACTION_GAP = 12;
+const MAX_NAME_FONT_SCALE = 1.4;
 
 export function Hero({ profile }: ProfileProps): ReactNode {
   const formats = useFormats();
@@ -36,6 +34,9 @@ export function Hero({ profile }: ProfileProps): ReactNode {
   const { dark } = useTheme();
   const { width } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
+  const nameWidth =
+    Math.min(width, COLUMN_WIDTH.readable) - 2 * space.md - ACTION_GAP - ACTION_SIZE;
+  const nameScale = Math.min(useFontScale(), MAX_NAME_FONT_SCALE);
   const depth = top + NAME_DEPTH;
   const [primary] = useMainActions(profile);
   const { picture, tint } = coverOf(profile);
@@ -72,11 +73,11 @@ export function Hero({ profile }: ProfileProps): ReactNode {
         <View style={styles.foot}>
           <View style={styles.words}>
             <Text
-              variant={nameVariant(name, width)}
+              variant={chooseNameVariant(name, nameWidth / nameScale)}
               weight="bold"
               tone="onArtwork"
               role="heading"
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
             >
               {name}
             </Text>
@@ -121,9 +122,9 @@ const styles = StyleSheet.create({
     borderRadius: AVATAR_SIZE / 4,
     boxShadow: '0 0 0 2px #ffffff40, 0 6px 20px #00000066',
   },
-  foot: { flexDirection: 'row', alignItems: 'flex-end', gap: 12 },
+  foot: { flexDirection: 'row', alignItems: 'flex-end', gap: ACTION_GAP },
   words: { flex: 1, gap: space.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
   kind: { flexShrink: 1 },
-  primary: { width: 60, height: 60, borderRadius: 20 },
+  primary: { width: ACTION_SIZE, height: ACTION_SIZE, borderRadius: 20 },
 });

@@ -33,7 +33,14 @@ export function ProfileBar({ profile, solid }: ProfileProps & { solid: boolean }
     <View style={[styles.bar, !solid && styles.seeThrough, { paddingTop }]}>
       <Animated.View style={[styles.ground, { backgroundColor: coverOf(profile).tint }, fade]} />
       <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} {...look} />
-      <Text variant="section" tone="onArtwork" numberOfLines={1} aria-hidden style={styles.name}>
+      <Text
+        variant="section"
+        tone="onArtwork"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        aria-hidden
+        style={styles.name}
+      >
         {solid && profile.display_name}
       </Text>
       {/* The menu has it too, so it gives its room to the name. */}

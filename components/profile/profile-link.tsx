@@ -2,6 +2,7 @@ import type { ProfileSummary } from '@tarima/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Avatar, RatingLine, Row } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useFormats } from '@/hooks/use-formats';
 
 interface ProfileLinkProps {
@@ -13,6 +14,7 @@ interface ProfileLinkProps {
 
 export function ProfileLink({ profile, isSuspended, onNavigate }: ProfileLinkProps): ReactNode {
   const formats = useFormats();
+  const isLargeText = useIsLargeText();
 
   function openProfile(): void {
     onNavigate?.();
@@ -24,7 +26,7 @@ export function ProfileLink({ profile, isSuspended, onNavigate }: ProfileLinkPro
       leading={<Avatar profile={profile} size={44} />}
       title={profile.display_name}
       detail={formats.describeProfile(profile)}
-      trailing={<RatingLine profile={profile} />}
+      trailing={!isLargeText && <RatingLine profile={profile} />}
       onPress={isSuspended ? undefined : openProfile}
     />
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Section, Text } from '@/components/ui';
 import { space } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useLanguage } from '@/hooks/use-language';
 import { dotted } from '@/utils/formats';
 import type { ProfileProps } from './profile-props';
@@ -38,6 +39,7 @@ export function Rooms({ profile }: ProfileProps): ReactNode {
 
 function RoomCard({ room, currency }: { room: Room; currency: string }): ReactNode {
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const facts = roomFacts(room, currency, language);
   const prices = facts.filter(({ kind }) => kind === 'price');
   const sizes = facts.filter(({ kind }) => kind !== 'price' && kind !== 'choices');
@@ -47,8 +49,8 @@ function RoomCard({ room, currency }: { room: Room; currency: string }): ReactNo
 
   return (
     <Card role="group" aria-label={room.name} style={styles.room}>
-      <View style={styles.head}>
-        <View style={styles.name}>
+      <View style={!isLargeText && styles.head}>
+        <View style={!isLargeText && styles.name}>
           <Text variant="subtitle" weight="semibold">
             {room.name}
           </Text>
@@ -58,7 +60,7 @@ function RoomCard({ room, currency }: { room: Room; currency: string }): ReactNo
             </Text>
           )}
         </View>
-        <View style={styles.prices}>
+        <View style={!isLargeText && styles.prices}>
           {prices.map(({ key, text }, index) => (
             <Text key={key} {...(index === 0 ? LEADING_PRICE : OTHER_PRICE)}>
               {text}

@@ -10,6 +10,7 @@ import { Button, Card, Dialog, IconDisc, Row, Screen, TopBar } from '@/component
 import { useAccount } from '@/hooks/account';
 import { useDeleteAccount, useDownloadData } from '@/hooks/account-data';
 import { submitWith, useCheckedForm } from '@/hooks/use-checked-form';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useOverlay } from '@/hooks/use-overlay';
 import { toast } from '@/store/toasts';
 import { hasPassword } from '@/utils/account';
@@ -25,6 +26,7 @@ export function DeleteAccountScreen(): ReactNode {
   const account = useAccount().data;
   const download = useDownloadData();
   const deleteAccount = useDeleteAccount();
+  const isLargeText = useIsLargeText();
   const confirmation = useOverlay();
   const form = useCheckedForm(routes.deleteAccount.body, {});
   const { control } = form;
@@ -54,7 +56,7 @@ export function DeleteAccountScreen(): ReactNode {
           {CONSEQUENCES.map(([name, icon]) => (
             <Row
               key={name}
-              leading={<IconDisc icon={icon} look="neutral" />}
+              leading={!isLargeText && <IconDisc icon={icon} look="neutral" />}
               title={t(`account.deletion.${name}`)}
             />
           ))}

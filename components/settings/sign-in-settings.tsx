@@ -6,6 +6,7 @@ import { Dialog, RowGroup, Spinner, Text, type GroupedRow } from '@/components/u
 import { PROVIDERS } from '@/constants/providers';
 import { useMe } from '@/contexts/member';
 import { useAbout, useLinkProvider, useUnlinkProvider } from '@/hooks/account';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { toast } from '@/store/toasts';
 import { hasPassword } from '@/utils/account';
 import { dotted } from '@/utils/formats';
@@ -15,6 +16,7 @@ export function SignInSettings(): ReactNode {
   const { user } = useMe();
   const { email, email_confirmed, auth_providers } = user;
   const enabledProviders = useAbout().data?.social_providers ?? [];
+  const isLargeText = useIsLargeText();
   const link = useLinkProvider();
   const unlink = useUnlinkProvider();
   const [providerToUnlink, setProviderToUnlink] = useState<SocialProvider | null>(null);
@@ -27,16 +29,17 @@ export function SignInSettings(): ReactNode {
     function handleLinked(updatedUser: User | null): void {
       if (updatedUser) toast.success(t('social.nowLinked', { provider: name }));
     }
-    const actionLabel = (
+    const actionLabel = t(isLinked ? 'social.unlink' : 'social.link');
+    const actionText = !isLargeText && (
       <Text variant="label" weight="semibold" tone="primary">
-        {t(isLinked ? 'social.unlink' : 'social.link')}
+        {actionLabel}
       </Text>
     );
     return {
       icon,
       title: name,
-      detail: t(isLinked ? 'social.linked' : 'social.notLinked'),
-      trailing: link.isPending && link.variables === provider ? <Spinner /> : actionLabel,
+      detail: isLargeText ? actionLabel : t(isLinked ? 'social.linked' : 'social.notLinked'),
+      trailing: link.isPending && link.variables === provider ? <Spinner /> : actionText,
       onPress: () =>
         isLinked
           ? setProviderToUnlink(provider)

@@ -6,6 +6,7 @@ import { FormBody } from '@/components/form/form-body';
 import { FormIntro } from '@/components/form/form-intro';
 import { Button, Grid, Text, TopBar } from '@/components/ui';
 import { space } from '@/constants/layout';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useMe } from '@/contexts/member';
 import { useFormats } from '@/hooks/use-formats';
 import { dotted } from '@/utils/formats';
@@ -49,7 +50,7 @@ export function TypesStep({ isFirst, chosen, onToggle, onContinue }: TypesStepPr
             <Text variant="section" role="heading" aria-level={2} style={styles.title}>
               {t(`setup.groups.${name}`)}
             </Text>
-            <Grid narrowest={100}>
+            <Grid narrowest={100} maxFontScale={MAX_FONT_SCALE}>
               {types.map((type) => (
                 <TypeTile
                   key={type}

@@ -72,7 +72,7 @@ function ActingProfile({ overlay }: YouSheetProps): ReactNode {
           {dotted(formats.type(profile.type), profile.city)}
         </Text>
         <View style={styles.counts}>
-          <FollowCounts profile={profile} onLeave={overlay.close} />
+          <FollowCounts profile={profile} centered onLeave={overlay.close} />
           <RatingLine profile={profile} />
         </View>
       </View>

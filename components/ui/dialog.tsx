@@ -41,7 +41,7 @@ export function Dialog({
         <SafeAreaView style={styles.safeArea}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
             <View style={styles.dialog}>
-              <Text variant="title" role="heading" aria-level={2}>
+              <Text variant="title" role="heading" aria-level={2} maxFontSizeMultiplier={1.5}>
                 {title}
               </Text>
               {message ? <Text tone="muted">{message}</Text> : null}

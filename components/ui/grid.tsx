@@ -1,19 +1,27 @@
 import { Children, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { space } from '@/constants/layout';
+import { MAX_TILE_FONT_SCALE } from '@/constants/typography';
 import { useFontScale } from '@/hooks/use-font-scale';
 
 interface GridProps {
   /** The least width of a cell, at the usual size of text. */
   narrowest: number;
+  /** The font scale at which the cells' text stops growing. */
+  maxFontScale?: number;
   cellStyle?: StyleProp<ViewStyle>;
 }
 
 const COLUMNS_UNTIL_MEASURED = 3;
 
 /** A few children in as many equal columns as fit. */
-export function Grid({ narrowest, cellStyle, children }: PropsWithChildren<GridProps>): ReactNode {
-  const fontScale = useFontScale();
+export function Grid({
+  narrowest,
+  maxFontScale = MAX_TILE_FONT_SCALE,
+  cellStyle,
+  children,
+}: PropsWithChildren<GridProps>): ReactNode {
+  const fontScale = Math.min(useFontScale(), maxFontScale);
   const [width, setWidth] = useState(0);
   const fitting = Math.max(1, Math.floor(width / (narrowest * fontScale + space.sm)));
   const columns = width > 0 ? fitting : COLUMNS_UNTIL_MEASURED;

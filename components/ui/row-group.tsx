@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { space } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { Card } from './card';
 import { Icon } from './icon';
 import { IconDisc } from './icon-disc';
@@ -40,14 +41,17 @@ export function RowGroup({ title, rows }: RowGroupProps): ReactNode {
 }
 
 function OneRow({ icon, ...row }: GroupedRow): ReactNode {
+  const isLargeText = useIsLargeText();
   if ('value' in row) {
-    return <ToggleRow leading={<IconDisc icon={icon} />} style={styles.row} {...row} />;
+    return (
+      <ToggleRow leading={!isLargeText && <IconDisc icon={icon} />} style={styles.row} {...row} />
+    );
   }
   const { destructive, ...link } = row;
   return (
     <Row
-      leading={<IconDisc icon={icon} look={destructive ? 'danger' : 'filled'} />}
-      trailing={<Icon name="chevron-right" tone="muted" />}
+      leading={!isLargeText && <IconDisc icon={icon} look={destructive ? 'danger' : 'filled'} />}
+      trailing={!isLargeText && <Icon name="chevron-right" tone="muted" />}
       tone={destructive ? 'error' : 'text'}
       style={styles.row}
       {...link}

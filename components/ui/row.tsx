@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { radius, space } from '@/constants/layout';
 import type { Tone } from '@/constants/themes';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -28,15 +29,16 @@ export function Row({
   style,
   ...access
 }: RowProps): ReactNode {
+  const maxLines = useIsLargeText() ? 6 : 3;
   const content = (
     <>
       {leading}
       <View style={styles.words}>
-        <Text variant="subtitle" tone={tone} numberOfLines={2}>
+        <Text variant="subtitle" tone={tone} numberOfLines={maxLines}>
           {title}
         </Text>
         {detail ? (
-          <Text variant="detail" tone="muted" numberOfLines={3}>
+          <Text variant="detail" tone="muted" numberOfLines={maxLines}>
             {detail}
           </Text>
         ) : null}

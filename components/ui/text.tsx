@@ -18,7 +18,7 @@ interface TextProps extends NativeTextProps {
 }
 
 /** The system's text size doubles small text, but large text stops here so that words still fit. */
-const LARGEST_SIZE = 56;
+const MAX_FONT_SIZE = 44;
 
 export function Text({
   variant = 'body',
@@ -32,7 +32,7 @@ export function Text({
   const base = TEXT_STYLES[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, LARGEST_SIZE / base.fontSize)}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, Math.max(1, MAX_FONT_SIZE / base.fontSize))}
       style={[
         base,
         { color: colors[tone] },

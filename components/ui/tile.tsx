@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space } from '@/constants/layout';
+import { MAX_TILE_FONT_SCALE } from '@/constants/typography';
 import { dotted } from '@/utils/formats';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
@@ -25,12 +26,17 @@ export function Tile({ label, detail, large, style, children, ...props }: TilePr
           weight="semibold"
           tone="onArtwork"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
         >
           {label}
         </Text>
         {detail ? (
-          <Text variant="caption" tone="onArtwork" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="caption"
+            tone="onArtwork"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+          >
             {detail}
           </Text>
         ) : null}

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { goBack } from '@/services/navigation';
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -21,6 +22,7 @@ export function TopBar({
   children,
 }: PropsWithChildren<TopBarProps>): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const icon = exit === 'back' ? 'arrow-back' : 'close';
   return (
     <View style={styles.bar}>
@@ -29,7 +31,7 @@ export function TopBar({
         <Text
           variant="title"
           role="heading"
-          numberOfLines={1}
+          numberOfLines={isLargeText ? 2 : 1}
           maxFontSizeMultiplier={1.3}
           style={styles.title}
         >

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card, Text } from '@/components/ui';
 import { radius, space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useFormats } from '@/hooks/use-formats';
 import type { ProfileProps } from '../profile-props';
 import { OwnRating } from './own-rating';
@@ -36,11 +37,12 @@ function Figures({ profile }: ProfileProps): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const counted = (count: number): string =>
     t('ratings.count', { count, total: formats.number(count) });
 
   return (
-    <View style={styles.figures}>
+    <View style={!isLargeText && styles.figures}>
       <View style={styles.average}>
         <Text variant="display">{formats.rating(profile.rating_avg)}</Text>
         <Stars value={profile.rating_avg} />
@@ -48,7 +50,7 @@ function Figures({ profile }: ProfileProps): ReactNode {
           {counted(profile.rating_count)}
         </Text>
       </View>
-      <View style={styles.bars}>
+      <View style={!isLargeText && styles.bars}>
         {BEST_FIRST.map((stars) => {
           const count = profile.star_counts[stars - 1] ?? 0;
           const label = `${t('ratings.stars', { count: stars, stars })}: ${counted(count)}`;
