@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { IconButton, Text } from '@/components/ui';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { IconButton, Modal, Text } from '@/components/ui';
 import { radius, space } from '@/constants/layout';
 import { THEMES } from '@/constants/themes';
 import { usePlayback } from '@/store/playback';
@@ -31,54 +31,45 @@ export function FullPlayer({ track, onClose }: { track: Track; onClose: () => vo
   }
 
   return (
-    <Modal
-      onRequestClose={onClose}
-      aria-label={t('player.title')}
-      animationType="slide"
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-    >
+    <Modal onClose={onClose} label={t('player.title')} animationType="slide">
       <StatusBar style="light" />
-      <SafeAreaProvider>
-        <LinearGradient colors={[topColor, THEMES.black.colors.background]} style={styles.fill}>
-          <SafeAreaView onAccessibilityEscape={onClose} style={styles.column}>
-            <View style={styles.bar}>
-              <IconButton
-                icon="expand-more"
-                tone="onArtwork"
-                label={t('common.close')}
-                onPress={onClose}
-              />
-              <Text variant="label" tone="onArtwork" centered style={styles.fill}>
-                {t('player.title')}
-              </Text>
-              <IconButton
-                icon="chat-bubble-outline"
-                tone="onArtwork"
-                label={t('posts.open')}
-                disabled={track.postId === DRAFT_POST_ID}
-                onPress={openPost}
-              />
+      <LinearGradient colors={[topColor, THEMES.black.colors.background]} style={styles.fill}>
+        <SafeAreaView onAccessibilityEscape={onClose} style={styles.column}>
+          <View style={styles.bar}>
+            <IconButton
+              icon="expand-more"
+              tone="onArtwork"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+            <Text variant="label" tone="onArtwork" centered style={styles.fill}>
+              {t('player.title')}
+            </Text>
+            <IconButton
+              icon="chat-bubble-outline"
+              tone="onArtwork"
+              label={t('posts.open')}
+              disabled={track.postId === DRAFT_POST_ID}
+              onPress={openPost}
+            />
+          </View>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
+            <View style={styles.cover}>
+              <TrackCover track={track} size={coverSize} />
             </View>
-            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
-              <View style={styles.cover}>
-                <TrackCover track={track} size={coverSize} />
-              </View>
-              <View style={styles.details}>
-                <Text variant="title" tone="onArtwork" role="heading" numberOfLines={2}>
-                  {track.title}
-                </Text>
-                <Text tone="onArtwork" numberOfLines={1}>
-                  {hasFailed ? t('player.failed') : track.artist}
-                </Text>
-                <SeekBar durationSeconds={track.durationSeconds} />
-              </View>
-              <TransportControls />
-            </ScrollView>
-          </SafeAreaView>
-        </LinearGradient>
-      </SafeAreaProvider>
+            <View style={styles.details}>
+              <Text variant="title" tone="onArtwork" role="heading" numberOfLines={2}>
+                {track.title}
+              </Text>
+              <Text tone="onArtwork" numberOfLines={1}>
+                {hasFailed ? t('player.failed') : track.artist}
+              </Text>
+              <SeekBar durationSeconds={track.durationSeconds} />
+            </View>
+            <TransportControls />
+          </ScrollView>
+        </SafeAreaView>
+      </LinearGradient>
     </Modal>
   );
 }

@@ -1,5 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal as NativeModal, type ModalProps as NativeModalProps } from 'react-native';
+import {
+  Modal as NativeModal,
+  StyleSheet,
+  type ModalProps as NativeModalProps,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { InSheet } from '@/contexts/in-sheet';
@@ -29,7 +33,7 @@ export function Modal({
       navigationBarTranslucent
     >
       {/* On Android a modal is a window of its own, which the app's gesture root does not reach. */}
-      <GestureHandlerRootView>
+      <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.root}>
         {/* The Offline banner and the docked player zero the insets that a screen passes down. */}
         <SafeAreaProvider>
           <InSheet value={false}>{children}</InSheet>
@@ -39,3 +43,7 @@ export function Modal({
     </NativeModal>
   );
 }
+
+const styles = StyleSheet.create({
+  root: { flex: 1, overflow: 'hidden' },
+});
