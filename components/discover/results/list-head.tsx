@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { space } from '@/constants/layout';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { NearChip } from '../near-chip';
 import { LocationBanner } from './location-banner';
 import { NamedResults } from './named-results';
@@ -14,7 +15,7 @@ const MIN_COUNT_WIDTH = 120;
 /** How the search was read, how many it found and in what order. */
 export function ListHead({ findings }: { findings: Findings }): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { firstPage, count, device, understood, change, remember } = findings;
   if (!firstPage) return null;
 

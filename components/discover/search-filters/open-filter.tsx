@@ -7,7 +7,7 @@ import { ChoiceChips } from '@/components/form/choice-chips';
 import { DateTimePicker } from '@/components/form/date-time-picker';
 import { Chip } from '@/components/ui';
 import { useFormats } from '@/hooks/use-formats';
-import { formatsFor } from '@/utils/formats';
+import { capitalizeText, formatsFor } from '@/utils/formats';
 import { without, type Params } from '@/utils/params';
 import { EVENING_TIME, getTonightParams, OPEN_PARAMS } from '@/utils/search';
 
@@ -45,7 +45,10 @@ function OpenControl({ values, onChange }: Filtering): ReactNode {
             label={t('discover.filters.day')}
             choices={week.map((value, index) => ({
               value,
-              label: index === 0 ? t('discover.filters.today') : formats.weekday(value, 'short'),
+              label:
+                index === 0
+                  ? t('discover.filters.today')
+                  : capitalizeText(formats.weekday(value, 'short')),
             }))}
             value={day}
             onChange={(open_day) => onChange({ open_day })}
