@@ -1,5 +1,6 @@
 import { check, type Route } from '@tarima/contract';
 import express, { Router, type Request, type RequestHandler, type Response } from 'express';
+import { z } from 'zod';
 import { admit, type Caller, type Credentials } from '../accounts/caller';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
@@ -88,7 +89,8 @@ export function apiRouter(context: Context, features: readonly Feature[]): Route
     for (const [name, route] of Object.entries(feature.routes)) {
       const method = route.method.toLowerCase() as Lowercase<Route['method']>;
       const handler = handlers[name] as AnyHandler;
-      router[method](route.path, serveRoute(context, admitAndRead, route, handler));
+      const compiledRoute = { ...route, query: route.query && z.compile(route.query) };
+      router[method](route.path, serveRoute(context, admitAndRead, compiledRoute, handler));
     }
   }
   return router;
