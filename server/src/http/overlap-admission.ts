@@ -9,6 +9,7 @@ import {
   type Credentials,
   type SignedInAccess,
 } from '../accounts/caller';
+import { hashToken } from '../accounts/tokens';
 
 const REMEMBERED_SESSION_COUNT = 5000;
 
@@ -24,28 +25,25 @@ export type AdmitAndRead = <Output>(
  * `read` must have no side effects.
  */
 export function createAdmitAndRead(pool: Pool): AdmitAndRead {
-  const lastCallers = new QuickLRU<Credentials['token'], Caller>({
-    maxSize: REMEMBERED_SESSION_COUNT,
-  });
-
-  async function admitAndRemember(
-    access: SignedInAccess,
-    credentials: Credentials,
-  ): Promise<Caller> {
-    try {
-      const caller = await admit(pool, access, credentials);
-      lastCallers.set(credentials.token, caller);
-      return caller;
-    } catch (error) {
-      lastCallers.delete(credentials.token);
-      throw error;
-    }
-  }
+  const lastCallers = new QuickLRU<string, Caller>({ maxSize: REMEMBERED_SESSION_COUNT });
 
   return async (access, credentials, read) => {
-    const expectedCaller = lastCallers.get(credentials.token);
+    const tokenHash = hashToken(credentials.token ?? '').toString('base64');
+
+    async function admitAndRemember(): Promise<Caller> {
+      try {
+        const caller = await admit(pool, access, credentials);
+        lastCallers.set(tokenHash, caller);
+        return caller;
+      } catch (error) {
+        lastCallers.delete(tokenHash);
+        throw error;
+      }
+    }
+
+    const expectedCaller = lastCallers.get(tokenHash);
     if (!expectedCaller || findRefusalCode(expectedCaller, access, credentials.profileId)) {
-      return read(await admitAndRemember(access, credentials));
+      return read(await admitAndRemember());
     }
 
     const earlyOutput = read(expectedCaller);
@@ -53,7 +51,7 @@ export function createAdmitAndRead(pool: Pool): AdmitAndRead {
     earlyOutput.catch(() => undefined);
     // The read's query takes longer, so it is sent first.
     await setImmediate();
-    const caller = await admitAndRemember(access, credentials);
+    const caller = await admitAndRemember();
     return isDeepStrictEqual(caller, expectedCaller) ? earlyOutput : read(caller);
   };
 }

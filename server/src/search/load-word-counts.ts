@@ -21,7 +21,7 @@ interface CommonestWords {
   readonly row_count: number;
 }
 
-/** Gives this process's copy of the counts of the last recount, or null until there has been one. */
+/** Gives this process's copy of the counts of the last recount, or null until it has one. */
 export type WordCountsLoader = (pool: Pool) => Promise<WordCounts | null>;
 
 export function createWordCountsLoader(table: string): WordCountsLoader {
@@ -35,6 +35,8 @@ export function createWordCountsLoader(table: string): WordCountsLoader {
   });
   return async (pool) => {
     const recountTime = await findRecountTime(pool);
-    return recountTime ? readCounts(pool, recountTime) : null;
+    if (!recountTime) return null;
+    // A copy that is still loading loses the race, so no search waits for it.
+    return Promise.race([readCounts(pool, recountTime), null]);
   };
 }

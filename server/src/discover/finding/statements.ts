@@ -30,7 +30,7 @@ export function defineStatements<Row extends QueryResultRow>(sql: Sql): Statemen
     return statement(`SELECT ${sql.select} FROM (${hits}) hit`);
   }
   return (way, shape) => {
-    const key = [way, ...Object.values(shape)].join();
+    const key = JSON.stringify([way, shape]);
     const known = made.get(key) ?? make(way, shape);
     made.set(key, known);
     return known;
