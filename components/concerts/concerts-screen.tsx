@@ -58,8 +58,7 @@ export function ConcertsScreen(): ReactNode {
         filters={[createDateFilter(t('concerts.dates.title'))]}
         values={filters}
         onChange={setFilters}
-      >
-        {CONCERT_PERIODS.map((period) => (
+        shortcuts={CONCERT_PERIODS.map((period) => (
           <Chip
             key={period}
             kind="checkbox"
@@ -68,7 +67,7 @@ export function ConcertsScreen(): ReactNode {
             onPress={() => togglePeriod(period)}
           />
         ))}
-      </CatalogFilters>
+      />
       <PagedList
         query={concerts}
         subject={JSON.stringify(filters)}

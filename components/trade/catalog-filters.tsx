@@ -8,11 +8,14 @@ import { useActingProfile } from '@/contexts/member';
 
 interface CatalogFiltersProps extends Filtering {
   filters: readonly Filter[];
+  /** Further one-tap chips. Unlike `children`, they follow the city. */
+  shortcuts?: ReactNode;
 }
 
 /** A filter bar that adds the city filter, with a one-tap chip for the acting profile's city. */
 export function CatalogFilters({
   filters,
+  shortcuts,
   children,
   ...filtering
 }: PropsWithChildren<CatalogFiltersProps>): ReactNode {
@@ -26,9 +29,15 @@ export function CatalogFilters({
       onPress={() => filtering.onChange({ city, town_id })}
     />
   );
+  const suggestion = (
+    <>
+      {homeCityChip}
+      {shortcuts}
+    </>
+  );
   return (
     <View style={styles.bar}>
-      <FilterBar filters={[...filters, byCity]} suggestion={homeCityChip} {...filtering}>
+      <FilterBar filters={[...filters, byCity]} suggestion={suggestion} {...filtering}>
         {children}
       </FilterBar>
     </View>

@@ -37,10 +37,11 @@ export function Results({ searching }: { searching: Searching }): ReactNode {
           filters={findings.filters}
           values={findings.understood}
           onChange={findings.change}
-          suggestion={<TonightChip values={findings.understood} onChange={findings.change} />}
           showLabel={showLabel()}
           advice={<WaysOut ways={findings.waysOut.slice(0, 1)} />}
-        />
+        >
+          <TonightChip values={findings.understood} onChange={findings.change} />
+        </FilterBar>
       </View>
       {body()}
     </>
