@@ -1,10 +1,24 @@
 import { isPlace, type Profile } from '@tarima/contract';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/form/field';
-import { Chip, ChipGroup } from '@/components/ui';
+import { Chip, ChipGroup, type Action } from '@/components/ui';
 import { fillIn, useEnclosingForm } from '@/hooks/use-profile-form';
 import { valuesOf } from '@/utils/profile-values';
+
+/** Shows a check mark once pressed, because the fields that it fills may be folded. */
+function ReuseChip({ icon, label, onPress }: Action): ReactNode {
+  const [isUsed, setUsed] = useState(false);
+
+  function handlePress(): void {
+    onPress();
+    setUsed(true);
+  }
+
+  return (
+    <Chip icon={isUsed ? 'check' : icon} label={label} selected={isUsed} onPress={handlePress} />
+  );
+}
 
 /** Offers the name, pictures, address and contact of the member's previous profile, a tap each. */
 export function ReuseOffer({ source }: { source: Profile }): ReactNode {
@@ -42,27 +56,27 @@ export function ReuseOffer({ source }: { source: Profile }): ReactNode {
   return (
     <Field label={label}>
       <ChipGroup label={label}>
-        <Chip
+        <ReuseChip
           icon="badge"
           label={t('profileForm.fields.display_name')}
           onPress={() => fillIn(form, { display_name })}
         />
         {Boolean(avatar_id ?? cover_id) && (
-          <Chip
+          <ReuseChip
             icon="photo-camera"
             label={t('profileForm.parts.pictures')}
             onPress={takePictures}
           />
         )}
         {Boolean(where.address || where.city) && (
-          <Chip
+          <ReuseChip
             icon="place"
             label={t(`profileForm.fields.${where.address ? 'address' : 'city'}`)}
             onPress={takeAddress}
           />
         )}
         {Object.keys(contact).length > 0 && (
-          <Chip icon="call" label={t('setup.reuseContact')} onPress={takeContact} />
+          <ReuseChip icon="call" label={t('setup.reuseContact')} onPress={takeContact} />
         )}
       </ChipGroup>
     </Field>
