@@ -15,7 +15,7 @@ export const composer = {
   kind: 'Kind of post',
   postingAs: 'Posting as',
   submit: 'Send for review',
-  submitAndAdd: 'Send and list another item',
+  submitAndAdd: 'Send and add another',
   preview: 'Preview',
   previewHint: 'Others will see it like this once it is approved.',
   editNotice:

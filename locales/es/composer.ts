@@ -18,7 +18,7 @@ export const composer: Translated<typeof en.composer> = {
   kind: 'Tipo de publicación',
   postingAs: 'Publicas como',
   submit: 'Enviar a revisión',
-  submitAndAdd: 'Enviar y anunciar otro artículo',
+  submitAndAdd: 'Enviar y añadir otro',
   preview: 'Vista previa',
   previewHint: 'Los demás la verán así cuando se apruebe.',
   editNotice:
