@@ -19,7 +19,7 @@ import {
 } from '../browser/stories';
 import { pendingPost } from '../support/posts';
 
-// Whole tasks. The protagonist starts on the first screen and uses no link and no API call.
+// Whole tasks. The protagonist starts on the first screen and acts through the screens alone.
 
 test.use({ look: chooseLooks({ language: [process.env.STORY_LANGUAGE ?? 'es'] })[0] });
 
@@ -175,12 +175,7 @@ test('a fan finds a concert in their city this weekend', async ({ people, newDev
   await expect(page.getByRole('link', { name: t('concerts.tickets'), exact: true })).toBeVisible();
 });
 
-test('an admin clears 100 posts on a phone, with one tap each', async ({
-  people,
-  open,
-  server,
-  t,
-}) => {
+test('an admin clears 100 posts with one tap each', async ({ people, open, server, t }) => {
   test.slow();
   const [admin, author] = await Promise.all([people.admin(), people.member()]);
   const kinds = ['text', 'photo', 'link', 'offer', 'concert', 'lesson', 'marketplace'];
@@ -210,6 +205,8 @@ test('an admin clears 100 posts on a phone, with one tap each', async ({
     ]);
 });
 
+// Empty results on the way, each of which must offer a next step.
+
 test('on an empty server, a type that nobody has leads to adding it', async ({
   people,
   open,
@@ -222,4 +219,21 @@ test('on an empty server, a type that nobody has leads to adding it', async ({
   await button(page, t('profile.addType')).click();
 
   await expect(checkbox(page, getTermName(page, TYPE_NAMES.studio))).toBeEnabled();
+});
+
+test('a distance that finds nothing in one city can be moved to another', async ({
+  people,
+  open,
+  t,
+}) => {
+  await addPlaces(people, 'venue', { Zubia: { city: 'Bilbao' } });
+  const page = await open('/discover?type=venue&radius_km=10', {
+    as: await people.member(),
+    position: SOL,
+  });
+  await expect(page.getByText(t('discover.empty.title'))).toBeVisible();
+
+  await searchNear(page, t('discover.near.me'), 'Bilbao');
+
+  await expectCards(page, ['Zubia']);
 });
