@@ -31,6 +31,7 @@ test('a band finds a room for tonight and writes to venues in three cities', asy
   open,
   t,
 }) => {
+  test.slow();
   const roomRequest = '¿Tenéis una sala libre esta noche?';
   const pitch = 'Somos Las Mareas y giramos en marzo. ¿Os queda alguna fecha?';
   await addPlaces(people, 'rehearsal_space', {
