@@ -40,7 +40,8 @@ export function DateTimeBox({
 
   function open(): void {
     Keyboard.dismiss();
-    const start = value ?? min;
+    // iOS displays `min` in place of an earlier `value`, but sends no change event for it.
+    const start = !value || (min && value < min) ? min : value;
     const moment = start ? toMoment(mode, start) : dayjs().startOf('hour').toDate();
     if (Platform.OS === 'ios') return setOnWheels(moment);
     DateTimePickerAndroid.open({
