@@ -10,13 +10,13 @@ jest.mock(
 );
 
 /** Opens the system's picker, confirms it unchanged, and returns the resulting date. */
-function confirmInitialDate({ value, min }) {
+async function confirmInitialDate({ value, min }) {
   const onChange = jest.fn();
   render(<DateTimeBox mode="date" label="Until" value={value} min={min} onChange={onChange} />);
-  fireEvent.press(screen.getByLabelText(/^Until/));
+  fireEvent.press(await screen.findByLabelText(/^Until/));
 
   if (Platform.OS === 'ios') {
-    fireEvent.press(screen.getByText('Done'));
+    fireEvent.press(await screen.findByText('Done'));
   } else {
     const [picker] = DateTimePickerAndroid.open.mock.lastCall;
     act(() => picker.onChange({ type: 'set' }, picker.value));
@@ -26,10 +26,10 @@ function confirmInitialDate({ value, min }) {
 
 beforeAll(() => loadLanguage('en'));
 
-test('the picker opens at the current value', () => {
-  expect(confirmInitialDate({ value: '2027-04-20', min: '2027-04-03' })).toBe('2027-04-20');
+test('the picker opens at the current value', async () => {
+  expect(await confirmInitialDate({ value: '2027-04-20', min: '2027-04-03' })).toBe('2027-04-20');
 });
 
-test('the picker opens at the minimum if the value is earlier', () => {
-  expect(confirmInitialDate({ value: '2027-03-01', min: '2027-04-03' })).toBe('2027-04-03');
+test('the picker opens at the minimum if the value is earlier', async () => {
+  expect(await confirmInitialDate({ value: '2027-03-01', min: '2027-04-03' })).toBe('2027-04-03');
 });
