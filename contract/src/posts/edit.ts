@@ -4,7 +4,7 @@ import { concertFields, type Concert } from './concert';
 import type { PostInput } from './input';
 import { MAX_POST_MEDIA, POST_BODY_LIMIT, postKindSchema } from './kinds';
 import { lessonFields } from './lesson';
-import { linkItemInput, PLAYLIST_LINKS } from './link-item';
+import { linkListInput, PLAYLIST_LINKS } from './link-item';
 import { listingFields } from './listing';
 import { offerInput } from './offer';
 import type { Post } from './post';
@@ -15,7 +15,7 @@ export const postChangesSchema = z
     kind: postKindSchema,
     body: text(POST_BODY_LIMIT),
     media_ids: z.array(id).max(MAX_POST_MEDIA),
-    links: z.array(linkItemInput).max(PLAYLIST_LINKS.max),
+    links: linkListInput.max(PLAYLIST_LINKS.max),
     concert: concertFields.partial(),
     lesson: lessonFields.partial(),
     listing: listingFields.partial(),
@@ -36,7 +36,7 @@ export function postAsInput(post: Post): PostInput {
     kind,
     body,
     media_ids: media.map((file) => file.id),
-    links,
+    links: links.map(({ url, title }) => ({ url, title })),
     ...(concert && { concert: concertAsInput(concert) }),
     ...(lesson && { lesson }),
     ...(listing && { listing: { ...listing, state: undefined } }),

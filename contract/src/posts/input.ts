@@ -3,7 +3,7 @@ import { id, problem, text } from '../core';
 import { concertFields, concertInput, concertStart, LAST_TIME_ZONE } from './concert';
 import { POST_BODY_LIMIT, POST_MEDIA, type PostKind } from './kinds';
 import { lessonInput } from './lesson';
-import { linkItemInput, PLAYLIST_LINKS } from './link-item';
+import { linkListInput, PLAYLIST_LINKS, type linkItemInput } from './link-item';
 import { listingInput } from './listing';
 import { offerInput } from './offer';
 import { problemAt } from './rule';
@@ -25,7 +25,7 @@ function mediaIds({ min, max }: Count): ListOf<typeof id> {
 }
 
 function links({ min, max }: Count): ListOf<typeof linkItemInput> {
-  return z.array(linkItemInput).min(min).max(max).prefault([]);
+  return linkListInput.min(min).max(max).prefault([]);
 }
 
 type CommonFields<Kind extends PostKind> = {

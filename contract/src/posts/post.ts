@@ -15,7 +15,7 @@ const postFields = z.object({
   author: profileSummarySchema,
   kind: postKindSchema,
   body: z.string(),
-  media: z.array(mediaSchema),
+  media: z.array(z.intersection(mediaSchema, z.object({ order: z.int() }))),
   links: z.array(linkItemSchema),
   concert: concertSchema.nullable(),
   lesson: lessonSchema.nullable(),

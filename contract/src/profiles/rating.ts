@@ -13,6 +13,13 @@ export type RatingInput = z.infer<typeof ratingInputSchema>;
 export const ownRatingSchema = z.object({ stars, text: z.string().nullable() });
 
 export const ratingSchema = ownRatingSchema
-  .extend({ id, author: profileSummarySchema, created_at: timestamp, updated_at: timestamp })
+  .extend({
+    id,
+    rater_user_id: id,
+    rated_profile_id: id,
+    author: profileSummarySchema,
+    created_at: timestamp,
+    updated_at: timestamp,
+  })
   .meta({ id: 'Rating' });
 export type Rating = z.infer<typeof ratingSchema>;

@@ -53,7 +53,7 @@ export class PostRow {
   body!: string;
 
   @Column('jsonb', { default: [] })
-  links!: LinkItem[];
+  links!: Omit<LinkItem, 'position'>[];
 
   /** Stays true when the original is deleted and `repost_of` turns null. */
   @Column('boolean', { default: false })

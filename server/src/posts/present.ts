@@ -38,7 +38,8 @@ export function presentPost(settings: Settings, row: PostColumns, original?: Pos
   return {
     ...row,
     author: presentSummary(settings, row.author),
-    media: row.media.map((file) => presentMedia(settings, file)),
+    media: row.media.map((file, order) => ({ ...presentMedia(settings, file), order })),
+    links: row.links.map((link, position) => ({ ...link, position })),
     concert: concert && { ...concert, starts_at: new Date(concert.starts_at).toISOString() },
     lesson: lesson && presentLesson(lesson),
     listing: listing && presentListing(listing),

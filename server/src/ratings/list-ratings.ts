@@ -8,6 +8,8 @@ import { RatingRow } from './rating.entity';
 function presentRating(row: RatingRow, author: ProfileSummary): Rating {
   return {
     id: row.id,
+    rater_user_id: row.rater_user_id,
+    rated_profile_id: row.rated_profile_id,
     stars: row.stars,
     text: row.text,
     author,

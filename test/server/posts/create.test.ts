@@ -32,7 +32,7 @@ test('files keep the order in which they were given', async () => {
   const files = await Promise.all(Array.from({ length: 10 }, () => upload(author)));
   const media_ids = files.map(({ id }) => id);
   const post = await pendingPost(author, 'photo', { media_ids });
-  expect(post.media.map(({ id }) => id)).toEqual(media_ids);
+  expect(post.media).toMatchObject(media_ids.map((id, order) => ({ id, order })));
 });
 
 test("a post takes only its author's unused uploads, and a refusal spends none", async () => {
@@ -80,7 +80,18 @@ test('a create that is sent again, even at the same moment, makes one post', asy
 test('links are saved as https, and scripts are refused', async () => {
   const send = (url) => pendingPost(author, 'link', { links: [{ url, title: ' ' }] });
   expect((await send('www.example.org/band')).links).toEqual([
-    { url: 'https://www.example.org/band', title: null },
+    { url: 'https://www.example.org/band', title: null, position: 0 },
   ]);
   expect(await problems(send('javascript:alert(1)'))).toEqual({ 'links.0.url': 'bad_link' });
+});
+
+test("a playlist's links are sorted by their `position`, then numbered from 0", async () => {
+  const links = [
+    { url: 'https://example.org/encore', position: 9 },
+    { url: 'https://example.org/opener', position: 1 },
+  ];
+  expect((await pendingPost(author, 'playlist', { links })).links).toMatchObject([
+    { url: 'https://example.org/opener', position: 0 },
+    { url: 'https://example.org/encore', position: 1 },
+  ]);
 });

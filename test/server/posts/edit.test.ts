@@ -18,6 +18,11 @@ test.each(POST_KINDS)('a %s post goes back to review only when something changes
   expect(postAsInput(edited)).toEqual({ ...postAsInput(post), body: 'Now with more cowbell' });
 });
 
+test('sending back the links of a response is no edit', async () => {
+  const post = await publish(author, 'playlist');
+  expect(await author.updatePost(at(post, { links: post.links }))).toEqual(post);
+});
+
 test('an edit reorders, adds and drops files, and a dropped file is deleted', async () => {
   const [kept, dropped, added] = await Promise.all([1, 2, 3].map(() => upload(author)));
   const post = await publish(author, 'photo', { media_ids: [kept.id, dropped.id] });

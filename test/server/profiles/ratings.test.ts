@@ -38,6 +38,14 @@ test('acceptance check 9: a 4 and a 5 show as 4.5 (2)', async () => {
   ]);
 });
 
+test('a listed rating names its rater and the rated profile', async () => {
+  const [rater, { profile }] = await members(2);
+  await rate(rater, profile, 3);
+  expect((await rater.listRatings({ params: profile })).items).toMatchObject([
+    { rater_user_id: rater.user.id, rated_profile_id: profile.id },
+  ]);
+});
+
 test('a member has one rating, whichever profile edits it, until they take it back', async () => {
   const [ana, { profile: params }] = await members(2);
   const dj = await addDj(ana);
