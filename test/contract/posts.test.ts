@@ -19,7 +19,7 @@ const ids = (length) => Array.from({ length }, () => randomUUID());
 const links = (length) => Array.from({ length }, () => ({ url: 'example.org' }));
 
 test('a concert form shows all its problems at once', () => {
-  const post = { kind: 'concert', concert: { starts_at: '2020-01-01T21:00' } };
+  const post = { kind: 'concert', concert: { city: '', starts_at: '2020-01-01T21:00' } };
   expect(problemsOf(post)).toEqual({
     'concert.venue_name': 'required',
     'concert.address': 'required',

@@ -34,8 +34,10 @@ export const concertFields = z.strictObject({
   ...cityInput,
 });
 
+/** An omitted `city` is the venue's, the pin's or the posting profile's. An empty one is an error. */
 export const concertInput = concertFields.refine(
-  (concert) => namesCity(concert) || Boolean(concert.venue_profile_id),
+  (concert) =>
+    concert.city === undefined || namesCity(concert) || Boolean(concert.venue_profile_id),
   problemAt('city', 'required'),
 );
 

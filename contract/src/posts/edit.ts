@@ -26,7 +26,7 @@ export type PostChanges = z.output<typeof postChangesSchema>;
 
 function concertAsInput(concert: Concert): z.input<typeof concertFields> {
   const { local_starts_at, poster_media_id, cancelled, ...fields } = concert;
-  return { ...fields, starts_at: local_starts_at };
+  return { ...fields, city: fields.city || undefined, starts_at: local_starts_at };
 }
 
 /** The input that would make this post again: where an edit, or a post like it, starts from. */

@@ -17,7 +17,7 @@ export function calendarFile(post: Post, concert: Concert): string {
     summary: [...new Set([post.author.display_name, concert.venue_name])].join(' · '),
     description: post.body || null,
     location: {
-      title: [concert.venue_name, concert.address, concert.city].join(', '),
+      title: [concert.venue_name, concert.address, concert.city].filter(Boolean).join(', '),
       geo: position ? { lat: position.lat, lon: position.lng } : undefined,
     },
     url: concert.ticket_url,

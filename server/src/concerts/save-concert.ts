@@ -38,11 +38,12 @@ export async function saveConcert(
   const { venue_name, venue_profile_id = null, address, ticket_url = null } = concert;
   const venue = venue_profile_id ? await venueToLink(writing, venue_profile_id) : null;
   const position = positionOf(concert) ?? (venue && !venue.approximate ? positionOf(venue) : null);
-  const place = venue && !concert.city && !concert.town_id ? venue : concert;
+  const defaultLocation = venue ?? (position ? {} : { city: home.city, town_id: home.town_id });
+  const location = concert.city || concert.town_id ? concert : defaultLocation;
   const { town, ...city } = await cityMeant(
     tx,
     { ...home, ...venue },
-    { ...place, ...position },
+    { ...location, ...position },
     'concert.town_id',
   );
 

@@ -37,6 +37,26 @@ describe('the fields of a concert', () => {
   });
 });
 
+describe('a concert without a city', () => {
+  const concert = { city: undefined, starts_at: '2027-05-01T19:00:00Z' };
+
+  test("takes the posting profile's", async () => {
+    expect((await send(concert)).concert).toMatchObject({
+      city: 'Madrid',
+      local_starts_at: '2027-05-01T21:00',
+    });
+  });
+
+  test('takes the town at its pin', async () => {
+    expect((await send({ ...concert, lat: 37.39, lng: -5.99 })).concert.city).toBe('Sevilla');
+  });
+
+  test('can be created and edited by a profile that has no city either', async () => {
+    const post = await send(concert, fan);
+    expect((await fan.updatePost(at(post, { body: 'Free entry' }))).concert).toEqual(post.concert);
+  });
+});
+
 describe("the venue's time", () => {
   test.each([
     ['Santa Cruz de Tenerife', '2027-04-03T21:00', '2027-04-03T20:00', '2027-04-03T21:00'],
