@@ -5,7 +5,7 @@ import { latitude, longitude } from '../geo';
 import { linkSchema } from '../links';
 import { timeZoneSchema, toInstant } from '../time';
 import { cityInput, cityOutput, namesCity } from './city';
-import { dateAndTime, wallClockOf } from './dates';
+import { dateAndTime, hasUtcOffset, wallClockOf } from './dates';
 import { problemAt } from './rule';
 
 export const VENUE_NAME_LIMIT = { min: 1, max: 100 } as const;
@@ -13,7 +13,6 @@ export const VENUE_ADDRESS_LIMIT = { min: 1, max: 200 } as const;
 
 /** A concert stays listed for so many hours after it starts. */
 const LISTED_HOURS = 6;
-const HAS_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
 /** Twelve hours behind UTC: a time that has passed there has passed everywhere. */
 export const LAST_TIME_ZONE = 'Etc/GMT+12';
 
@@ -62,7 +61,7 @@ export type Concert = z.infer<typeof concertSchema>;
 
 /** The moment that `starts_at` names, or null if that takes a time zone and none is known. */
 export function concertStart(startsAt: string, timeZone: string | null | undefined): Date | null {
-  if (HAS_OFFSET.test(startsAt)) return new Date(startsAt);
+  if (hasUtcOffset(startsAt)) return new Date(startsAt);
   return timeZone ? toInstant(wallClockOf(startsAt), timeZone) : null;
 }
 

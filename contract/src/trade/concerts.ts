@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { declareRoutes, idParams, pageOf, pageQuery } from '../core';
 import { calendarDate, cityQuery, dateAndTime, postSchema } from '../posts';
 
-/** A day, or a day and a time, by each venue's own clock. */
+/** A day, or a day and a time, by each venue's own clock. With a UTC offset, an instant. */
 const venueTime = z.union([calendarDate, dateAndTime]);
 
 export const concertsQuery = pageQuery.extend({

@@ -1,6 +1,7 @@
 import {
   concertCutoff,
   dateAndTime,
+  hasUtcOffset,
   id,
   LAST_TIME_ZONE,
   toWallClock,
@@ -24,7 +25,15 @@ const SOONEST_FIRST: PostOrder = {
   position: z.tuple([dateAndTime, id]),
 };
 
-function notPast({ db }: Context): SelectQueryBuilder<ConcertRow> {
+/** Fourteen hours ahead of UTC: no venue's clock shows a later time. */
+const FIRST_TIME_ZONE = 'Etc/GMT-14';
+
+const BOUNDS = {
+  from: { operator: '>=', timeOfBareDate: '00:00', widestTimeZone: LAST_TIME_ZONE },
+  to: { operator: '<=', timeOfBareDate: '23:59', widestTimeZone: FIRST_TIME_ZONE },
+};
+
+function selectUpcomingConcerts({ db }: Context): SelectQueryBuilder<ConcertRow> {
   const cutoff = concertCutoff();
   // No venue's clock is behind this one, which lets the index skip the past.
   const { date, time } = toWallClock(cutoff, LAST_TIME_ZONE);
@@ -34,9 +43,23 @@ function notPast({ db }: Context): SelectQueryBuilder<ConcertRow> {
     .andWhere('local_starts_at >= :earliest', { earliest: `${date}T${time}` });
 }
 
-function bound(dateOrTime: string, timeOfBareDate: string): string {
-  const { date, time } = wallClockOf(dateOrTime);
-  return `${date}T${time || timeOfBareDate}`;
+/** The indexes are on `local_starts_at`, so a bound on `starts_at` gets a wider one on it too. */
+function addDateBound(
+  candidates: SelectQueryBuilder<ConcertRow>,
+  name: keyof typeof BOUNDS,
+  value: string,
+): void {
+  const { operator, timeOfBareDate, widestTimeZone } = BOUNDS[name];
+  const isInstant = hasUtcOffset(value);
+  const { date, time } = isInstant ? toWallClock(value, widestTimeZone) : wallClockOf(value);
+  candidates.andWhere(`local_starts_at ${operator} :${name}`, {
+    [name]: `${date}T${time || timeOfBareDate}`,
+  });
+  if (isInstant) {
+    candidates.andWhere(`starts_at ${operator} :${name}Instant`, {
+      [`${name}Instant`]: new Date(value),
+    });
+  }
 }
 
 export async function listConcerts(
@@ -45,9 +68,9 @@ export async function listConcerts(
   query: ConcertsQuery,
 ): Promise<Page<Post>> {
   const { from, to } = query;
-  const candidates = notPast(context);
-  if (from) candidates.andWhere('local_starts_at >= :from', { from: bound(from, '00:00') });
-  if (to) candidates.andWhere('local_starts_at <= :to', { to: bound(to, '23:59') });
+  const candidates = selectUpcomingConcerts(context);
+  if (from) addDateBound(candidates, 'from', from);
+  if (to) addDateBound(candidates, 'to', to);
   const city_key = await cityAsked(context, viewer, query);
   if (city_key !== undefined) candidates.andWhere({ city_key });
 
@@ -61,7 +84,7 @@ export function listProfileConcerts(
   profileId: string,
   paging: PageQuery,
 ): Promise<Page<Post>> {
-  const candidates = notPast(context).andWhere(
+  const candidates = selectUpcomingConcerts(context).andWhere(
     '(profile_id = :profileId OR venue_profile_id = :profileId)',
     { profileId },
   );

@@ -132,6 +132,17 @@ test("concerts run by date, and a range means each venue's own days", async () =
   expect(await find({ from, to: '2028-06-03T04:59', city: 'madrid' })).toEqual([smallHours.id]);
 });
 
+test('a bound with a UTC offset is an instant, whatever the venue’s clock shows', async () => {
+  const instant = '2027-09-10T19:00:00Z';
+  const [mexico, tokyo] = await Promise.all([
+    announce({ city: 'Mexico City', starts_at: instant }),
+    announce({ city: 'Tokyo', starts_at: instant }),
+    announce({ city: 'Madrid', starts_at: '2027-09-10T20:59' }),
+    announce({ city: 'Madrid', starts_at: '2027-09-10T21:01' }),
+  ]);
+  expect(await find({ from: instant, to: instant })).toEqual([mexico.id, tokyo.id]);
+});
+
 test("a concert shows on its venue's profile until the venue's owner unlinks it", async () => {
   const venue = await server.member({ type: 'venue', city: 'Las Palmas de Gran Canaria' });
   const concert = { city: undefined, starts_at: '2027-05-01T21:00' };
