@@ -27,7 +27,8 @@ export function unlinkVenue(db: EntityManager, owner: Caller, post_id: string): 
     await lockPost(tx, post_id);
     const { venue_profile_id: id } = found(await tx.findOneBy(ConcertRow, { post_id }));
     if (id && (await tx.existsBy(ProfileRow, { id, user_id: owner.user_id }))) {
-      await tx.update(ConcertRow, { post_id }, { venue_profile_id: null });
+      // The pin came from the venue, and would keep sending people there.
+      await tx.update(ConcertRow, { post_id }, { venue_profile_id: null, lat: null, lng: null });
       return;
     }
     await visiblePost(tx, owner, post_id);

@@ -17,10 +17,10 @@ function changeDetails(
   current: Details = {},
   { state, poster_media_id, ...changes }: Details,
 ): Details {
-  // A new city must not be overruled by the old town's id, nor keep its pin.
-  const hasMoved = ['city', 'town_id'].some(
-    (key) => key in changes && changes[key] !== current[key],
-  );
+  const isChanged = (key: string): boolean => key in changes && changes[key] !== current[key];
+  const hasNewVenue = Boolean(changes.venue_profile_id) && isChanged('venue_profile_id');
+  // A new city or venue must not be overruled by the old town's id, nor keep the old pin.
+  const hasMoved = isChanged('city') || isChanged('town_id') || hasNewVenue;
   return { ...current, ...(hasMoved && NOWHERE), ...changes };
 }
 

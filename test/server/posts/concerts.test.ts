@@ -164,6 +164,32 @@ test("a concert shows on its venue's profile until the venue's owner unlinks it"
   });
 });
 
+describe('the pin of a linked venue', () => {
+  async function announceAtNewVenue() {
+    const venue = await server.member({ type: 'venue', lat: 40.42, lng: -3.7 });
+    const post = await announce({
+      venue_profile_id: venue.profile.id,
+      starts_at: '2027-05-01T21:00',
+    });
+    return { venue, post };
+  }
+
+  test('leaves the concert when the venue is unlinked', async () => {
+    const { venue, post } = await announceAtNewVenue();
+    await venue.unlinkVenue(at(post));
+    expect(post.concert).toMatchObject({ lat: 40.42, lng: -3.7 });
+    expect((await fan.getPost(at(post))).concert).toMatchObject({ lat: null, lng: null });
+  });
+
+  test('is replaced, with the city, when another venue is linked', async () => {
+    const { post } = await announceAtNewVenue();
+    const expected = { city: 'Bilbao', lat: 43.26, lng: -2.93 };
+    const { profile } = await server.member({ type: 'venue', ...expected });
+    const moved = await band.updatePost(at(post, { concert: { venue_profile_id: profile.id } }));
+    expect(moved.concert).toMatchObject(expected);
+  });
+});
+
 test('the poster may be named in the concert, and replaced there', async () => {
   const [first, second] = await Promise.all([upload(band), upload(band)]);
   const concert = { poster_media_id: first.id, starts_at: '2027-05-01T21:00' };
