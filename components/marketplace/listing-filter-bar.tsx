@@ -1,4 +1,10 @@
-import { DEALS, LISTING_CATEGORIES, LISTING_CONDITIONS, LISTING_SORTS } from '@tarima/contract';
+import {
+  DEALS,
+  LISTING_CATEGORIES,
+  LISTING_CONDITIONS,
+  LISTING_SORTS,
+  RENT_PERIODS,
+} from '@tarima/contract';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +34,21 @@ function createPriceFilter(t: TFunction, currency: string): Filter {
   };
 }
 
-function createFilters(t: TFunction, currency: string): Filter[] {
+/** A price by the day and one by the month do not compare, so rentals can be narrowed to one. */
+function createRentPeriodFilter(t: TFunction): Filter {
+  return choiceFilter({
+    param: 'rent_period',
+    label: t('composer.listing.rentPeriod'),
+    icon: 'schedule',
+    choices: RENT_PERIODS.map((value) => ({
+      value,
+      label: t(`composer.listing.periods.${value}`),
+    })),
+  });
+}
+
+function createFilters(t: TFunction, values: ListingFilters, currency: string): Filter[] {
+  const isRenting = values.deal === 'rent' || values.rent_period !== undefined;
   return [
     choiceFilter({
       param: 'deal',
@@ -36,6 +56,7 @@ function createFilters(t: TFunction, currency: string): Filter[] {
       icon: 'sell',
       choices: DEALS.map((value) => ({ value, label: t(`trade.deal.${value}`) })),
     }),
+    ...(isRenting ? [createRentPeriodFilter(t)] : []),
     choiceFilter({
       param: 'condition',
       label: t('marketplace.filters.condition'),
@@ -63,7 +84,11 @@ export function ListingFilterBar({ values, onChange, currency }: ListingFilterBa
   const { sort = 'newest' } = values;
   return (
     <>
-      <CatalogFilters filters={createFilters(t, currency)} values={values} onChange={onChange}>
+      <CatalogFilters
+        filters={createFilters(t, values, currency)}
+        values={values}
+        onChange={onChange}
+      >
         <Chip
           kind="menu"
           icon="sort"

@@ -64,6 +64,22 @@ test('the search text and the filters survive Back and a reload', async ({ peopl
   await expectCards(page, ['Guitarra acústica']);
 });
 
+test('rentals are compared by price within one rent period', async ({ people, open }) => {
+  await publishListings(people, await people.member(), {
+    Cello: { deal: 'rent', rent_period: 'month', price: '40' },
+    Piano: { deal: 'rent', rent_period: 'month', price: '90' },
+    Mixer: { deal: 'rent', rent_period: 'day', price: '15' },
+  });
+  const page = await open('/marketplace?deal=rent&sort=price_asc', { as: await people.member() });
+
+  await button(page, 'Filters • 1').click();
+  const sheet = page.getByRole('dialog', { name: 'Filters' });
+  await radio(sheet, 'Per month').click();
+  await button(sheet, 'Show results').click();
+
+  await expectCards(page, ['Cello', 'Piano']);
+});
+
 test('prices are sorted as numbers, within one currency', async ({ people, open }) => {
   await publishListings(people, await people.member(), {
     Amplifier: { price: '100' },

@@ -8,6 +8,7 @@ import {
   LISTING_CONDITIONS,
   LISTING_STATES,
   postSchema,
+  RENT_PERIODS,
 } from '../posts';
 
 export const LISTING_SORTS = ['newest', 'price_asc', 'price_desc'] as const;
@@ -17,6 +18,8 @@ export const marketplaceQuery = pageQuery.extend({
   /** Words of the title or the description. */
   q: line(LISTING_SEARCH_LIMIT).optional(),
   deal: z.enum(DEALS).optional(),
+  /** Keeps the rentals of one period, whose prices are comparable. */
+  rent_period: z.enum(RENT_PERIODS).optional(),
   condition: z.enum(LISTING_CONDITIONS).optional(),
   category: z.enum(LISTING_CATEGORIES).optional(),
   price_min: amountSchema.optional(),

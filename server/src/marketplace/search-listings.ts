@@ -37,7 +37,7 @@ export async function searchListings(
   viewer: Caller,
   query: MarketplaceQuery,
 ): Promise<Page<Post> & { corrected: string | null }> {
-  const { q = '', deal, condition, category, price_min, price_max, sort } = query;
+  const { q = '', deal, rent_period, condition, category, price_min, price_max, sort } = query;
   const [text, city_key] = await Promise.all([
     matchText(context.pool, listingCorpus, q),
     cityAsked(context, viewer, query),
@@ -48,6 +48,8 @@ export async function searchListings(
   for (const [column, value] of Object.entries({ deal, condition, category, city_key, currency })) {
     if (value !== undefined) candidates.andWhere({ [column]: value });
   }
+  // Naming the deal lets PostgreSQL answer `deal=sale` with a period without reading a row.
+  if (rent_period) candidates.andWhere(`deal = 'rent'`).andWhere({ rent_period });
   if (price_min) candidates.andWhere('price_cents >= :min', { min: toCents(price_min) });
   if (price_max) candidates.andWhere('price_cents <= :max', { max: toCents(price_max) });
 

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { DEALS, LISTING_CATEGORIES, LISTING_CONDITIONS, LISTING_SORTS } from '@tarima/contract';
+import {
+  DEALS,
+  LISTING_CATEGORIES,
+  LISTING_CONDITIONS,
+  LISTING_SORTS,
+  RENT_PERIODS,
+} from '@tarima/contract';
 import { upload } from '../../support/media';
 import { pendingPost, reviewer } from '../../support/posts';
 import { testServer } from '../../support/server';
@@ -136,13 +142,14 @@ test('any mix of filters and order, read in pages, equals filtering every listin
   const price = oneOf(['0.01', '9.99', '10.00', '100.00', '1250.50']);
   const facets = {
     deal: oneOf(DEALS),
+    rent_period: oneOf(RENT_PERIODS),
     condition: oneOf(LISTING_CONDITIONS),
     category: oneOf(LISTING_CATEGORIES),
     currency: oneOf(['EUR', 'GBP']),
     city: oneOf(['Lugo', 'Aldea Perdida']),
   };
   const listings = fc.sample(fc.record({ ...facets, price }), { seed: 5, numRuns: 40 });
-  await Promise.all(listings.map((listing) => sell({ ...listing, rent_period: 'day' })));
+  await Promise.all(listings.map((listing) => sell(listing)));
   const { items: everything } = await buyer.listMarketplace({ query: { limit: 50 } });
   expect(everything.length).toBeGreaterThanOrEqual(40);
 
