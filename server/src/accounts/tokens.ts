@@ -1,4 +1,4 @@
-import { createHmac, hash, randomBytes } from 'node:crypto';
+import { createHmac, hash, randomBytes, timingSafeEqual } from 'node:crypto';
 
 export function createToken(): string {
   return randomBytes(32).toString('base64url');
@@ -11,4 +11,9 @@ export function hashToken(token: string): Buffer {
 /** A hash that only a holder of `key` can make, or try guesses against. */
 export function keyedHash(key: string, text: string): Buffer {
   return createHmac('sha256', key).update(text).digest();
+}
+
+/** Compares in constant time, so that a response's timing reveals nothing of `expected`. */
+export function isSameHash(actual: Buffer, expected: Buffer): boolean {
+  return actual.length === expected.length && timingSafeEqual(actual, expected);
 }

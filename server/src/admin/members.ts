@@ -2,9 +2,8 @@ import type { Member, MembersQuery, Page } from '@tarima/contract';
 import { UserRow } from '../accounts/user.entity';
 import type { Context } from '../context';
 import { pageByTime } from '../database/paging';
-import { prepared } from '../database/prepared';
 import { PROFILES } from '../discover/labels';
-import { presentSummary, summaryJson, type SummaryColumns } from '../profiles/summaries';
+import { querySummaries } from '../profiles/summaries';
 import { LAST_CHARACTER } from '../search/corpus';
 import { matchText } from '../search/match-text';
 
@@ -20,18 +19,14 @@ const MATCHES = `ARRAY(
    WHERE words @@ CAST(:rarest AS tsquery) AND ts_match_vq(name_words, CAST(:words AS tsquery))
    LIMIT ${MOST_MATCHES}))`;
 
-const PROFILES_BY_USER = `
-  SELECT ${summaryJson('profile')} AS summary FROM profiles profile
-  WHERE profile.user_id = ANY($1) ORDER BY profile.created_at`;
+const BY_USER_ID = 'profile.user_id = ANY($1) ORDER BY profile.created_at';
 
 export async function presentMembers(
-  { pool, settings }: Context,
+  context: Context,
   users: readonly UserRow[],
 ): Promise<Member[]> {
   const userIds = users.map(({ id }) => id);
-  const rows = await prepared<{ summary: SummaryColumns }>(pool, PROFILES_BY_USER, [userIds]);
-  const profiles = rows.map(({ summary }) => presentSummary(settings, summary));
-
+  const profiles = await querySummaries(context, BY_USER_ID, userIds);
   return users.map(({ id, email, role, status, created_at }) => ({
     id,
     email,

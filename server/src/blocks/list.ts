@@ -1,8 +1,7 @@
 import type { Block, Page, PageQuery } from '@tarima/contract';
 import { appearanceJson } from '../chat/appearance';
 import type { Context } from '../context';
-import { readTimeCursor, rowsToRead, toPage } from '../database/paging';
-import { prepared } from '../database/prepared';
+import { readUserPage } from '../database/paging';
 import { presentSummary, type SummaryColumns } from '../profiles/summaries';
 
 interface BlockColumns {
@@ -21,11 +20,13 @@ const LATEST_BLOCKS = `
 export async function listBlocks(
   { pool, settings }: Context,
   userId: string,
-  { cursor, limit }: PageQuery,
+  paging: PageQuery,
 ): Promise<Page<Block>> {
-  const sql = `${LATEST_BLOCKS} LIMIT ${rowsToRead(limit)}`;
-  const rows = await prepared<BlockColumns>(pool, sql, [userId, ...readTimeCursor(cursor)]);
-  const page = toPage(rows, limit, (row) => [row.created_at, row.user_id]);
+  const page = await readUserPage<BlockColumns>(
+    pool,
+    { sql: LATEST_BLOCKS, userId, getPosition: (row) => [row.created_at, row.user_id] },
+    paging,
+  );
   const items = page.items.map(({ user_id, profile, created_at }) => ({
     user_id,
     profile: profile && presentSummary(settings, profile),

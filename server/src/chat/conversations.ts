@@ -1,7 +1,7 @@
 import type { Conversation, Inbox, Page, PageQuery, Thread } from '@tarima/contract';
 import { canReachSql, hasBlockedSql } from '../access/people';
 import type { Context } from '../context';
-import { readTimeCursor, rowsToRead, toPage } from '../database/paging';
+import { readUserPage } from '../database/paging';
 import { prepared } from '../database/prepared';
 import { found } from '../refusal';
 import { appearanceJson } from './appearance';
@@ -64,11 +64,13 @@ export async function getThread(context: Context, userId: string, id: string): P
 export async function listConversations(
   { pool, settings }: Context,
   userId: string,
-  { cursor, limit }: PageQuery,
+  paging: PageQuery,
 ): Promise<Page<Conversation>> {
-  const sql = `${LATEST_CONVERSATIONS} LIMIT ${rowsToRead(limit)}`;
-  const rows = await prepared<ConversationColumns>(pool, sql, [userId, ...readTimeCursor(cursor)]);
-  const page = toPage(rows, limit, (row) => [row.active_at, row.id]);
+  const page = await readUserPage<ConversationColumns>(
+    pool,
+    { sql: LATEST_CONVERSATIONS, userId, getPosition: (row) => [row.active_at, row.id] },
+    paging,
+  );
   return { ...page, items: page.items.map((row) => presentConversation(settings, row)) };
 }
 

@@ -1,20 +1,12 @@
-import type { ProfileSummary, Topic } from '@tarima/contract';
+import type { Topic } from '@tarima/contract';
 import type { Context } from '../context';
-import { prepared } from '../database/prepared';
 import { loadPosts } from '../posts/load-posts';
-import { presentSummary, summaryJson, type SummaryColumns } from '../profiles/summaries';
+import { querySummaries } from '../profiles/summaries';
 import type { MessageRow } from './message.entity';
 
 export type TopicColumns = Pick<MessageRow, 'about_type' | 'about_id'>;
 
-const SHOWN_PROFILES = `SELECT ${summaryJson('profile')} AS summary FROM profiles profile
-  WHERE profile.id = ANY($1) AND NOT profile.hidden`;
-
-async function loadProfiles({ pool, settings }: Context, ids: string[]): Promise<ProfileSummary[]> {
-  if (ids.length === 0) return [];
-  const rows = await prepared<{ summary: SummaryColumns }>(pool, SHOWN_PROFILES, [ids]);
-  return rows.map(({ summary }) => presentSummary(settings, summary));
-}
+const VISIBLE_BY_ID = 'profile.id = ANY($1) AND NOT profile.hidden';
 
 /** Loads what the rows are about, as the viewer sees it now, and gives each row's card. */
 export async function loadTopics(
@@ -25,7 +17,7 @@ export async function loadTopics(
   const idsOf = (type: Topic['type']): string[] =>
     rows.flatMap(({ about_type, about_id }) => (about_type === type && about_id ? about_id : []));
   const [profiles, posts] = await Promise.all([
-    loadProfiles(context, idsOf('profile')),
+    querySummaries(context, VISIBLE_BY_ID, idsOf('profile')),
     loadPosts(context, { user_id: viewerId, profile_id: null }, idsOf('post')),
   ]);
 

@@ -1,9 +1,9 @@
 import { id, PAGE_SIZE, timestamp, type Page, type PageQuery } from '@tarima/contract';
-import type { Pool } from 'pg';
+import type { Pool, QueryResultRow } from 'pg';
 import type { ObjectLiteral, SelectQueryBuilder } from 'typeorm';
 import { z } from 'zod';
 import { Refusal } from '../refusal';
-import { selectPrepared } from './prepared';
+import { prepared, selectPrepared } from './prepared';
 
 export function writeCursor(position: unknown): string {
   return Buffer.from(JSON.stringify(position)).toString('base64url');
@@ -81,4 +81,22 @@ export async function pageByTime<Row extends ObjectLiteral>(
     .limit(rowsToRead(limit));
   const rows = await selectPrepared<Row>(pool, query);
   return toPage(rows, limit, (row) => [row[time], row[tie]]);
+}
+
+interface UserList<Row> {
+  /** Newest first and without a LIMIT. `$1` is `userId`; `$2` and `$3` are the cursor's time and id. */
+  readonly sql: string;
+  readonly userId: string;
+  readonly getPosition: (row: Row) => [time: Date | null, id: string];
+}
+
+/** Reads a page of one user's list, for SQL that the query builder does not write. */
+export async function readUserPage<Row extends QueryResultRow>(
+  pool: Pool,
+  { sql, userId, getPosition }: UserList<Row>,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Row>> {
+  const values = [userId, ...readTimeCursor(cursor)];
+  const rows = await prepared<Row>(pool, `${sql} LIMIT ${rowsToRead(limit)}`, values);
+  return toPage(rows, limit, getPosition);
 }

@@ -1,4 +1,3 @@
-import { createHmac } from 'node:crypto';
 import { rates, type RateName } from '@tarima/contract';
 import type { Pool } from 'pg';
 import {
@@ -7,6 +6,7 @@ import {
   RateLimiterRes,
   type RateLimiterAbstract,
 } from 'rate-limiter-flexible';
+import { keyedHash } from '../accounts/tokens';
 import { Refusal } from '../refusal';
 import type { Settings } from '../settings';
 
@@ -43,7 +43,7 @@ export function createLimits(pool: Pool, { SECRET_KEY }: Settings): Limits {
 
   // Subjects are personal data, so the table holds only their keyed hash.
   const hashSubject = (subject: string): string =>
-    createHmac('sha256', SECRET_KEY).update(subject).digest('base64url');
+    keyedHash(SECRET_KEY, subject).toString('base64url');
 
   return {
     async spend(rate, subject) {

@@ -9,7 +9,7 @@ import type { ByteRange, StoredBytes } from '../storage/storage';
 import { blameStorage } from './failures';
 import type { MediaRow } from './media.entity';
 import { isPublic } from './present';
-import { secondsGranted } from './signature';
+import { getRemainingSeconds } from './signature';
 import { storageKey } from './storage-key';
 
 /** Files never change, but a post can be removed: caches must ask again after this long. */
@@ -53,7 +53,9 @@ export async function serveFile(
   { params, query, request, response }: Call<Routes['getMediaFile']>,
 ): Promise<void> {
   const file = found((await prepared<FileColumns>(pool, FILE_BY_ID, [params.id]))[0]);
-  const seconds = isPublic(file) ? PUBLIC_CACHE_SECONDS : secondsGranted(settings, file.id, query);
+  const seconds = isPublic(file)
+    ? PUBLIC_CACHE_SECONDS
+    : getRemainingSeconds(settings, file.id, query);
   if (seconds === 0) throw new Refusal('not_found');
 
   const size = file.type === 'image' ? query.size : 'full';

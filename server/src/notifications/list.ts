@@ -7,7 +7,7 @@ import {
 import { isActiveSql } from '../access/people';
 import { isSideSql } from '../chat/sides';
 import type { Context } from '../context';
-import { readTimeCursor, rowsToRead, toPage } from '../database/paging';
+import { readUserPage } from '../database/paging';
 import { prepared } from '../database/prepared';
 import { summaryJson } from '../profiles/summaries';
 import { found } from '../refusal';
@@ -48,13 +48,14 @@ const UNREAD_COUNT = `SELECT count(*)::integer AS unread_count FROM (SELECT FROM
 export async function listNotifications(
   context: Context,
   userId: string,
-  { cursor, limit, unread }: PageQuery & { unread: boolean },
+  { unread, ...paging }: PageQuery & { unread: boolean },
 ): Promise<Page<AppNotification>> {
-  const sql = `${NOTIFICATIONS} ${unread ? 'AND NOT notice.read' : ''} ${LATEST_FIRST}
-    LIMIT ${rowsToRead(limit)}`;
-  const values = [userId, ...readTimeCursor(cursor)];
-  const rows = await prepared<NotificationColumns>(context.pool, sql, values);
-  const page = toPage(rows, limit, (row) => [row.created_at, row.id]);
+  const sql = `${NOTIFICATIONS} ${unread ? 'AND NOT notice.read' : ''} ${LATEST_FIRST}`;
+  const page = await readUserPage<NotificationColumns>(
+    context.pool,
+    { sql, userId, getPosition: (row) => [row.created_at, row.id] },
+    paging,
+  );
   return { ...page, items: await presentNotifications(context, userId, page.items) };
 }
 

@@ -37,15 +37,23 @@ export function presentSummary(settings: Settings, columns: SummaryColumns): Pro
   return { ...columns, avatar: columns.avatar && presentPicture(settings, columns.avatar) };
 }
 
-const SUMMARIES_BY_ID = `
-  SELECT ${summaryJson('profile')} AS summary FROM profiles profile WHERE profile.id = ANY($1)`;
+/** The summaries that `condition` selects. It calls the row `profile`, and `ids` is its `$1`. */
+export async function querySummaries(
+  { pool, settings }: Pick<Context, 'pool' | 'settings'>,
+  condition: string,
+  ids: readonly string[],
+): Promise<ProfileSummary[]> {
+  if (ids.length === 0) return [];
+  const sql = `SELECT ${summaryJson('profile')} AS summary FROM profiles profile WHERE ${condition}`;
+  const rows = await prepared<{ summary: SummaryColumns }>(pool, sql, [ids]);
+  return rows.map(({ summary }) => presentSummary(settings, summary));
+}
 
 /** Summaries by id, in one query. Hidden profiles are included: the caller decides who sees what. */
 export async function loadSummaries(
-  { pool, settings }: Pick<Context, 'pool' | 'settings'>,
+  context: Pick<Context, 'pool' | 'settings'>,
   ids: readonly string[],
 ): Promise<Map<string, ProfileSummary>> {
-  if (ids.length === 0) return new Map();
-  const rows = await prepared<{ summary: SummaryColumns }>(pool, SUMMARIES_BY_ID, [ids]);
-  return new Map(rows.map(({ summary }) => [summary.id, presentSummary(settings, summary)]));
+  const summaries = await querySummaries(context, 'profile.id = ANY($1)', ids);
+  return new Map(summaries.map((summary) => [summary.id, summary]));
 }

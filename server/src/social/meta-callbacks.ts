@@ -1,9 +1,9 @@
-import { randomBytes, timingSafeEqual } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { fillPath, metaRoutes, type ParsedInput, type RouteOutput } from '@tarima/contract';
 import { z } from 'zod';
 import { IdentityRow } from '../accounts/identity.entity';
 import { closeSessions } from '../accounts/sessions';
-import { keyedHash } from '../accounts/tokens';
+import { isSameHash, keyedHash } from '../accounts/tokens';
 import { lockUser } from '../accounts/users';
 import type { Context } from '../context';
 import { transaction } from '../database/transaction';
@@ -20,11 +20,9 @@ const payloadSchema = z.object({
 });
 
 /** Reads Meta's `signature.payload`, whose signature covers the payload while it is still encoded. */
-function signedUserId(signedRequest: string, appSecret: string): string {
+function readSignedUserId(signedRequest: string, appSecret: string): string {
   const [signature = '', payload = ''] = signedRequest.split('.');
-  const given = Buffer.from(signature, 'base64url');
-  const expected = keyedHash(appSecret, payload);
-  if (given.length !== expected.length || !timingSafeEqual(given, expected)) {
+  if (!isSameHash(Buffer.from(signature, 'base64url'), keyedHash(appSecret, payload))) {
     throw new Refusal('forbidden');
   }
   try {
@@ -39,7 +37,7 @@ function namedIdentity(
   { params, body }: MetaCall,
 ): Promise<IdentityRow | null> {
   const { provider } = params;
-  const id = signedUserId(body.signed_request, found(keysOf(settings, provider)).client_secret);
+  const id = readSignedUserId(body.signed_request, found(keysOf(settings, provider)).client_secret);
   return db.findOneBy(IdentityRow, [
     { provider, subject: id },
     { provider, alias: id },
