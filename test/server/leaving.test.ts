@@ -4,11 +4,11 @@ import { device, openWith } from '../support/chat';
 import { everythingStored } from '../support/everything-stored';
 import { storedFiles, upload } from '../support/media';
 import { reviewer } from '../support/posts';
+import { at } from '../support/requests';
 import { testServer } from '../support/server';
 
 const server = await testServer();
 const { admin, publish } = await reviewer(server);
-const at = ({ id }) => ({ params: { id } });
 
 /** Someone called Zuriñe Oyarzabal who has used every feature, and a friend of theirs. */
 async function busyMember() {

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { chatting } from '../support/chat';
 import { download, upload } from '../support/media';
 import { pendingPost, reviewer } from '../support/posts';
+import { at } from '../support/requests';
 import { testServer } from '../support/server';
 
 const server = await testServer();
@@ -10,7 +11,6 @@ const { admin, publish } = await reviewer(server);
 const report = (member, target_type, { id }, reason = 'spam') =>
   member.createReport({ body: { target_type, target_id: id, reason } });
 const two = () => Promise.all([server.member(), server.member()]);
-const at = ({ id }) => ({ params: { id } });
 
 async function caseOf({ id }) {
   const { items } = await admin.listReportCases({ query: { limit: 50 } });

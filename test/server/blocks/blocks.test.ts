@@ -2,11 +2,11 @@ import { expect, test } from 'vitest';
 import { CANNOT_MESSAGE, chatting, openWith } from '../../support/chat';
 import { upload } from '../../support/media';
 import { reviewer } from '../../support/posts';
+import { at } from '../../support/requests';
 import { testServer } from '../../support/server';
 
 const server = await testServer();
 const { publish } = await reviewer(server);
-const at = ({ id }, body) => ({ params: { id }, body });
 const bothWays = (one, other) => [
   [one, other],
   [other, one],

@@ -4,11 +4,11 @@ import { transaction } from '../../../server/src/database/transaction';
 import { notify } from '../../../server/src/notifications/notify';
 import { chatting, online } from '../../support/chat';
 import { pendingPost, reviewer } from '../../support/posts';
+import { at } from '../../support/requests';
 import { testServer } from '../../support/server';
 
 const server = await testServer();
 const { admin, publish } = await reviewer(server);
-const at = ({ id }, body) => ({ params: { id }, body });
 const ofKind = async (member, wanted) =>
   (await member.listNotifications()).items.filter(({ kind }) => kind === wanted);
 

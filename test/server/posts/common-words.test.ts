@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { TEXT_SCAN_LIMIT } from '../../../server/src/posts/page-posts';
 import { reviewer } from '../../support/posts';
+import { allIds } from '../../support/requests';
 import { testServer } from '../../support/server';
-import { allIds } from './helpers';
 
 const INSERT_OTHER_LISTINGS = `
   WITH post AS (

@@ -1,8 +1,8 @@
 import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { upload } from '../../support/media';
 import { pendingPost, postInput, reviewer } from '../../support/posts';
+import { allIds, at, idsOf, problems } from '../../support/requests';
 import { testServer } from '../../support/server';
-import { allIds, at, idsOf, problems } from './helpers';
 
 const server = await testServer();
 const { approve } = await reviewer(server);

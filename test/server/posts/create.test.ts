@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 import { POST_KINDS } from '@tarima/contract';
 import { download, upload } from '../../support/media';
 import { pendingPost, postInput, reviewer } from '../../support/posts';
+import { at, idsOf, problems } from '../../support/requests';
 import { testServer } from '../../support/server';
-import { at, idsOf, problems } from './helpers';
 
 const server = await testServer();
 const { approve } = await reviewer(server);

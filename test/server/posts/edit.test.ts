@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 import { POST_KINDS, postAsInput } from '@tarima/contract';
 import { download, upload } from '../../support/media';
 import { pendingPost, reviewer } from '../../support/posts';
+import { at, problems } from '../../support/requests';
 import { testServer } from '../../support/server';
-import { at, problems } from './helpers';
 
 const server = await testServer();
 const { admin, publish } = await reviewer(server);

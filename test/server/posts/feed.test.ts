@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { PostRow } from '../../../server/src/posts/post.entity';
 import { inDays, pendingPost, reviewer } from '../../support/posts';
+import { allIds, at, idsOf, problems } from '../../support/requests';
 import { testServer } from '../../support/server';
-import { allIds, at, idsOf, problems } from './helpers';
 
 const server = await testServer();
 const { approve, publish } = await reviewer(server);

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { reviewer } from '../../support/posts';
+import { allIds } from '../../support/requests';
 import { testServer } from '../../support/server';
-import { allIds } from './helpers';
 
 const server = await testServer();
 const { publish } = await reviewer(server);

@@ -9,8 +9,8 @@ import {
 } from '@tarima/contract';
 import { upload } from '../../support/media';
 import { pendingPost, reviewer } from '../../support/posts';
+import { allIds, at, idsOf, problems } from '../../support/requests';
 import { testServer } from '../../support/server';
-import { allIds, at, idsOf, problems } from './helpers';
 
 const server = await testServer();
 const { approve, publish } = await reviewer(server);

@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 import { NotificationRow } from '../../../server/src/notifications/notification.entity';
 import { LikeRow } from '../../../server/src/reactions/like.entity';
 import { pendingPost, reviewer } from '../../support/posts';
+import { allIds, at, idsOf, problems } from '../../support/requests';
 import { testServer } from '../../support/server';
-import { allIds, at, idsOf, problems } from './helpers';
 
 const server = await testServer();
 const { admin, approve, publish } = await reviewer(server);

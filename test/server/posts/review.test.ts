@@ -6,8 +6,8 @@ import { PostRow } from '../../../server/src/posts/post.entity';
 import { remindAdmins, reminderMail } from '../../../server/src/review/reminder';
 import { download } from '../../support/media';
 import { inDays, pendingPost, reviewer } from '../../support/posts';
+import { allIds, at, idsOf, problems } from '../../support/requests';
 import { testServer } from '../../support/server';
-import { allIds, at, idsOf, problems } from './helpers';
 
 const server = await testServer();
 const { admin, approve, publish } = await reviewer(server);

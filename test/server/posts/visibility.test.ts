@@ -5,8 +5,8 @@ import { UserRow } from '../../../server/src/accounts/user.entity';
 import { BlockRow } from '../../../server/src/blocks/block.entity';
 import { download } from '../../support/media';
 import { pendingPost, reviewer } from '../../support/posts';
+import { at, idsOf } from '../../support/requests';
 import { testServer } from '../../support/server';
-import { at, idsOf } from './helpers';
 
 const server = await testServer();
 const { admin, approve, publish } = await reviewer(server);

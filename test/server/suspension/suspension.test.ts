@@ -3,11 +3,11 @@ import { expect, test } from 'vitest';
 import { CANNOT_MESSAGE, chatting, device } from '../../support/chat';
 import { download, upload } from '../../support/media';
 import { reviewer } from '../../support/posts';
+import { at } from '../../support/requests';
 import { testServer } from '../../support/server';
 
 const server = await testServer();
 const { admin, publish } = await reviewer(server);
-const at = ({ id }) => ({ params: { id } });
 const suspend = (by, user, reason = 'Spam') => by.suspendUser({ ...at(user), body: { reason } });
 
 test('a suspension takes effect at once, on open sockets too, and so does its end', async () => {
