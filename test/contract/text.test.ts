@@ -24,6 +24,10 @@ test('each fault is named at its field', () => {
   expect(problemOf({ name: 'a\ud83c' }).name.code).toBe('unprintable');
 });
 
+test.each(['\u200b \u200b', '\u3164\u3164'])('required text cannot be invisible: %j', (name) => {
+  expect(problemOf({ name }).name.code).toBe('required');
+});
+
 test('the counter and the schema agree on any text', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'grapheme', maxLength: 12 }), (typed) => {
