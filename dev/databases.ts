@@ -8,7 +8,7 @@ const INSUFFICIENT_PRIVILEGE = '42501';
 
 /** The development database or, given a name, a neighbour on the same PostgreSQL server. */
 export function databaseUrl(name?: string): string {
-  const url = new URL(process.env.DATABASE_URL ?? DEVELOPMENT_DATABASE_URL);
+  const url = new URL(process.env.DATABASE_URL || DEVELOPMENT_DATABASE_URL);
   if (name) url.pathname = name;
   return url.href;
 }
