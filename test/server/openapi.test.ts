@@ -45,3 +45,7 @@ test('bodies, queries and answers carry the rules of the contract', () => {
     schema: { type: 'string', default: 'full', enum: ['small', 'medium', 'full'] },
   });
 });
+
+test('no schema is an intersection, which two closed objects cannot satisfy', () => {
+  expect(JSON.stringify(api)).not.toContain('"allOf":[{"$ref"');
+});

@@ -9,13 +9,25 @@ import { linkItemSchema } from './link-item';
 import { listingSchema } from './listing';
 import { offerSchema } from './offer';
 
+const [image, video, audio] = mediaSchema.options;
+const order = z.int();
+
+/** A file with its index in the post. */
+const postMediaSchema = z
+  .discriminatedUnion('type', [
+    image.extend({ order }),
+    video.extend({ order }),
+    audio.extend({ order }),
+  ])
+  .meta({ id: 'PostMedia' });
+
 const postFields = z.object({
   id,
   profile_id: id,
   author: profileSummarySchema,
   kind: postKindSchema,
   body: z.string(),
-  media: z.array(z.intersection(mediaSchema, z.object({ order: z.int() }))),
+  media: z.array(postMediaSchema),
   links: z.array(linkItemSchema),
   concert: concertSchema.nullable(),
   lesson: lessonSchema.nullable(),
