@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { problem } from '../core';
 
-export const EMAIL_LENGTH = { max: 254 } as const;
+const EMAIL_LENGTH = { max: 254 } as const;
 export const PASSWORD_LENGTH = { min: 8, max: 128 } as const;
 export const MAILED_CODE = { digits: 6, minutes: 15, tries: 5 } as const;
 

@@ -8,7 +8,7 @@ import { cityName, townId } from '../towns';
 import { fieldParamsShape } from './field-filters';
 
 export const SEARCH_TEXT_LIMIT = { max: 120 } as const;
-export const MAX_RADIUS_KM = 20_000;
+const MAX_RADIUS_KM = 20_000;
 
 /** Where the searcher is. It orders results and leaves none out. */
 export const searcherShape = {
@@ -62,5 +62,4 @@ export function requirePairs(query: Record<string, unknown>, context: z.Refineme
 
 export const searchSchema = z.object(searchShape).superRefine(requirePairs);
 export type Search = z.output<typeof searchSchema>;
-export type SearchInput = z.input<typeof searchSchema>;
 export type SearchParam = keyof Search;

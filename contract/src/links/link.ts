@@ -1,6 +1,6 @@
 import { line, problem } from '../core';
 
-export const LINK_LENGTH = { min: 1, max: 2000 } as const;
+const LINK_LENGTH = { min: 1, max: 2000 } as const;
 
 const ADDRESS = /^(?:(https?):\/\/)?([^/?#:]+)(?::(\d{1,5}))?([/?#]\S*)?$/i;
 /** Names with accents are real (peña.es). A user name before the host is only ever a disguise. */

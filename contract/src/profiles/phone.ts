@@ -1,6 +1,6 @@
 import { line, problem } from '../core';
 
-export const PHONE_LENGTH = { min: 1, max: 30 } as const;
+const PHONE_LENGTH = { min: 1, max: 30 } as const;
 
 /** The digits to dial, as a `tel:` link takes them: "(+34) 944 12 34 56" gives "+34944123456". */
 export function dialString(phone: string): string {

@@ -4,7 +4,7 @@ import { foldText } from '../search';
 import { GENRES, idNamed, INSTRUMENTS, nameIn, type Vocabulary } from '../vocabulary';
 
 export const MAX_TAGS = 20;
-export const TAG_LENGTH = { min: 1, max: 30 } as const;
+const TAG_LENGTH = { min: 1, max: 30 } as const;
 
 /** The tags that are suggested. Any other tag is a member's own words. */
 export const TAGS: Vocabulary = { ...GENRES, ...INSTRUMENTS };
@@ -14,7 +14,7 @@ export function tagName(tag: string, language: Language): string {
 }
 
 /** Turns the name of a suggested tag into its id, and keeps the first spelling of each tag. */
-export function tidyTags(typed: readonly string[]): string[] {
+function tidyTags(typed: readonly string[]): string[] {
   const bySpelling = new Map<string, string>();
   for (const words of typed) {
     const tag = idNamed(TAGS, words) ?? words;

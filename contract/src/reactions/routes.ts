@@ -8,7 +8,7 @@ const likeStateSchema = z
   .meta({ id: 'LikeState' });
 export type LikeState = z.infer<typeof likeStateSchema>;
 
-export const repostInput = z.object({ body: text(POST_BODY_LIMIT).default('') });
+const repostInput = z.object({ body: text(POST_BODY_LIMIT).default('') });
 
 export const reactionRoutes = declareRoutes({
   likePost: {

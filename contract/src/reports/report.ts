@@ -6,7 +6,7 @@ import { postSchema } from '../posts';
 import { ownRatingSchema, profileSummarySchema } from '../profiles';
 import { verdictReason } from '../review';
 
-export const REPORT_TARGETS = ['post', 'comment', 'profile', 'message', 'rating'] as const;
+const REPORT_TARGETS = ['post', 'comment', 'profile', 'message', 'rating'] as const;
 export type ReportTarget = (typeof REPORT_TARGETS)[number];
 
 export const reportInputSchema = z.object({

@@ -5,7 +5,7 @@ import { calendarDate, cityQuery, dateAndTime, postSchema } from '../posts';
 /** A day, or a day and a time, by each venue's own clock. With a UTC offset, an instant. */
 const venueTime = z.union([calendarDate, dateAndTime]);
 
-export const concertsQuery = pageQuery.extend({
+const concertsQuery = pageQuery.extend({
   from: venueTime.optional(),
   /** Included, like `from`. */
   to: venueTime.optional(),
