@@ -18,6 +18,8 @@ export function buildMedia(type) {
 /** An approved text post, unless `changes` say otherwise. */
 export function buildPost({
   author = aProfile({ display_name: 'Los Vencejos' }),
+  media = [],
+  links = [],
   ...changes
 } = {}) {
   return {
@@ -26,8 +28,8 @@ export function buildPost({
     author,
     kind: 'text',
     body: 'New single on Friday',
-    media: [],
-    links: [],
+    media: media.map((file, order) => ({ ...file, order })),
+    links: links.map((link, position) => ({ ...link, position })),
     concert: null,
     lesson: null,
     listing: null,
