@@ -20,12 +20,19 @@ import { postKeys } from './posts';
 /** Signed media URLs last at least an hour. Any sooner, a refetch would only interrupt the admin. */
 const QUEUE_STALE_TIME_MS = 30 * 60_000;
 
+interface Rejection {
+  post: Post;
+  reason: string;
+}
+
 export interface Verdicts {
   /** Revision keys of the posts whose verdict is in flight or done. */
   decidedKeys: ReadonlySet<string>;
   approve: (post: Post) => void;
   approveBatch: (posts: Post[]) => void;
   reject: (post: Post, reason: string) => void;
+  /** Waits for the server and rejects on failure, so that a form can keep its typed `reason`. */
+  submitRejection: (post: Post, reason: string) => Promise<unknown>;
 }
 
 export interface ReviewQueue {
@@ -72,6 +79,10 @@ export function useVerdicts(): Verdicts {
     void client.invalidateQueries({ queryKey: adminKeys.summary });
   }
 
+  function sendRejection({ post, reason }: Rejection): Promise<Post> {
+    return api.rejectPost({ params: { id: post.id }, body: { revision: post.revision, reason } });
+  }
+
   const approval = useMutation({
     mutationFn: ({ id, revision }: Post) => api.approvePost({ params: { id }, body: { revision } }),
     onMutate: (post) => markDecided([post]),
@@ -80,9 +91,16 @@ export function useVerdicts(): Verdicts {
   });
 
   const rejection = useMutation({
-    mutationFn: ({ post, reason }: { post: Post; reason: string }) =>
-      api.rejectPost({ params: { id: post.id }, body: { revision: post.revision, reason } }),
+    mutationFn: sendRejection,
     onMutate: ({ post }) => markDecided([post]),
+    onError: (error, { post }) => handleError(error, [post]),
+    onSettled: refetchSummaries,
+  });
+
+  const formRejection = useMutation({
+    mutationFn: sendRejection,
+    meta: { quiet: true },
+    onSuccess: (_rejectedPost, { post }) => markDecided([post]),
     onError: (error, { post }) => handleError(error, [post]),
     onSettled: refetchSummaries,
   });
@@ -118,6 +136,7 @@ export function useVerdicts(): Verdicts {
     approve: approval.mutate,
     approveBatch: batchApproval.mutate,
     reject: (post, reason) => rejection.mutate({ post, reason }),
+    submitRejection: (post, reason) => formRejection.mutateAsync({ post, reason }),
   };
 }
 

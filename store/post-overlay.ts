@@ -7,11 +7,9 @@ interface PostOverlayState {
   name: PostOverlayName | null;
   /** Stays set while the overlay animates out. */
   post: Post | null;
-  /** Unsent repost notes, by the id of the post. */
-  noteDrafts: Record<string, string>;
 }
 
-const INITIAL_STATE: PostOverlayState = { name: null, post: null, noteDrafts: {} };
+const INITIAL_STATE: PostOverlayState = { name: null, post: null };
 
 /** Cards are recycled, so their sheets and dialogs are mounted once, outside every list. */
 export const usePostOverlay = create(() => INITIAL_STATE);
@@ -22,10 +20,6 @@ export function openPostOverlay(name: PostOverlayName, post: Post): void {
 
 export function closePostOverlay(): void {
   usePostOverlay.setState({ name: null });
-}
-
-export function saveNoteDraft(postId: string, note: string): void {
-  usePostOverlay.setState(({ noteDrafts }) => ({ noteDrafts: { ...noteDrafts, [postId]: note } }));
 }
 
 export function resetPostOverlay(): void {

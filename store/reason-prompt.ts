@@ -2,8 +2,6 @@ import type { PresetReason } from '@tarima/contract';
 import { create } from 'zustand';
 
 interface ReasonPrompt {
-  /** The record that the decision applies to. A different id resets the form. */
-  targetId: string;
   title: string;
   hint: string;
   presets?: readonly PresetReason[];
@@ -20,7 +18,7 @@ interface ReasonPromptState {
 
 export const useReasonPrompt = create<ReasonPromptState>(() => ({ isOpen: false, prompt: null }));
 
-/** Asks an admin for the reason behind a decision. */
+/** Asks for the reason behind a member's report or an admin's decision. */
 export function openReasonPrompt(prompt: ReasonPrompt): void {
   useReasonPrompt.setState({ isOpen: true, prompt });
 }

@@ -5,14 +5,10 @@ import { toast } from '@/store/toasts';
 
 type SubmitDecision = (reason: string) => Promise<unknown>;
 
-export function openRemovalPrompt(
-  target: { id: string; type: ReportTarget },
-  submitRemoval: SubmitDecision,
-): void {
+export function openRemovalPrompt(targetType: ReportTarget, submitRemoval: SubmitDecision): void {
   openReasonPrompt({
-    targetId: target.id,
-    title: i18n.t(`admin.removal.title.${target.type}`),
-    hint: i18n.t(`admin.removal.hint.${target.type}`),
+    title: i18n.t(`admin.removal.title.${targetType}`),
+    hint: i18n.t(`admin.removal.hint.${targetType}`),
     submitLabel: i18n.t('admin.removal.action'),
     async onSubmit(reason) {
       await submitRemoval(reason);
@@ -21,13 +17,9 @@ export function openRemovalPrompt(
   });
 }
 
-export function openSuspensionPrompt(
-  member: { id: string; name: string },
-  submitSuspension: SubmitDecision,
-): void {
+export function openSuspensionPrompt(memberName: string, submitSuspension: SubmitDecision): void {
   openReasonPrompt({
-    targetId: member.id,
-    title: i18n.t('admin.suspension.title', { name: member.name }),
+    title: i18n.t('admin.suspension.title', { name: memberName }),
     hint: i18n.t('admin.suspension.hint'),
     submitLabel: i18n.t('admin.suspension.action'),
     async onSubmit(reason) {

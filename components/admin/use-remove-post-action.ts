@@ -18,7 +18,7 @@ export function useRemovePostAction(post: Post): MenuAction | false {
     label: t('admin.removal.postAction'),
     destructive: true,
     onPress: () =>
-      openRemovalPrompt({ id: post.id, type: 'post' }, (reason) =>
+      openRemovalPrompt('post', (reason) =>
         removal.mutateAsync({ params: { id: post.id }, body: { reason } }),
       ),
   };

@@ -6,7 +6,6 @@ export { AdminPostScreen } from '@/components/admin/admin-post-screen';
 export { MembersScreen } from '@/components/admin/members/members-screen';
 export { OverviewScreen } from '@/components/admin/overview-screen';
 export { QueueScreen } from '@/components/admin/queue/queue-screen';
-export { ReasonSheet } from '@/components/admin/reason-sheet';
 export { ReportsScreen } from '@/components/admin/reports/reports-screen';
 export { TicketsScreen } from '@/components/admin/tickets/tickets-screen';
 export { BlockedScreen } from '@/components/blocks/blocked-screen';
@@ -30,7 +29,7 @@ export { EditProfileScreen } from '@/components/profile-form/edit-profile-screen
 export { FollowersScreen, FollowingScreen } from '@/components/profile/follows-screen';
 export { ProfileScreen } from '@/components/profile/profile-screen';
 export { RatingsScreen } from '@/components/profile/ratings/ratings-screen';
-export { ReportSheet } from '@/components/report/report-sheet';
+export { ReasonSheet } from '@/components/report/reason-sheet';
 export { DeleteAccountScreen } from '@/components/settings/delete-account-screen';
 export { EmailSettingsScreen } from '@/components/settings/email-settings-screen';
 export { PasswordScreen } from '@/components/settings/password-screen';

@@ -55,7 +55,6 @@ export function DeferredOverlays(): ReactNode {
   return (
     <>
       <deferred.PostOverlays />
-      <deferred.ReportSheet />
       <deferred.ReasonSheet />
     </>
   );

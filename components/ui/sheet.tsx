@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,6 +49,7 @@ export function Sheet({
   const { width } = useWindowDimensions();
   const modal = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
+  const [dismissalCount, setDismissalCount] = useState(0);
 
   useBackKey(overlay.isOpen, overlay.close);
   useEffect(() => {
@@ -57,12 +58,14 @@ export function Sheet({
     Keyboard.dismiss();
     if (overlay.isOpen) modal.current?.present();
     else modal.current?.dismiss();
-  }, [overlay.isOpen]);
+  }, [overlay.isOpen, dismissalCount]);
 
   function handleDismissed(): void {
     if (!isPresented.current) return;
     isPresented.current = false;
     overlay.close();
+    // Presents the sheet again if `close` only asked for confirmation.
+    setDismissalCount((count) => count + 1);
   }
 
   const head = (
@@ -90,6 +93,9 @@ export function Sheet({
       ref={modal}
       onDismiss={handleDismissed}
       stackBehavior="push"
+      // Over-drag adds padding below the sheet, into which a browser could scroll its title away.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       enableDynamicSizing={!tall}
       snapPoints={tall ? FULL_HEIGHT : undefined}
       topInset={insets.top + space.lg}

@@ -61,7 +61,7 @@ function SuspendButton({ member, overlay }: MemberSheetProps): ReactNode {
 
   function startSuspension(): void {
     overlay.close();
-    openSuspensionPrompt({ id, name: formatMemberName(member, t) }, (reason) =>
+    openSuspensionPrompt(formatMemberName(member, t), (reason) =>
       suspension.mutateAsync({ params: { id }, body: { reason } }),
     );
   }

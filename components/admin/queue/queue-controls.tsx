@@ -44,12 +44,14 @@ export function QueueControls({ post, selection, verdicts }: QueueControlsProps)
 
   function openRejectionPrompt(): void {
     openReasonPrompt({
-      targetId: post.id,
       title: t('admin.queue.rejectTitle'),
       hint: t('admin.queue.rejectHint'),
       presets: PRESET_REASONS,
       submitLabel: t('admin.queue.reject'),
-      onSubmit: async (reason) => reject(reason),
+      async onSubmit(reason) {
+        await verdicts.submitRejection(post, reason);
+        advanceQueue();
+      },
     });
   }
 

@@ -12,7 +12,7 @@ export function ResolutionButtons({ reportCase }: { reportCase: ReportCase }): R
   const { user } = useMe();
   const dismissal = useResolveReportCase();
   const sanction = useResolveReportCase({ quiet: true });
-  const { target_id, content, member, author } = reportCase;
+  const { content, member, author } = reportCase;
   const params = { id: reportCase.id };
   const canSuspend = member.status === 'active' && member.id !== user.id;
 
@@ -24,14 +24,14 @@ export function ResolutionButtons({ reportCase }: { reportCase: ReportCase }): R
   }
 
   function startRemoval(): void {
-    openRemovalPrompt({ id: target_id, type: content.type }, (reason) =>
+    openRemovalPrompt(content.type, (reason) =>
       sanction.mutateAsync({ params, body: { outcome: 'remove', reason } }),
     );
   }
 
   function startSuspension(): void {
     const name = author?.display_name ?? t('admin.members.noProfile');
-    openSuspensionPrompt({ id: member.id, name }, (reason) =>
+    openSuspensionPrompt(name, (reason) =>
       sanction.mutateAsync({ params, body: { outcome: 'suspend', reason } }),
     );
   }

@@ -1,10 +1,9 @@
 import { TICKET_STATUSES, type Member, type Ticket } from '@tarima/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import { LeaveGuard } from '@/components/form/leave-guard';
-import { BlankSlate, CardsSkeleton, PagedList, Segmented, Sheet } from '@/components/ui';
+import { BlankSlate, CardsSkeleton, PagedList, Segmented } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { useTickets } from '@/hooks/admin';
 import { useItemOverlay } from '@/hooks/use-item-overlay';
@@ -13,7 +12,7 @@ import { AdminPage } from '../admin-page';
 import { MemberSheet } from '../members/member-sheet';
 import { useWideLayout } from '../use-wide-layout';
 import { AdminTicketCard } from './admin-ticket-card';
-import { ReplyForm } from './reply-form';
+import { ReplySheet } from './reply-sheet';
 
 const ROUTE_PARAMS = { status: z.enum(TICKET_STATUSES) };
 
@@ -24,13 +23,6 @@ export function TicketsScreen(): ReactNode {
   const query = useTickets(status);
   const memberSheet = useItemOverlay<Member>();
   const replySheet = useItemOverlay<Ticket>();
-  const selectedTicket = replySheet.item;
-  // Unsent replies by ticket id, so that closing the sheet loses no text.
-  const [drafts, setDrafts] = useState<Record<string, string | undefined>>({});
-
-  function setDraft({ id }: Ticket, draft: string | undefined): void {
-    setDrafts((previous) => ({ ...previous, [id]: draft }));
-  }
 
   return (
     <AdminPage title={t('admin.sections.tickets')}>
@@ -64,22 +56,8 @@ export function TicketsScreen(): ReactNode {
           />
         }
       />
-      {selectedTicket && (
-        <Sheet overlay={replySheet} title={selectedTicket.subject}>
-          <ReplyForm
-            key={selectedTicket.id}
-            ticket={selectedTicket}
-            draft={drafts[selectedTicket.id]}
-            onDraftChange={(draft) => setDraft(selectedTicket, draft)}
-            onSent={() => {
-              setDraft(selectedTicket, undefined);
-              replySheet.close();
-            }}
-          />
-        </Sheet>
-      )}
+      {replySheet.item && <ReplySheet ticket={replySheet.item} overlay={replySheet} />}
       {memberSheet.item && <MemberSheet member={memberSheet.item} overlay={memberSheet} />}
-      <LeaveGuard unsaved={Object.values(drafts).some(Boolean)} />
     </AdminPage>
   );
 }

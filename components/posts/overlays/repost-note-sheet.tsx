@@ -1,70 +1,59 @@
 import { POST_BODY_LIMIT, text } from '@tarima/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import { SubmitButton } from '@/components/form/submit-button';
+import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-field';
-import { Avatar, Row, Sheet } from '@/components/ui';
-import { space } from '@/constants/layout';
+import { Avatar, Row } from '@/components/ui';
 import { useRepostWithNote } from '@/hooks/reactions';
-import { submitWith, useCheckedForm } from '@/hooks/use-checked-form';
+import { submitWith } from '@/hooks/use-checked-form';
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
-import { saveNoteDraft, usePostOverlay } from '@/store/post-overlay';
+import { useSheetForm } from '@/hooks/use-sheet-form';
 import { toast } from '@/store/toasts';
 import { getPostTitle } from '@/utils/posts';
 import type { PostOverlayProps } from './overlay-props';
 
 const noteSchema = z.object({ body: text({ ...POST_BODY_LIMIT, min: 1 }) });
 
-/** Closing the sheet keeps the note, for when it is opened on the same post again. */
 export function RepostNoteSheet({ post, overlay }: PostOverlayProps): ReactNode {
   const { t } = useTranslation();
-  const draft = usePostOverlay(({ noteDrafts }) => noteDrafts[post.id] ?? '');
-  const form = useCheckedForm(noteSchema, { body: draft });
+  const form = useSheetForm(noteSchema, { body: '' }, overlay.isOpen);
   const repost = useRepostWithNote(post.id);
   const getIdempotencyKey = useIdempotencyKey();
   const [sentCount, setSentCount] = useState(0);
 
-  function close(): void {
-    saveNoteDraft(post.id, form.getValues('body'));
-    overlay.close();
-  }
-
-  const submit = submitWith(form, async ({ body }) => {
+  const submitNote = submitWith(form, async ({ body }) => {
     await repost.mutateAsync({ body, idempotencyKey: getIdempotencyKey({ body, sentCount }) });
     setSentCount(sentCount + 1);
-    form.reset({ body: '' });
-    close();
+    overlay.close();
     toast.success(t('posts.repost.submitted'));
   });
 
   return (
-    <Sheet
-      overlay={{ isOpen: overlay.isOpen, close }}
+    <FormSheet
+      overlay={overlay}
       title={t('posts.repost.withNote')}
-      footer={
-        <SubmitButton control={form.control} label={t('posts.repost.submit')} onPress={submit} />
-      }
+      control={form.control}
+      submitButton={{ label: t('posts.repost.submit'), onPress: submitNote }}
     >
       <Row
         leading={<Avatar profile={post.author} />}
         title={post.author.display_name}
         detail={getPostTitle(post) || t(`posts.kinds.${post.kind}`)}
+        style={styles.original}
       />
-      <View style={styles.field}>
-        <TextField
-          control={form.control}
-          name="body"
-          label={t('posts.repost.note')}
-          limit={POST_BODY_LIMIT.max}
-          multiline
-        />
-      </View>
-    </Sheet>
+      <TextField
+        control={form.control}
+        name="body"
+        label={t('posts.repost.note')}
+        limit={POST_BODY_LIMIT.max}
+        multiline
+      />
+    </FormSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  original: { paddingHorizontal: 0 },
 });

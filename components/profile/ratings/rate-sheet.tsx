@@ -1,64 +1,48 @@
 import { RATING_TEXT_LENGTH, ratingInputSchema } from '@tarima/contract';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { SubmitButton } from '@/components/form/submit-button';
+import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-field';
-import { Sheet } from '@/components/ui';
-import { space } from '@/constants/layout';
 import { useActingProfile } from '@/contexts/member';
 import { useRate } from '@/hooks/ratings';
-import { submitWith, useCheckedForm } from '@/hooks/use-checked-form';
+import { submitWith } from '@/hooks/use-checked-form';
 import type { Overlay } from '@/hooks/use-overlay';
+import { useSheetForm } from '@/hooks/use-sheet-form';
 import type { ProfileProps } from '../profile-props';
 import { StarPicker } from './stars';
 
-/** The form outlives the sheet, so closing that by accident loses nothing. */
 export function RateSheet({ profile, overlay }: ProfileProps & { overlay: Overlay }): ReactNode {
   const { t } = useTranslation();
   const author = useActingProfile().display_name;
   const rate = useRate(profile.id);
   const stars = profile.my_rating?.stars ?? 0;
   const text = profile.my_rating?.text ?? '';
-  const form = useCheckedForm(ratingInputSchema, { stars, text });
-  const { control, reset } = form;
-  const { field: chosen } = useController({ control, name: 'stars' });
-  useEffect(() => reset({ stars, text }), [reset, stars, text]);
+  const form = useSheetForm(ratingInputSchema, { stars, text }, overlay.isOpen);
+  const { control } = form;
+  const { field: starsField } = useController({ control, name: 'stars' });
 
-  const save = submitWith(form, async (rating) => {
+  const saveRating = submitWith(form, async (rating) => {
     await rate.mutateAsync(rating);
     overlay.close();
   });
 
   return (
-    <Sheet
+    <FormSheet
       overlay={overlay}
       title={t('ratings.rateNamed', { name: profile.display_name })}
-      footer={
-        <SubmitButton
-          control={control}
-          label={t('common.save')}
-          disabled={!chosen.value}
-          onPress={save}
-        />
-      }
+      control={control}
+      submitButton={{ label: t('common.save'), disabled: !starsField.value, onPress: saveRating }}
     >
-      <View style={styles.form}>
-        <StarPicker value={chosen.value} onChange={chosen.onChange} />
-        <TextField
-          control={control}
-          name="text"
-          label={t('ratings.text')}
-          hint={t('ratings.shownAs', { name: author })}
-          limit={RATING_TEXT_LENGTH.max}
-          multiline
-        />
-      </View>
-    </Sheet>
+      <StarPicker value={starsField.value} onChange={starsField.onChange} />
+      <TextField
+        control={control}
+        name="text"
+        label={t('ratings.text')}
+        hint={t('ratings.shownAs', { name: author })}
+        limit={RATING_TEXT_LENGTH.max}
+        multiline
+      />
+    </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  form: { gap: space.md, paddingHorizontal: space.md, paddingBottom: space.sm },
-});
