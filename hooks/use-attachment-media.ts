@@ -1,8 +1,8 @@
 import { useQueries } from '@tanstack/react-query';
 import type { Media } from '@tarima/contract';
 import { useTheme } from '@/contexts/theme';
-import { getDraftFileUri } from '@/services/draft-files';
 import type { Attachment, DeviceAttachment } from '@/utils/post-form';
+import { getDraftFileOptions } from './draft-files';
 
 function buildLocalMedia(attachment: DeviceAttachment, url: string, color: string): Media {
   const { id, type, size_bytes, duration_s, width, height } = attachment;
@@ -16,12 +16,9 @@ function buildLocalMedia(attachment: DeviceAttachment, url: string, color: strin
 export function useAttachmentMedia(attachments: readonly Attachment[]): Media[] {
   const { colors } = useTheme();
   const uris = useQueries({
-    queries: attachments.map((attachment) => ({
-      queryKey: ['attachment-uri', attachment.id],
-      queryFn: () => (attachment.source === 'device' ? getDraftFileUri(attachment.fileKey) : null),
-      networkMode: 'always' as const,
-      staleTime: Infinity,
-    })),
+    queries: attachments.map((attachment) =>
+      getDraftFileOptions(attachment.source === 'device' ? attachment.fileKey : null),
+    ),
   });
   return attachments.flatMap((attachment, index) => {
     if (attachment.source === 'post') return attachment;

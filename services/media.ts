@@ -30,6 +30,12 @@ export interface UploadOptions extends Pick<CallOptions, 'signal' | 'idempotency
 
 export class CameraRefused extends Error {}
 
+export class FileMissingError extends Error {
+  constructor(fileKey: string) {
+    super(`No draft file has the key ${fileKey}`);
+  }
+}
+
 /** Files on their way from the device to the server. */
 export interface MediaService {
   /** Upright and no larger than the server keeps. Empty when the member backs out. */

@@ -3,7 +3,7 @@ import type { Draft, DraftFailure } from '@/utils/draft';
 import { buildPostInput, listAttachments, type Attachment } from '@/utils/post-form';
 import type { Api } from './api';
 import { ApiError, failedWith, isPassing } from './api-error';
-import type { MediaService } from './media';
+import { FileMissingError, type MediaService } from './media';
 
 interface SendOptions {
   readonly api: Pick<Api, 'createPost' | 'updatePost' | 'copyMedia'>;
@@ -25,8 +25,6 @@ interface Attempt extends SendOptions {
   attachmentId?: string;
 }
 
-class FileMissingError extends Error {}
-
 function recordChanges(attempt: Attempt, changes: Partial<Draft>): void {
   if (attempt.signal.aborted) throw new Error(`Sending draft ${attempt.draft.id} was aborted`);
   attempt.draft = { ...attempt.draft, ...changes };
@@ -38,7 +36,7 @@ async function uploadAttachment(attempt: Attempt, attachment: Attachment): Promi
   const options = { signal, idempotencyKey: `${draft.id}/${attachment.id}` };
   if (attachment.source === 'device') {
     const uri = await attempt.getFileUri(attachment.fileKey);
-    if (!uri) throw new FileMissingError(`No draft file has the key ${attachment.fileKey}`);
+    if (!uri) throw new FileMissingError(attachment.fileKey);
     const onProgress = (progress: number): void => attempt.onProgress(attachment.id, progress);
     return media.upload({ uri, mimeType: attachment.mimeType }, { ...options, onProgress });
   }

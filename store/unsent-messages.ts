@@ -2,13 +2,19 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import type { FailureCode } from '@/services/api-error';
+import { deleteDraftFiles, storeDraftFile } from '@/services/draft-files';
 import type { LocalPicture } from '@/services/media';
 import { deviceStorage } from './device-storage';
 
 export interface SendFailure {
-  readonly code: FailureCode | 'unexpected';
+  readonly code: FailureCode | 'unexpected' | 'file_missing';
   /** A transient failure is retried automatically when the socket reconnects. */
   readonly isTransient: boolean;
+}
+
+export interface QueuedPicture extends Omit<LocalPicture, 'uri'> {
+  /** The key from `storeDraftFile`, whose draft id is the message's `clientId`. */
+  readonly fileKey: string;
 }
 
 /** A message that the server has not acknowledged. */
@@ -17,7 +23,7 @@ export interface QueuedMessage {
   readonly conversationId: string;
   readonly createdAt: string;
   readonly body?: string;
-  readonly picture?: LocalPicture;
+  readonly picture?: QueuedPicture;
   readonly failure?: SendFailure;
 }
 
@@ -35,11 +41,15 @@ export const useUnsentMessages = create<Partial<Record<string, UnsentMessages>>>
   persist(() => ({}), { name: 'tarima.unsent-messages', storage: deviceStorage() }),
 );
 
+function getUnsentMessages(userId: string): UnsentMessages {
+  return useUnsentMessages.getState()[userId] ?? EMPTY;
+}
+
 function updateAccount(
   userId: string,
   update: (unsent: UnsentMessages) => Partial<UnsentMessages>,
 ): void {
-  const unsent = useUnsentMessages.getState()[userId] ?? EMPTY;
+  const unsent = getUnsentMessages(userId);
   useUnsentMessages.setState({ [userId]: { ...unsent, ...update(unsent) } });
 }
 
@@ -57,20 +67,33 @@ export function useMessageQueue(userId: string): readonly QueuedMessage[] {
   return useUnsentMessages((accounts) => (accounts[userId] ?? EMPTY).queue);
 }
 
-export function enqueueMessage(
-  userId: string,
-  content: Pick<QueuedMessage, 'conversationId' | 'body' | 'picture'>,
-): void {
+function enqueueMessage(userId: string, content: Omit<QueuedMessage, 'createdAt'>): void {
   // Earlier messages go first, so that the peer gets them in the order written.
   retryMessages(userId);
-  const message = { ...content, clientId: randomUUID(), createdAt: new Date().toISOString() };
+  const message = { ...content, createdAt: new Date().toISOString() };
   updateAccount(userId, ({ queue }) => ({ queue: [...queue, message] }));
 }
 
-export function dequeueMessage(userId: string, clientId: string): void {
+export function enqueueText(userId: string, conversationId: string, body: string): void {
+  enqueueMessage(userId, { clientId: randomUUID(), conversationId, body });
+}
+
+/** Moves the picked file into permanent storage first, and rejects if that fails. */
+export async function enqueuePicture(
+  userId: string,
+  conversationId: string,
+  { uri, ...metadata }: LocalPicture,
+): Promise<void> {
+  const clientId = randomUUID();
+  const fileKey = await storeDraftFile(clientId, 'picture', uri);
+  enqueueMessage(userId, { clientId, conversationId, picture: { ...metadata, fileKey } });
+}
+
+export function dequeueMessage(userId: string, { clientId, picture }: QueuedMessage): void {
   updateAccount(userId, ({ queue }) => ({
     queue: queue.filter((message) => message.clientId !== clientId),
   }));
+  if (picture) void deleteDraftFiles(clientId);
 }
 
 /** A transient failure also stops all other pending messages, so that none overtakes this one. */
@@ -94,5 +117,6 @@ export function retryMessages(userId: string, clientId?: string): void {
 }
 
 export function deleteUnsentMessages(userId: string): void {
+  for (const message of getUnsentMessages(userId).queue) dequeueMessage(userId, message);
   useUnsentMessages.setState({ [userId]: undefined });
 }

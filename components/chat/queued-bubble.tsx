@@ -1,12 +1,32 @@
+import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Text } from '@/components/ui';
 import { useMe } from '@/contexts/member';
+import { getDraftFileOptions } from '@/hooks/draft-files';
 import { recheckConnection } from '@/services/connection';
-import { dequeueMessage, retryMessages, type QueuedMessage } from '@/store/unsent-messages';
+import {
+  dequeueMessage,
+  retryMessages,
+  type QueuedMessage,
+  type QueuedPicture,
+} from '@/store/unsent-messages';
 import { Bubble, BubbleText, getPictureStyle, OVER_PICTURE } from './bubble';
+
+function PicturePreview({ picture }: { picture: QueuedPicture }): ReactNode {
+  const { t } = useTranslation();
+  const uri = useQuery(getDraftFileOptions(picture.fileKey)).data;
+  return (
+    <Image
+      source={uri}
+      recyclingKey={picture.fileKey}
+      accessibilityLabel={t('chat.photo')}
+      style={getPictureStyle(picture)}
+    />
+  );
+}
 
 export function QueuedBubble({ message }: { message: QueuedMessage }): ReactNode {
   const { t } = useTranslation();
@@ -21,14 +41,7 @@ export function QueuedBubble({ message }: { message: QueuedMessage }): ReactNode
   return (
     <>
       <Bubble isOwn hasPicture={picture !== undefined}>
-        {picture && (
-          <Image
-            source={picture.uri}
-            recyclingKey={clientId}
-            accessibilityLabel={t('chat.photo')}
-            style={getPictureStyle(picture)}
-          />
-        )}
+        {picture && <PicturePreview picture={picture} />}
         <View style={!body && OVER_PICTURE}>
           <BubbleText text={body} createdAt={createdAt} status={failure ? 'failed' : 'sending'} />
         </View>
@@ -36,13 +49,13 @@ export function QueuedBubble({ message }: { message: QueuedMessage }): ReactNode
       {failure && (
         <View style={styles.failure}>
           <Text role="alert" variant="caption" tone="error" style={styles.reason}>
-            {t(`failures.${failure.code}`)}
+            {t(failure.code === 'file_missing' ? 'outbox.fileMissing' : `failures.${failure.code}`)}
           </Text>
           <View style={styles.actions}>
             <Button
               look="text"
               label={t('common.delete')}
-              onPress={() => dequeueMessage(userId, clientId)}
+              onPress={() => dequeueMessage(userId, message)}
             />
             <Button look="text" icon="refresh" label={t('common.retry')} onPress={retrySending} />
           </View>

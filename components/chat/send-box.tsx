@@ -9,7 +9,14 @@ import { useNotificationPermission } from '@/hooks/device-notifications';
 import { useOverlay } from '@/hooks/use-overlay';
 import { usePicturePicker } from '@/hooks/use-picture-picker';
 import { problemText } from '@/services/failure-text';
-import { enqueueMessage, setMessageDraft, useMessageDraft } from '@/store/unsent-messages';
+import type { LocalPicture } from '@/services/media';
+import { toast } from '@/store/toasts';
+import {
+  enqueuePicture,
+  enqueueText,
+  setMessageDraft,
+  useMessageDraft,
+} from '@/store/unsent-messages';
 import { dotted } from '@/utils/formats';
 
 const MAX_PICTURES_PER_PICK = 10;
@@ -20,16 +27,22 @@ export function SendBox({ conversationId }: { conversationId: string }): ReactNo
   const draft = useMessageDraft(userId, conversationId);
   const sourceSheet = useOverlay();
   const permission = useNotificationPermission();
-  const picker = usePicturePicker(MAX_PICTURES_PER_PICK, (pictures) => {
-    for (const picture of pictures) enqueueMessage(userId, { conversationId, picture });
-  });
+  const picker = usePicturePicker(MAX_PICTURES_PER_PICK, sendPictures);
 
   const body = cleanText(draft);
   const validation = check(newMessageSchema, { conversation_id: conversationId, body });
   const problem = body && !validation.ok ? validation.fields.body : undefined;
 
+  async function sendPictures(pictures: LocalPicture[]): Promise<void> {
+    try {
+      for (const picture of pictures) await enqueuePicture(userId, conversationId, picture);
+    } catch {
+      toast.error(t('composer.media.notStored'));
+    }
+  }
+
   function sendText(): void {
-    enqueueMessage(userId, { conversationId, body });
+    enqueueText(userId, conversationId, body);
     setMessageDraft(userId, conversationId, '');
     // The member now expects a reply, so the system's prompt needs no explanation.
     permission.requestOnce();

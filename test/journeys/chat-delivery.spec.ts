@@ -1,5 +1,6 @@
 import { expect } from '../browser';
 import { getBubble, getTextsInOrder, sendText, test } from '../browser/chat';
+import { createJpegFile, pickFromLibrary } from '../browser/composer';
 import { button, textbox } from '../browser/locators';
 
 async function getStoredTexts({ ana, conversation }) {
@@ -79,6 +80,23 @@ test('messages written offline show Retry, and go out in order after a restart',
   await page.goto('/app/');
 
   await expect.poll(() => getStoredTexts(pair)).toEqual(['Take 1', 'Take 2']);
+});
+
+test('an unsent picture is shown and sent after a restart', async ({ pair, open, allow }) => {
+  allow.refusal(500, '/media');
+  const page = await open(pair.threadPath, { as: pair.ana });
+  const json = { error: { code: 'internal', message: 'Internal error' } };
+  await page.route('**/media', (route) => route.fulfill({ status: 500, json }));
+  await pickFromLibrary(page, 'Send a photo', await createJpegFile({ width: 640, height: 480 }));
+  await expect(button(page, 'Retry')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByAltText('Photo')).toHaveJSProperty('naturalWidth', 640);
+  await page.unroute('**/media');
+  await page.reload();
+
+  const photo = button(page, 'Open photo').locator('img[src*="signature="]');
+  await expect(photo).toHaveJSProperty('naturalWidth', 640);
 });
 
 test('a thread that was never opened is readable after a restart without the server', async ({

@@ -1,7 +1,7 @@
 import { expect } from '../browser';
 import { getBubble, sendText, test } from '../browser/chat';
+import { createJpegFile, pickFromLibrary } from '../browser/composer';
 import { button, group, radio, textbox } from '../browser/locators';
-import { canvas } from '../support/media';
 
 const createTexts = (count) => Array.from({ length: count }, (_, index) => `Take ${index + 1}`);
 
@@ -63,11 +63,7 @@ test('a picture arrives live and opens in the viewer', async ({ pair, open }) =>
   const recipient = await open(pair.threadPath, { as: pair.ben });
   await expect(recipient.getByText('No messages yet')).toBeVisible();
 
-  await button(sender, 'Send a photo').click();
-  const fileChooser = sender.waitForEvent('filechooser');
-  await button(sender, 'Choose from library').click();
-  const buffer = await canvas({ width: 640, height: 480 }).jpeg().toBuffer();
-  await (await fileChooser).setFiles({ name: 'amp.jpg', mimeType: 'image/jpeg', buffer });
+  await pickFromLibrary(sender, 'Send a photo', await createJpegFile({ width: 640, height: 480 }));
 
   const photo = button(recipient, 'Open photo');
   await expect(photo.locator('img[src*="signature="]')).toHaveJSProperty('naturalWidth', 640);
