@@ -9,6 +9,7 @@ import { aPage } from '../stand-ins/records';
 import { fileUris } from './mocks/expo-file-system';
 import { openApp } from './open-app';
 
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./mocks/bottom-sheet'));
 jest.mock('expo-file-system', () => jest.requireActual('./mocks/expo-file-system'));
 
 async function openThread(thread = createThread()) {

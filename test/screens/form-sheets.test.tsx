@@ -6,6 +6,8 @@ import { buildPost } from '../stand-ins/posts';
 import { aPage, aProfile, aUser } from '../stand-ins/records';
 import { openApp } from './open-app';
 
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./mocks/bottom-sheet'));
+
 const TYPED_TEXT = 'Not finished yet';
 const REASON_LABEL = 'Or in your own words';
 
