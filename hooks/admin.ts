@@ -1,5 +1,4 @@
 import {
-  keepPreviousData,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -22,6 +21,7 @@ import type {
 import { useServices } from '@/contexts/services';
 import type { ApiInput, ApiOutput } from '@/services/api';
 import { BY_CURSOR, type Pages } from '@/utils/pages';
+import { usePlaceholderData } from './use-placeholder-data';
 
 type MemberFilter = Pick<MembersQuery, 'q' | 'suspended'>;
 type AdminMutation<Name extends RouteName> = UseMutationResult<
@@ -92,7 +92,7 @@ export function useMembers(filter: MemberFilter): UseInfiniteQueryResult<Pages<M
     queryKey: [...adminKeys.members, filter],
     queryFn: ({ pageParam, signal }) =>
       api.listMembers({ query: { ...filter, cursor: pageParam }, signal }),
-    placeholderData: keepPreviousData,
+    placeholderData: usePlaceholderData(),
   });
 }
 

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PostProps } from '@/components/posts/post-props';
-import { ProfileLink } from '@/components/profile/profile-link';
-import { Button, CardsSkeleton, Loaded, Screen, ScreenScroll, TopBar } from '@/components/ui';
+import { Button, Loaded, Screen, ScreenScroll, TopBar } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { usePostAsAdmin } from '@/hooks/admin';
 import { RecentActions } from './actions/recent-actions';
 import { FullPost } from './full-post';
+import { FullPostSkeleton } from './full-post-skeleton';
 import { useRemovePostAction } from './use-remove-post-action';
 
 /** A post of any status, with the decisions about it. */
@@ -19,10 +19,9 @@ export function AdminPostScreen(): ReactNode {
   return (
     <Screen>
       <TopBar title={t('posts.title')} />
-      <Loaded query={query} skeleton={<CardsSkeleton count={2} height={240} />}>
+      <Loaded query={query} skeleton={<FullPostSkeleton />}>
         {(post) => (
           <ScreenScroll contentContainerStyle={styles.content}>
-            <ProfileLink profile={post.author} />
             <FullPost post={post} />
             <RecentActions title={t('admin.actions.history')} targetId={post.id} />
             <RemovePostButton post={post} />
@@ -41,6 +40,6 @@ function RemovePostButton({ post }: PostProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.xs, paddingTop: 0, paddingHorizontal: 0 },
+  content: { gap: 0, paddingTop: 0, paddingHorizontal: 0 },
   button: { margin: space.md },
 });

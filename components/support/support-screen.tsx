@@ -6,6 +6,7 @@ import { BlankSlate, Fab, FAB_CLEARANCE, PagedList, Screen, TopBar } from '@/com
 import { useOwnTickets } from '@/hooks/support';
 import { itemsOf } from '@/utils/pages';
 import { TicketCard } from './ticket-card';
+import { TicketsSkeleton } from './tickets-skeleton';
 
 export function SupportScreen(): ReactNode {
   const { t } = useTranslation();
@@ -23,6 +24,7 @@ export function SupportScreen(): ReactNode {
       <PagedList
         query={tickets}
         renderItem={(ticket) => <TicketCard ticket={ticket} />}
+        skeleton={<TicketsSkeleton />}
         empty={
           <BlankSlate
             icon="support-agent"

@@ -10,7 +10,17 @@ import { useFormats } from '@/hooks/use-formats';
 
 const STATUS_ICONS = { open: 'schedule', answered: 'check', closed: 'lock-outline' } as const;
 
-export function TicketCard({ ticket, children }: PropsWithChildren<{ ticket: Ticket }>): ReactNode {
+interface TicketCardProps {
+  ticket: Ticket;
+  /** Who wrote it, shown between the message and the reply. */
+  sender?: ReactNode;
+}
+
+export function TicketCard({
+  ticket,
+  sender,
+  children,
+}: PropsWithChildren<TicketCardProps>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const formats = useFormats();
@@ -32,6 +42,7 @@ export function TicketCard({ ticket, children }: PropsWithChildren<{ ticket: Tic
       <Text tone="muted" selectable>
         {message}
       </Text>
+      {sender}
       {admin_reply ? (
         <View style={styles.reply}>
           <View style={styles.line}>

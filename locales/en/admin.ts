@@ -11,7 +11,7 @@ export const admin = {
     reports: 'Reports',
     tickets: 'Tickets',
     members: 'Members',
-    actions: 'Record',
+    actions: 'Decisions',
   },
   targets: {
     post: 'Post',
@@ -46,8 +46,8 @@ export const admin = {
     rejectHint: 'The author sees the reason, and can edit the post and send it again.',
     previous: 'Previous post',
     next: 'Next post',
-    batch_one: '{{count}} seen',
-    batch_other: '{{count}} seen',
+    batch_one: 'Approve {{count}}',
+    batch_other: 'Approve {{count}}',
     batchTitle: 'Approve the posts you have seen',
     batchHint:
       'These were on screen to their end. Posts with video or audio are approved one at a time.',
@@ -105,6 +105,7 @@ export const admin = {
   },
   tickets: {
     status: 'Status',
+    filter: { open: 'Waiting', answered: 'Answered', closed: 'Closed' },
     reply: 'Reply',
     editReply: 'Edit reply',
     replyLabel: 'Your reply',

@@ -2,7 +2,7 @@ export const support = {
   title: 'Support',
   detail: 'Ask a question or tell us of a problem',
   write: 'Contact support',
-  lead: 'Tell us what happened. The answer will appear here.',
+  lead: 'Tell us what happened. You will be notified of our answer.',
   subject: 'Subject',
   message: 'Message',
   sent: 'Sent to support',

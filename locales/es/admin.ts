@@ -14,7 +14,7 @@ export const admin: Translated<typeof en.admin> = {
     reports: 'Denuncias',
     tickets: 'Consultas',
     members: 'Miembros',
-    actions: 'Registro',
+    actions: 'Decisiones',
   },
   targets: {
     post: 'Publicación',
@@ -44,13 +44,13 @@ export const admin: Translated<typeof en.admin> = {
     post: 'Publicación en revisión',
     approve: 'Aprobar',
     reject: 'Rechazar',
-    rejectAs: 'Rechazar por',
+    rejectAs: 'Rechazo rápido',
     rejectTitle: 'Rechazar esta publicación',
     rejectHint: 'Quien la publicó verá el motivo, y podrá corregirla y enviarla de nuevo.',
     previous: 'Publicación anterior',
     next: 'Publicación siguiente',
-    batch_one: '{{count}} vista',
-    batch_other: '{{count}} vistas',
+    batch_one: 'Aprobar {{count}}',
+    batch_other: 'Aprobar {{count}}',
     batchTitle: 'Aprobar las que has visto',
     batchHint:
       'Las has tenido en pantalla hasta el final. Las que llevan vídeo o audio se aprueban de una en una.',
@@ -108,6 +108,7 @@ export const admin: Translated<typeof en.admin> = {
   },
   tickets: {
     status: 'Estado',
+    filter: { open: 'En espera', answered: 'Respondidas', closed: 'Cerradas' },
     reply: 'Responder',
     editReply: 'Editar respuesta',
     replyLabel: 'Tu respuesta',
@@ -147,7 +148,7 @@ export const admin: Translated<typeof en.admin> = {
     decision: {
       approved: '{{target}} aprobada',
       rejected: '{{target}} rechazada',
-      removed: '{{target}}: se retiró',
+      removed: '{{target}}: contenido retirado',
       dismissed: '{{target}}: denuncias descartadas',
       suspended: '{{target}} suspendida',
       restored: '{{target}} restablecida',

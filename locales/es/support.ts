@@ -5,7 +5,7 @@ export const support: Translated<typeof en.support> = {
   title: 'Soporte',
   detail: 'Haz una pregunta o cuéntanos un problema',
   write: 'Escribir al equipo',
-  lead: 'Cuéntanos qué ha pasado. La respuesta aparecerá aquí.',
+  lead: 'Cuéntanos qué ha pasado. Te avisaremos cuando respondamos.',
   subject: 'Asunto',
   message: 'Mensaje',
   sent: 'Enviado al equipo',

@@ -120,7 +120,7 @@ test('a batch approves only the posts that were shown in full', async ({ open })
     await button(page, 'Next post').click();
   }
 
-  await button(page, '2 seen').click();
+  await button(page, 'Approve 2').click();
   await button(page, 'Approve 2 posts').click();
 
   await expect(page.getByText('2 posts approved')).toBeVisible();
@@ -132,22 +132,22 @@ test('a long post joins the batch once it is scrolled to its end', async ({ open
   await createTextPosts('First post', 'Second post', 'A long line\n'.repeat(30));
   const page = await open('/admin/queue', { as: admin });
   await button(page, 'Next post').click();
-  await expect(button(page, '2 seen')).toBeVisible();
+  await expect(button(page, 'Approve 2')).toBeVisible();
   await button(page, 'Next post').click();
   await expect(getCurrentPost(page).getByText('A long line')).toBeInViewport();
-  await expect(button(page, '2 seen')).toBeVisible();
+  await expect(button(page, 'Approve 2')).toBeVisible();
 
   await getCurrentPost(page).hover();
   await page.mouse.wheel(0, 1000);
 
-  await expect(button(page, '3 seen')).toBeVisible();
+  await expect(button(page, 'Approve 3')).toBeVisible();
 });
 
 test('a batch leaves out a post that was edited after it was seen', async ({ open }) => {
   const [first] = await createTextPosts('First post', 'Second post');
   const page = await open('/admin/queue', { as: admin });
   await button(page, 'Next post').click();
-  await button(page, '2 seen').click();
+  await button(page, 'Approve 2').click();
   await editBody(first, 'Buy followers here');
 
   await button(page, 'Approve 2 posts').click();

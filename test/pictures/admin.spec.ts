@@ -65,7 +65,7 @@ test('admin tickets', async ({ open, picture, t }) => {
   await expect(page.getByRole('article').first()).toBeVisible();
   await picture(page, 'admin-tickets');
 
-  await radio(page, t('support.status.answered')).click();
+  await radio(page, t('admin.tickets.filter.answered')).click();
   await picture(page, 'admin-tickets-answered');
 
   await button(page, t('admin.tickets.editReply')).first().click();

@@ -2,7 +2,6 @@ import type { Post } from '@tarima/contract';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { ProfileLink } from '@/components/profile/profile-link';
 import { space } from '@/constants/layout';
 import { useServices } from '@/contexts/services';
 import { useShortcuts } from '@/hooks/use-shortcuts';
@@ -25,7 +24,7 @@ interface PostPaneProps {
   onEndVisible: () => void;
 }
 
-/** The post under review, scrolling under its pinned author. */
+/** The post under review. */
 export function PostPane({ post, onEndVisible }: PostPaneProps): ReactNode {
   const { t } = useTranslation();
   const { player } = useServices();
@@ -57,7 +56,6 @@ export function PostPane({ post, onEndVisible }: PostPaneProps): ReactNode {
 
   return (
     <View role="article" aria-label={t('admin.queue.post')} style={styles.pane}>
-      <ProfileLink profile={post.author} />
       <ScrollView
         ref={scrollView}
         tabIndex={0}
@@ -75,5 +73,5 @@ export function PostPane({ post, onEndVisible }: PostPaneProps): ReactNode {
 
 const styles = StyleSheet.create({
   pane: { flex: 1 },
-  content: { paddingTop: space.xs, paddingBottom: BOTTOM_PADDING },
+  content: { paddingBottom: BOTTOM_PADDING },
 });

@@ -15,6 +15,7 @@ interface QueueListProps {
   onSelect: (post: Post) => void;
 }
 
+export const QUEUE_LIST_WIDTH = 296;
 const NO_ANCHORING = { disabled: true };
 
 /** The waiting posts beside the one under review, in a wide window. */
@@ -51,6 +52,6 @@ export function QueueList({ posts, currentPost, seenPosts, onSelect }: QueueList
 }
 
 const useStyles = themedStyles((colors) => ({
-  list: { width: 296 },
+  list: { width: QUEUE_LIST_WIDTH },
   currentRow: { backgroundColor: colors.containerHigh },
 }));

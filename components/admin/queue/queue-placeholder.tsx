@@ -2,9 +2,10 @@ import { CONCERT_SOON_HOURS } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { BlankSlate, CardsSkeleton, NotLoaded, usePullToRefresh } from '@/components/ui';
+import { BlankSlate, NotLoaded, usePullToRefresh } from '@/components/ui';
 import { KIND_ICONS } from '@/constants/icons';
 import type { ReviewQueue } from '@/hooks/review-queue';
+import { QueueSkeleton } from './queue-skeleton';
 
 interface QueuePlaceholderProps {
   queue: ReviewQueue;
@@ -33,11 +34,7 @@ export function QueuePlaceholder({
 
   return (
     <ScrollView refreshControl={refreshControl}>
-      {queue.isEmpty ? (
-        emptyState
-      ) : (
-        <NotLoaded query={queue.query} skeleton={<CardsSkeleton count={2} height={240} />} />
-      )}
+      {queue.isEmpty ? emptyState : <NotLoaded query={queue.query} skeleton={<QueueSkeleton />} />}
     </ScrollView>
   );
 }

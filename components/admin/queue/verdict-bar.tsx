@@ -69,6 +69,7 @@ const useStyles = themedStyles((colors) => ({
   bar: {
     gap: space.sm,
     paddingTop: space.sm,
+    overflow: 'hidden',
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.containerLow,

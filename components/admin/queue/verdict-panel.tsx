@@ -11,6 +11,8 @@ import { translucent } from '@/utils/colors';
 import { formatReason } from '@/utils/reasons';
 import { getReasonShortcutKey, SHORTCUT_KEYS, type VerdictControls } from './verdict-controls';
 
+export const VERDICT_PANEL_WIDTH = 276;
+
 /** The verdicts in a wide window, each beside its key. */
 export function VerdictPanel({ controls }: { controls: VerdictControls }): ReactNode {
   const { t } = useTranslation();
@@ -103,8 +105,9 @@ function ShortcutButton({
 }
 
 const useStyles = themedStyles((colors) => ({
-  panel: { flexGrow: 0, width: 276 },
-  content: { gap: space.sm, paddingRight: space.md, paddingBottom: space.md },
+  panel: { flexGrow: 0, width: VERDICT_PANEL_WIDTH },
+  // The padding keeps focus rings inside the scroll view, which clips.
+  content: { gap: space.sm, padding: space.xs, paddingRight: space.md, paddingBottom: space.md },
   group: {
     paddingVertical: space.xs,
     borderRadius: radius.xl,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BlankSlate, CardsSkeleton, PagedList } from '@/components/ui';
+import { FeedSkeleton } from '@/components/posts/post-skeleton';
+import { BlankSlate, PagedList } from '@/components/ui';
 import { useReportCases } from '@/hooks/admin';
 import { AdminPage } from '../admin-page';
 import { useWideLayout } from '../use-wide-layout';
@@ -16,7 +17,7 @@ export function ReportsScreen(): ReactNode {
         query={query}
         numColumns={isWide ? 2 : 1}
         masonry={isWide}
-        skeleton={<CardsSkeleton count={2} height={240} />}
+        skeleton={<FeedSkeleton />}
         // The card holds request state, which a recycled cell must not inherit.
         renderItem={(reportCase) => <ReportCard key={reportCase.id} reportCase={reportCase} />}
         empty={

@@ -35,8 +35,10 @@ export function AdminTicketCard({
   }
 
   return (
-    <TicketCard ticket={ticket}>
-      <MemberRow member={ticket.member} onPress={onOpenMember} />
+    <TicketCard
+      ticket={ticket}
+      sender={<MemberRow member={ticket.member} onPress={onOpenMember} />}
+    >
       {ticket.status !== 'closed' && (
         <ButtonRow
           buttons={[

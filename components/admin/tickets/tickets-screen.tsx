@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import { BlankSlate, CardsSkeleton, PagedList, Segmented } from '@/components/ui';
+import { TicketsSkeleton } from '@/components/support/tickets-skeleton';
+import { BlankSlate, PagedList, Segmented } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { useTickets } from '@/hooks/admin';
 import { useItemOverlay } from '@/hooks/use-item-overlay';
@@ -28,7 +29,10 @@ export function TicketsScreen(): ReactNode {
     <AdminPage title={t('admin.sections.tickets')}>
       <Segmented
         label={t('admin.tickets.status')}
-        segments={TICKET_STATUSES.map((value) => ({ value, label: t(`support.status.${value}`) }))}
+        segments={TICKET_STATUSES.map((value) => ({
+          value,
+          label: t(`admin.tickets.filter.${value}`),
+        }))}
         chosen={status}
         onChoose={(value) => setParams({ status: value })}
         style={styles.statusFilter}
@@ -38,7 +42,7 @@ export function TicketsScreen(): ReactNode {
         subject={status}
         numColumns={isWide ? 2 : 1}
         masonry={isWide}
-        skeleton={<CardsSkeleton count={2} height={240} />}
+        skeleton={<TicketsSkeleton />}
         renderItem={(ticket) => (
           <AdminTicketCard
             // The card holds request state, which a recycled cell must not inherit.
