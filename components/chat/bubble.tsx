@@ -1,11 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ImageStyle, type ViewStyle } from 'react-native';
+import { Text as InlineText, View, type ImageStyle, type ViewStyle } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import { radius, space, TOUCH_TARGET } from '@/constants/layout';
+import type { Tone } from '@/constants/themes';
 import { themedStyles } from '@/contexts/theme';
 import { useFormats } from '@/hooks/use-formats';
+import { splitAtLinks } from '@/utils/find-links';
 
 /** The width of pictures and cards. It fits a window 320 wide. */
 export const ATTACHMENT_WIDTH = 244;
@@ -44,6 +46,24 @@ const STATUS_ICONS = {
   failed: 'error-outline',
 } as const satisfies Record<string, IconName>;
 
+/** Links are only underlined here. The message's menu opens them, because pressables cannot nest. */
+function MessageBody({ text, tone }: { text: string; tone: Tone }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Text tone={tone} style={styles.text}>
+      {splitAtLinks(text).map((segment, index) =>
+        segment.isLink ? (
+          <InlineText key={index} style={styles.link}>
+            {segment.text}
+          </InlineText>
+        ) : (
+          segment.text
+        ),
+      )}
+    </Text>
+  );
+}
+
 interface BubbleTextProps {
   text: string | null | undefined;
   createdAt: string;
@@ -60,11 +80,7 @@ export function BubbleText({ text, createdAt, status }: BubbleTextProps): ReactN
   const metadataTone = text ? toneOnBubble : 'onArtwork';
   return (
     <View style={styles.content}>
-      {text ? (
-        <Text tone={status ? 'onPrimaryContainer' : 'text'} style={styles.text}>
-          {text}
-        </Text>
-      ) : null}
+      {text ? <MessageBody text={text} tone={status ? 'onPrimaryContainer' : 'text'} /> : null}
       <View style={[styles.metadata, !text && styles.scrim]}>
         <Text variant="caption" weight="regular" tone={metadataTone}>
           {formats.time(createdAt)}
@@ -99,6 +115,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.sm,
   },
   text: { flexShrink: 1, minWidth: 0, lineHeight: 22 },
+  link: { textDecorationLine: 'underline' },
   scrim: {
     paddingHorizontal: space.sm,
     paddingVertical: 2,

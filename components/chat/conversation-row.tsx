@@ -45,7 +45,7 @@ function usePreview(conversation: Conversation): { text: string; tone: Tone; ico
 function LastMessageTime({ timestamp, tone }: { timestamp: string; tone: Tone }): ReactNode {
   const label = useDayLabel(timestamp, useFormats().time(timestamp));
   return (
-    <Text variant="caption" tone={tone}>
+    <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.3}>
       {label}
     </Text>
   );

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Bone, NotLoaded, Screen, Skeleton, TopBar } from '@/components/ui';
 import { radius, space } from '@/constants/layout';
 import { useThread } from '@/hooks/conversations';
@@ -10,8 +11,9 @@ import { ThreadHeader } from './thread-header';
 import { ThreadMessages } from './thread-messages';
 
 function ThreadSkeleton(): ReactNode {
+  const { bottom } = useSafeAreaInsets();
   return (
-    <Skeleton style={styles.skeleton}>
+    <Skeleton style={[styles.skeleton, { marginBottom: bottom }]}>
       <Bone width="65%" height={64} borderRadius={radius.lg} />
       <Bone width="50%" height={44} borderRadius={radius.lg} alignSelf="flex-end" />
       <Bone width="40%" height={44} borderRadius={radius.lg} />

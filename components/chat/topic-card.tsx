@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ListingPrice, ListingStateTag } from '@/components/marketplace/listing-parts';
 import { openPost } from '@/components/posts/open-post';
 import { PostThumbnail } from '@/components/posts/post-thumbnail';
-import { Price } from '@/components/trade/price';
 import { Avatar, IconDisc, Text, Touchable } from '@/components/ui';
 import { radius, space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
@@ -49,7 +49,7 @@ function ProfileTopic({ profile }: { profile: ProfileSummary }): ReactNode {
       title={profile.display_name}
       onPress={() => router.push(`/profile/${profile.id}`)}
     >
-      <Text variant="detail" tone="muted" numberOfLines={1}>
+      <Text variant="detail" tone="muted" numberOfLines={2}>
         {formats.describeProfile(profile)}
       </Text>
     </TopicLink>
@@ -58,6 +58,7 @@ function ProfileTopic({ profile }: { profile: ProfileSummary }): ReactNode {
 
 function PostTopic({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { kind, listing } = post;
   const kindName = t(`posts.kinds.${kind}`);
   return (
@@ -67,13 +68,10 @@ function PostTopic({ post }: { post: Post }): ReactNode {
       onPress={() => openPost(post.id)}
     >
       {listing ? (
-        <Price
-          amount={listing.price}
-          currency={listing.currency}
-          period={listing.rent_period}
-          variant="label"
-          tone="primary"
-        />
+        <View style={styles.listing}>
+          <ListingPrice listing={listing} variant="label" tone="primary" />
+          <ListingStateTag listing={listing} />
+        </View>
       ) : (
         <Text variant="detail" tone="muted">
           {kindName}
@@ -123,5 +121,6 @@ const useStyles = themedStyles((colors) => ({
     padding: space.sm,
     borderRadius: radius.lg,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingRight: space.xs },
+  listing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 }));

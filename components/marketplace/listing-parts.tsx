@@ -6,6 +6,7 @@ import { PostCover } from '@/components/posts/post-cover';
 import { Price } from '@/components/trade/price';
 import { Tag } from '@/components/ui';
 import { space } from '@/constants/layout';
+import type { Tone } from '@/constants/themes';
 import type { TextVariant } from '@/constants/typography';
 
 interface ListingProps {
@@ -14,9 +15,9 @@ interface ListingProps {
 
 export function ListingPrice({
   listing: { price, currency, rent_period },
-  variant,
-}: ListingProps & { variant?: TextVariant }): ReactNode {
-  return <Price amount={price} currency={currency} period={rent_period} variant={variant} />;
+  ...textProps
+}: ListingProps & { variant?: TextVariant; tone?: Tone }): ReactNode {
+  return <Price amount={price} currency={currency} period={rent_period} {...textProps} />;
 }
 
 /** Nothing for an available item. */

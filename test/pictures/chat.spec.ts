@@ -25,6 +25,15 @@ test('chats and threads', async ({ people, open, picture, t }) => {
   await page.getByText('¿Lo dejarías en 40?').click();
   await expect(button(page, t('report.action'))).toBeVisible();
   await picture(page, 'chat-message-menu');
+
+  await button(page, t('report.action')).click();
+  await textbox(page, t('report.ownWords')).fill(
+    'Me pide una señal por adelantado y no quiere quedar en persona.',
+  );
+  await picture(page, 'report');
+  await button(page, t('common.close')).click();
+  await expect(button(page, t('common.keepEditing'))).toBeVisible();
+  await picture(page, 'report-discard');
 });
 
 test('chat: empty, refused, offline and blocked', async ({

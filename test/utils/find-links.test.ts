@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { findLinks } from '@/utils/find-links';
+import { findLinks, splitAtLinks } from '@/utils/find-links';
 
 test('a URL is found without the punctuation around it', () => {
   const urls = fc.webUrl({ withQueryParameters: true }).filter((url) => /^[^(]*[\w/]$/.test(url));
@@ -27,4 +27,21 @@ test('a repeated URL is listed once', () => {
 
 test('other schemes are not links', () => {
   expect(findLinks('tel:600000000 ftp://example.org tarima://chats')).toEqual([]);
+});
+
+test('splitting marks only the URL as a link', () => {
+  expect(splitAtLinks('Listen: https://example.org/a.')).toEqual([
+    { text: 'Listen: ', isLink: false },
+    { text: 'https://example.org/a', isLink: true },
+    { text: '.', isLink: false },
+  ]);
+});
+
+test('splitting loses no text', () => {
+  const property = fc.property(fc.array(fc.oneof(fc.string(), fc.webUrl())), (parts) => {
+    const expected = parts.join('');
+    const segments = splitAtLinks(expected);
+    expect(segments.map(({ text }) => text).join('')).toBe(expected);
+  });
+  fc.assert(property, { seed: 7 });
 });
