@@ -2,7 +2,7 @@ import { LISTING_SEARCH_LIMIT } from '@tarima/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ComposeButton } from '@/components/composer/compose-button';
 import { CatalogEmpty } from '@/components/trade/catalog-empty';
 import { CollapsibleHead, useHeadCollapse } from '@/components/trade/collapsible-head';
@@ -84,7 +84,6 @@ export function MarketplaceScreen(): ReactNode {
         }
         clearance={FAB_CLEARANCE}
         onScroll={onScroll}
-        onScrollBeginDrag={Keyboard.dismiss}
       />
       <ComposeButton kind="marketplace" label={sellAction.label} />
     </Screen>

@@ -1,7 +1,7 @@
 import { LISTING_STATES, listingSchema } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   BlankSlate,
   CardsSkeleton,
@@ -12,6 +12,7 @@ import {
   Screen,
   TopBar,
 } from '@/components/ui';
+import { space } from '@/constants/layout';
 import { useMyListings } from '@/hooks/marketplace';
 import { useRouteParams } from '@/hooks/use-route-params';
 import { MyListingCard } from './my-listing-card';
@@ -47,7 +48,7 @@ export function MyListingsScreen(): ReactNode {
       <TopBar title={t('marketplace.mine.title')}>
         <IconButton {...sellAction} />
       </TopBar>
-      <View role="group" aria-label={t('filters.title')}>
+      <View role="group" aria-label={t('filters.title')} style={styles.filters}>
         <ChipRow>
           {[undefined, ...LISTING_STATES].map((value) => (
             <Chip
@@ -70,3 +71,7 @@ export function MyListingsScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  filters: { paddingBottom: space.xs },
+});

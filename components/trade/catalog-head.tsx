@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, TopBar, type Action } from '@/components/ui';
-import { space } from '@/constants/layout';
+import { TopBar, type Action } from '@/components/ui';
 import { CollapsibleHead } from './collapsible-head';
+import { TopBarButton } from './top-bar-button';
 
 interface CatalogHeadProps {
   lead: string;
@@ -14,16 +13,11 @@ interface CatalogHeadProps {
 /** The top of Lessons and Concerts. The large title moves into the bar when it collapses. */
 export function CatalogHead({ action, ...head }: CatalogHeadProps): ReactNode {
   return (
-    <View style={styles.head}>
+    <>
       <TopBar title={head.isCollapsed ? head.title : undefined}>
-        <Button look="tonal" icon="add" style={styles.action} {...action} />
+        <TopBarButton icon="add" {...action} />
       </TopBar>
       <CollapsibleHead {...head} />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  head: { paddingTop: space.sm },
-  action: { marginLeft: 'auto', marginRight: 12, paddingLeft: 12, paddingRight: space.md },
-});

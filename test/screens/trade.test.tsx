@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { ApiError } from '@/services/api-error';
+import { createThread } from '../stand-ins/chat-records';
 import { buildConcertPost, buildListingPost } from '../stand-ins/posts';
 import { aPage } from '../stand-ins/records';
 import { openApp } from './open-app';
@@ -36,6 +37,29 @@ test('a listing returns to its previous state if marking it sold fails', async (
   rejectRequest(new ApiError('unreachable'));
 
   await waitFor(() => expect(getStateControl('Available')).toBeChecked());
+});
+
+test("Chat in a listing's top bar opens a thread about it", async () => {
+  const thread = createThread();
+  const { api } = await openApp(`/post/${listingPost.id}`, {
+    answers: { getPost: () => listingPost, openConversation: () => thread },
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Chat' }));
+
+  expect(await screen.findByLabelText('Write a message')).toBeOnTheScreen();
+  expect(api.openConversation).toHaveBeenCalledWith({
+    body: { profile_id: listingPost.author.id, post_id: listingPost.id },
+  });
+});
+
+test('a sold listing offers no chat', async () => {
+  const soldPost = { ...listingPost, listing: { ...listingPost.listing, state: 'sold' } };
+  await openApp(`/post/${soldPost.id}`, { answers: { getPost: () => soldPost } });
+
+  await screen.findByText('Sold');
+
+  expect(screen.queryByRole('button', { name: /^(Chat|Message seller)$/ })).toBeNull();
 });
 
 test('Add to calendar hands the calendar file to the share sheet', async () => {
