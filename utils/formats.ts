@@ -80,6 +80,11 @@ export function formatFileSize(bytes: number, language: Language): string {
   return `${formatNumber(megabytes, language)}\u00a0MB`;
 }
 
+/** "3 Apr", with the year unless it is that of `now`. */
+export function formatShortDate(date: ConfigType, now: ConfigType, language: Language): string {
+  return formatsFor(language).date(date, dayjs(now).isSame(date, 'year') ? 'D MMM' : 'D MMM YYYY');
+}
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -8,9 +8,9 @@ export const POPULAR_SUBJECTS: readonly { id: keyof typeof SUBJECTS; icon: IconN
   { id: 'vocals', icon: 'microphone-variant' },
   { id: 'music_theory', icon: 'music-clef-treble' },
   { id: 'drums', icon: 'album' },
+  { id: 'saxophone', icon: 'saxophone' },
   { id: 'bass', icon: 'guitar-electric' },
   { id: 'violin', icon: 'violin' },
-  { id: 'saxophone', icon: 'saxophone' },
   { id: 'trumpet', icon: 'trumpet' },
 ];
 

@@ -6,7 +6,7 @@ import { textIn, useFilterInput, type Filter, type Filtering } from '@/component
 import type { ControlProps } from '@/components/form/bind';
 import { DateTimePicker } from '@/components/form/date-time-picker';
 import { useMinute } from '@/hooks/use-minute';
-import { formatsFor } from '@/utils/formats';
+import { formatShortDate } from '@/utils/formats';
 
 /** A browser reports a half-typed year as 0002. That stays in the input and filters nothing. */
 function DateBound(field: ControlProps<string> & { min: string }): ReactNode {
@@ -46,7 +46,7 @@ export function createDateFilter(label: string): Filter {
     params: ['from', 'to'],
     describe(values, { t, language }) {
       const [from, to] = [textIn(values, 'from'), textIn(values, 'to')].map(
-        (date) => date && formatsFor(language).date(date, 'D MMM'),
+        (date) => date && formatShortDate(date, new Date(), language),
       );
       if (from && to) return from === to ? from : `${from} – ${to}`;
       if (from) return t('concerts.dates.fromDate', { date: from });

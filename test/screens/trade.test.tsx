@@ -62,6 +62,12 @@ test('a sold listing offers no chat', async () => {
   expect(screen.queryByRole('button', { name: /^(Chat|Message seller)$/ })).toBeNull();
 });
 
+test("a date filter's chip names a year other than the current one", async () => {
+  await openApp('/concerts?from=2099-04-03');
+
+  expect(await screen.findByText('From 3 Apr 2099')).toBeOnTheScreen();
+});
+
 test('Add to calendar hands the calendar file to the share sheet', async () => {
   const text = 'BEGIN:VCALENDAR\r\nEND:VCALENDAR';
   const { sharing } = await openApp(`/post/${concertPost.id}`, {
