@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/themes';
 import { TEXT_STYLES } from '@/constants/typography';
+import { useFontScale } from '@/hooks/use-font-scale';
 
 interface FactProps {
   icon: IconName;
@@ -14,7 +15,7 @@ interface FactProps {
 
 /** A detail of a post, after a small icon. */
 export function Fact({ icon, text, tone = 'muted', numberOfLines }: FactProps): ReactNode {
-  const lineHeight = TEXT_STYLES.detail.lineHeight * Math.min(2, useWindowDimensions().fontScale);
+  const lineHeight = TEXT_STYLES.detail.lineHeight * Math.min(2, useFontScale());
   return (
     <View style={styles.fact}>
       <View style={[styles.icon, { height: lineHeight }]}>
