@@ -13,6 +13,7 @@ import { COLUMN_WIDTH, radius, space } from '@/constants/layout';
 import { InSheet } from '@/contexts/in-sheet';
 import { themedStyles } from '@/contexts/theme';
 import { useBackKey } from '@/hooks/use-back-key';
+import { useLatest } from '@/hooks/use-latest';
 import type { Overlay } from '@/hooks/use-overlay';
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -49,6 +50,8 @@ export function Sheet({
   const { width } = useWindowDimensions();
   const modal = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
+  // The library's animation callbacks can hold an `onDismiss` from an earlier render.
+  const latestOverlay = useLatest(overlay);
   const [dismissalCount, setDismissalCount] = useState(0);
 
   useBackKey(overlay.isOpen, overlay.close);
@@ -63,7 +66,7 @@ export function Sheet({
   function handleDismissed(): void {
     if (!isPresented.current) return;
     isPresented.current = false;
-    overlay.close();
+    latestOverlay.current.close();
     // Presents the sheet again if `close` only asked for confirmation.
     setDismissalCount((count) => count + 1);
   }
