@@ -8,6 +8,7 @@ import type { IconName } from '@/constants/icons';
 import { radius, space } from '@/constants/layout';
 import type { Tone } from '@/constants/themes';
 import { useMe } from '@/contexts/member';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useFormats } from '@/hooks/use-formats';
 import { useMessageDraft, useMessageQueue } from '@/store/unsent-messages';
 import { formatMessagePreview, getPeerName } from '@/utils/conversations';
@@ -56,6 +57,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   const { id, peer_profile, last_message_at, unread_count: unread } = conversation;
   const name = getPeerName(conversation, t);
   const preview = usePreview(conversation);
+  const isLargeText = useIsLargeText();
   const isUnread = unread > 0;
   const title = isUnread ? t('common.withUnread', { label: name, unread }) : name;
 
@@ -65,7 +67,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
       onPress={() => router.navigate(`/chat/${id}`)}
       style={styles.row}
     >
-      <PeerAvatar profile={peer_profile} size={CONVERSATION_AVATAR_SIZE} />
+      {!isLargeText && <PeerAvatar profile={peer_profile} size={CONVERSATION_AVATAR_SIZE} />}
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text

@@ -7,6 +7,7 @@ import { PostLink } from '@/components/posts/post-link';
 import { Fact } from '@/components/trade/fact';
 import { Tag, Text } from '@/components/ui';
 import { radius, space } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { deepened, gradientOf } from '@/utils/colors';
 import { getVenueClock } from '@/utils/concerts';
 import { dotted } from '@/utils/formats';
@@ -16,17 +17,21 @@ import { ConcertStatusTag } from './concert-parts';
 /** A poster with its time and place, on a dark shade of the poster's main colour. */
 export function ConcertCard({ post, concert }: { post: Post; concert: Concert }): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const name = post.author.display_name;
   const backgroundColor = deepened(getPictures(post)[0]?.color ?? gradientOf(post.id)[0]);
   return (
     <View role="article" aria-label={dotted(name, concert.venue_name)} style={styles.cell}>
-      <PostLink postId={post.id} style={[styles.card, { backgroundColor }]}>
+      <PostLink
+        postId={post.id}
+        style={[styles.card, isLargeText ? styles.stacked : styles.sideBySide, { backgroundColor }]}
+      >
         <PostCover
           post={post}
           size="small"
           style={[styles.poster, concert.cancelled && styles.cancelled]}
         />
-        <View style={styles.details}>
+        <View style={[styles.details, !isLargeText && styles.fill]}>
           <View style={styles.tags}>
             <Tag look="onArtwork" icon="schedule" label={getVenueClock(concert).time} />
             <ConcertStatusTag concert={concert} />
@@ -51,15 +56,12 @@ export function ConcertCard({ post, concert }: { post: Post; concert: Concert })
 
 const styles = StyleSheet.create({
   cell: { paddingHorizontal: space.md, paddingVertical: space.xs },
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 14,
-    padding: space.sm,
-    borderRadius: radius.xl,
-  },
+  card: { gap: 14, borderRadius: radius.xl },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', padding: space.sm },
+  stacked: { padding: space.md },
   poster: { width: 112 },
   cancelled: { opacity: 0.45 },
-  details: { flex: 1, gap: space.xs },
+  details: { gap: space.xs },
+  fill: { flex: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginBottom: 2 },
 });

@@ -5,12 +5,14 @@ import { PostLink } from '@/components/posts/post-link';
 import { AuthorRating } from '@/components/trade/author-rating';
 import { Avatar, Card, Text } from '@/components/ui';
 import { space } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useLanguage } from '@/hooks/use-language';
 import { dotted } from '@/utils/formats';
 import { LessonLocation, LessonPrice } from './lesson-parts';
 
 export function LessonCard({ post }: { post: Post }): ReactNode {
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const { lesson, author, body } = post;
   if (!lesson) return null;
 
@@ -20,7 +22,7 @@ export function LessonCard({ post }: { post: Post }): ReactNode {
       <PostLink postId={post.id}>
         <Card style={styles.card}>
           <View style={styles.top}>
-            <Avatar profile={author} size={72} />
+            {!isLargeText && <Avatar profile={author} size={72} />}
             <View style={styles.details}>
               <Text variant="section" numberOfLines={2}>
                 {subject}

@@ -3,6 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Bone, PagedList, Skeleton } from '@/components/ui';
 import { COLUMN_WIDTH, radius, space } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { ListingTile } from './listing-tile';
 
 const CELL_PADDING = 6;
@@ -10,9 +11,15 @@ const SKELETON_ROW_COUNT = 3;
 
 type ListingGridProps = Omit<ComponentProps<typeof PagedList<Post>>, 'renderItem'>;
 
-/** Two columns on a phone, and three in a wide window. */
+function useColumnCount(): number {
+  const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  if (isLargeText) return 1;
+  return width < COLUMN_WIDTH.readable ? 2 : 3;
+}
+
 export function ListingGrid(list: ListingGridProps): ReactNode {
-  const columnCount = useWindowDimensions().width < COLUMN_WIDTH.readable ? 2 : 3;
+  const columnCount = useColumnCount();
   return (
     <PagedList
       numColumns={columnCount}

@@ -8,6 +8,7 @@ import { PostLink } from '@/components/posts/post-link';
 import { PostStatus } from '@/components/posts/post-status';
 import { Card, IconButton, Text } from '@/components/ui';
 import { space } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useFormats } from '@/hooks/use-formats';
 import { ListingPrice } from './listing-parts';
 import { ListingStateControl } from './listing-state-control';
@@ -15,6 +16,7 @@ import { ListingStateControl } from './listing-state-control';
 export function MyListingCard({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
+  const isLargeText = useIsLargeText();
   const { listing } = post;
   if (!listing) return null;
 
@@ -22,7 +24,7 @@ export function MyListingCard({ post }: { post: Post }): ReactNode {
     <Card role="article" aria-label={listing.title} style={styles.card}>
       <View style={styles.top}>
         <PostLink postId={post.id} style={styles.link}>
-          <PostCover post={post} size="small" style={styles.picture} />
+          {!isLargeText && <PostCover post={post} size="small" style={styles.picture} />}
           <View style={styles.details}>
             <ListingPrice listing={listing} />
             <Text variant="label" numberOfLines={2}>

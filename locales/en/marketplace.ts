@@ -22,7 +22,6 @@ export const marketplace = {
   noMatch: 'No items match',
   noMatchHint: 'Try other words, or fewer filters.',
   messageSeller: 'Message seller',
-  chat: 'Chat',
   moreFromSeller: 'More from this seller',
   stock: 'For sale and rent',
   mine: {

@@ -35,5 +35,6 @@ export const trade = {
   city: 'City',
   inCity: 'In {{city}}',
   clearFilters: 'Clear filters',
+  chat: 'Chat',
   unrated: 'No ratings yet',
 } as const;

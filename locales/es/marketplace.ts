@@ -25,7 +25,6 @@ export const marketplace: Translated<typeof en.marketplace> = {
   noMatch: 'Ningún artículo coincide',
   noMatchHint: 'Prueba con otras palabras o con menos filtros.',
   messageSeller: 'Escribir al vendedor',
-  chat: 'Chat',
   moreFromSeller: 'Más de este vendedor',
   stock: 'En venta y alquiler',
   mine: {

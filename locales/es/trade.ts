@@ -38,5 +38,6 @@ export const trade: Translated<typeof en.trade> = {
   city: 'Ciudad',
   inCity: 'En {{city}}',
   clearFilters: 'Quitar filtros',
+  chat: 'Chat',
   unrated: 'Aún sin valoraciones',
 };

@@ -9,7 +9,6 @@ import { useMe } from '@/contexts/member';
 import { useRestoreUser, useSuspendUser } from '@/hooks/admin';
 import { useFormats } from '@/hooks/use-formats';
 import { toast } from '@/store/toasts';
-import { dotted } from '@/utils/formats';
 import { RecentActions } from '../actions/recent-actions';
 import { openSuspensionPrompt } from '../decision-prompts';
 import { formatMemberName, SuspendedTag } from './member-row';
@@ -33,11 +32,13 @@ export function MemberSheet({ member, overlay }: MemberSheetProps): ReactNode {
       footer={!isOwnAccount && <StatusButton member={member} overlay={overlay} />}
     >
       <View style={styles.account}>
-        <Text variant="detail" tone="muted" selectable>
-          {dotted(
-            member.email,
-            t('admin.members.joined', { date: formats.date(member.created_at) }),
-          )}
+        {member.email !== null && (
+          <Text variant="detail" selectable>
+            {member.email}
+          </Text>
+        )}
+        <Text variant="detail" tone="muted">
+          {t('admin.members.joined', { date: formats.date(member.created_at) })}
         </Text>
         {isSuspended && <SuspendedTag />}
       </View>
@@ -98,5 +99,5 @@ function RestoreButton({ member, overlay }: MemberSheetProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  account: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm },
+  account: { gap: space.xs, paddingHorizontal: space.md, paddingBottom: space.sm },
 });

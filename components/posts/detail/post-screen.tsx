@@ -1,7 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SellerChatButton } from '@/components/marketplace/seller-chat-button';
+import { AuthorChatButton } from '@/components/trade/author-chat-button';
 import { Loaded, Screen, TopBar } from '@/components/ui';
 import { usePost } from '@/hooks/posts';
 import { getDisplayedPost } from '@/utils/posts';
@@ -19,7 +19,7 @@ export function PostScreen(): ReactNode {
   return (
     <Screen>
       <TopBar title={t(post && post.kind !== 'text' ? `posts.kinds.${post.kind}` : 'posts.title')}>
-        {post && <SellerChatButton post={post} />}
+        {post && <AuthorChatButton post={post} />}
       </TopBar>
       <Loaded query={query} skeleton={<ThreadSkeleton />}>
         {(data) => <PostThread key={data.id} post={data} refetchPost={query.refetch} />}
