@@ -31,6 +31,8 @@ const lessonPost = buildPost({
 });
 const comment = buildComment(post, 'Great news');
 const rating = buildRecord({
+  rater_user_id: admin.id,
+  rated_profile_id: venue.id,
   stars: 5,
   text: 'Superb sound',
   author: ownProfile,
