@@ -33,8 +33,7 @@ export function ResultCard({ profile, onPress, action, elevated }: ResultCardPro
   const km = profile.distance_km ?? null;
   const isUnmapped = onPress !== undefined && isPlace(profile.type) && profile.lat === null;
   const pictureSize = useWindowDimensions().width < SMALL_PHONE_WIDTH ? 64 : 88;
-  // A card over the map cannot scroll, so it keeps its compact layout.
-  const isStacked = useIsLargeText() && !elevated;
+  const isStacked = useIsLargeText();
   const maxLines = isStacked ? undefined : 2;
   const cardStyle = [styles.card, elevated && styles.elevated];
 

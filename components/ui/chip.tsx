@@ -40,7 +40,13 @@ export function Chip({
       style={styles.target}
       {...props}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View
+        style={[
+          styles.chip,
+          selected && styles.selected,
+          selected && kind === 'radio' && styles.outlined,
+        ]}
+      >
         {leadingIcon && <Icon name={leadingIcon} size={18} tone={selected ? tone : 'muted'} />}
         <Text variant="label" tone={tone} numberOfLines={isLargeText ? 2 : 1} style={styles.label}>
           {label}
@@ -102,11 +108,15 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12.5,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
     borderRadius: radius.md,
     backgroundColor: colors.container,
   },
   selected: { backgroundColor: colors.primaryContainer },
+  // A radio chip has no tick, and in the light theme its fill alone hardly differs.
+  outlined: { borderColor: colors.primary },
   label: { flexShrink: 1 },
   scroller: { flexGrow: 0, flexShrink: 0 },
   margins: { paddingHorizontal: space.md },

@@ -18,7 +18,7 @@ interface NoticeProps {
 }
 
 /** When the icon and the message would be narrower than this, the action wraps under them. */
-const MIN_BODY_WIDTH = 160;
+const MIN_BODY_WIDTH = 184;
 
 /** A banner within a screen: something to know and, at most, one thing to do about it. */
 export function Notice({ icon, message, look = 'neutral', action, style }: NoticeProps): ReactNode {
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
   },
   body: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  message: { flex: 1, paddingVertical: space.xs },
+  message: { flex: 1, minWidth: 0, paddingVertical: space.xs },
   action: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,

@@ -20,7 +20,11 @@ export function Tile({ label, detail, large, style, children, ...props }: TilePr
   return (
     <Touchable aria-label={dotted(label, detail)} style={[styles.tile, style]} {...props}>
       {children}
-      <LinearGradient colors={SHADE} style={[styles.caption, large && styles.roomy]}>
+      <LinearGradient
+        colors={SHADE}
+        locations={[0, 0.35, 1]}
+        style={[styles.caption, large && styles.roomy]}
+      >
         <Text
           variant={large ? 'title' : 'label'}
           weight="semibold"

@@ -8,6 +8,7 @@ import { FLOATING_SHADOW, radius, space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
 import { useResults } from '@/hooks/discover';
 import { useBackKey } from '@/hooks/use-back-key';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { itemsOf } from '@/utils/pages';
 import { FoundCard } from '../found-card';
 
@@ -25,10 +26,12 @@ export function MapPanel({ search, title, onOpen, onClose }: MapPanelProps): Rea
   const styles = useStyles();
   const results = useResults(search);
   const [first] = itemsOf(results.data);
+  // With large text even one card outgrows the map, and needs the scrolling panel.
+  const isCardOnly = !useIsLargeText() && !title;
   useBackKey(useIsFocused(), onClose);
 
-  if (!title && first) return <FoundCard result={first} onOpen={onOpen} elevated />;
-  if (!title && results.isFetching) return <CardsSkeleton count={1} />;
+  if (isCardOnly && first) return <FoundCard result={first} onOpen={onOpen} elevated />;
+  if (isCardOnly && results.isFetching) return <CardsSkeleton count={1} />;
   return (
     <View style={styles.panel}>
       <View style={styles.head}>

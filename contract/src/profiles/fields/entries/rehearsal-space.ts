@@ -18,7 +18,7 @@ export const REHEARSAL_SPACE_FIELDS = {
     icon: 'hours-24',
     filter: 'yes',
     card: 2,
-    brief: ['24 h', '24 h'],
+    brief: ['24\u00a0h', '24\u00a0h'],
   },
   storage: {
     types: ['rehearsal_space'],
