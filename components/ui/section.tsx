@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { Button, type Action } from './button';
 import { Text } from './text';
 
@@ -12,13 +13,14 @@ interface SectionProps {
 
 /** A titled part of a screen. The title has the screen's margins; the children bring their own. */
 export function Section({ title, action, children }: PropsWithChildren<SectionProps>): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View role="group" aria-label={title} style={styles.section}>
-      <View style={styles.head}>
-        <Text variant="section" role="heading" aria-level={2} style={styles.title}>
+      <View style={isLargeText ? styles.stackedHead : styles.head}>
+        <Text variant="section" role="heading" aria-level={2} style={!isLargeText && styles.title}>
           {title}
         </Text>
-        {action && <Button look="text" {...action} />}
+        {action && <Button look="text" style={isLargeText && styles.stackedAction} {...action} />}
       </View>
       {children}
     </View>
@@ -51,5 +53,7 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
   },
   title: { flex: 1 },
+  stackedHead: { paddingHorizontal: space.md },
+  stackedAction: { alignSelf: 'flex-start', paddingHorizontal: 0 },
   shelf: { gap: 12, paddingHorizontal: space.md },
 });

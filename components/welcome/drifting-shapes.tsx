@@ -28,8 +28,8 @@ const LAYOUTS = {
     plectrum: { scale: 0.42, left: '3%', bottom: '10%' },
   },
   beside: {
-    record: { scale: 0.78, right: '4%', top: '14%' },
-    plectrum: { scale: 0.3, left: '4%', bottom: '12%' },
+    record: { scale: 0.74, right: '4%', top: '10%' },
+    plectrum: { scale: 0.28, left: '3%', bottom: '8%' },
   },
 } as const;
 

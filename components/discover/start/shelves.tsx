@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Bone, Loaded, Shelf, Skeleton, Tag, Tile } from '@/components/ui';
 import { radius, space } from '@/constants/layout';
 import { useShelves } from '@/hooks/discover';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useFormats } from '@/hooks/use-formats';
 import type { Searching } from '@/hooks/use-search';
 import { CardPicture } from '../card-picture';
@@ -43,6 +44,8 @@ export function Shelves({ searching }: { searching: Searching }): ReactNode {
 
 function ShelfTile({ result }: { result: SearchResult }): ReactNode {
   const formats = useFormats();
+  const isLargeText = useIsLargeText();
+
   return (
     <Tile
       label={result.display_name}
@@ -55,7 +58,7 @@ function ShelfTile({ result }: { result: SearchResult }): ReactNode {
         {result.rating_count > 0 && (
           <Tag look="onArtwork" icon="star" label={formats.rating(result.rating_avg)} />
         )}
-        {result.distance_km !== null && !result.approximate && (
+        {result.distance_km !== null && !result.approximate && !isLargeText && (
           <Tag look="onArtwork" label={formats.distance(result.distance_km)} />
         )}
       </View>

@@ -135,6 +135,7 @@ export function BaseLabels({ map, rings, towns, spots, ...layout }: BaseLabelsPr
       <Text
         centered
         numberOfLines={1}
+        allowFontScaling={false}
         style={[
           styles.text,
           kind === 'ring' && styles.ring,
