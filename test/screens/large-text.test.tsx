@@ -2,6 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { openApp } from './open-app';
 
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./mocks/bottom-sheet'));
+
 test.each([
   [1, 'Room for, at least'],
   [2, 'Room for, at least (people)'],
