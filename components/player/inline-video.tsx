@@ -9,7 +9,7 @@ import { useServices } from '@/contexts/services';
 import { useCanPlay } from '@/hooks/use-can-play';
 import { createChunk } from '@/hooks/use-chunk';
 import { usePlayback } from '@/store/playback';
-import { getAspectRatio } from '@/utils/picture-rows';
+import { getAspectRatio, MAX_MEDIA_HEIGHT } from '@/utils/picture-rows';
 import type { Video } from '@/utils/posts';
 import { formatDuration } from '@/utils/tracks';
 
@@ -41,7 +41,7 @@ export function InlineVideo({
   const duration = formatDuration(video.duration_s);
 
   return (
-    <View style={[styles.frame, { aspectRatio }]}>
+    <View style={[styles.frame, { aspectRatio, maxWidth: MAX_MEDIA_HEIGHT * aspectRatio }]}>
       {isActive ? (
         <VideoPlayer url={video.url} viewId={viewId} />
       ) : (
@@ -69,6 +69,7 @@ export function InlineVideo({
 
 const styles = StyleSheet.create({
   frame: {
+    width: '100%',
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.lg,

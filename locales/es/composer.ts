@@ -7,7 +7,7 @@ export const composer: Translated<typeof en.composer> = {
   chooseKind: '¿Qué quieres publicar?',
   groups: {
     share: 'Comparte',
-    advertise: 'Anuncia',
+    advertise: 'Promociona',
   },
   kindHints: {
     concert: 'Una fecha, con su cartel',

@@ -8,7 +8,7 @@ export const posts: Translated<typeof en.posts> = {
     audio: 'Audio',
     text: 'Texto',
     link: 'Enlace',
-    playlist: 'Lista',
+    playlist: 'Playlist',
     offer: 'Oferta',
     concert: 'Concierto',
     lesson: 'Clase',

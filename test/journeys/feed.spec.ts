@@ -95,6 +95,19 @@ test('a playlist is abridged in the feed and complete in Post Detail', async ({ 
   await expect(page.getByRole('link', { name: /Song/ })).toHaveCount(5);
 });
 
+test("a URL in a post's text opens, and the post does not", async ({ people, open, server }) => {
+  const author = await people.member();
+  const url = `${server.url}/app/legal/terms`;
+  await pendingPost(author, 'text', { body: `Read ${url}.` });
+  const page = await open('/', { as: author });
+  const newTab = page.context().waitForEvent('page');
+
+  await page.getByRole('link', { name: url }).click();
+
+  await expect(await newTab).toHaveURL(url);
+  await expect(page.getByRole('heading', { name: 'Tarima' })).toBeVisible();
+});
+
 test('a pending post is marked "In review" and takes no reactions', async ({ people, open }) => {
   const author = await people.member();
   await pendingPost(author, 'text', { body: 'Tour dates soon' });

@@ -7,8 +7,9 @@ import { Fact } from '@/components/trade/fact';
 import { Text } from '@/components/ui';
 import { getVenueClock } from '@/utils/concerts';
 import { dotted } from '@/utils/formats';
+import { MAX_MEDIA_HEIGHT } from '@/utils/picture-rows';
 import { getPictures } from '@/utils/posts';
-import { PostCover } from '../post-cover';
+import { POSTER_ASPECT_RATIO, PostCover } from '../post-cover';
 import { PostPictures } from '../post-pictures';
 import type { PostContentProps } from '../post-props';
 import { PostText } from '../post-text';
@@ -25,7 +26,7 @@ export function ConcertContent({ post, expanded }: PostContentProps): ReactNode 
       {expanded ? (
         <PostPictures pictures={getPictures(post)} expanded />
       ) : (
-        <PostCover post={post} size="medium" />
+        <PostCover post={post} size="medium" style={styles.poster} />
       )}
       <View style={styles.summary}>
         <DateBlock concert={concert} />
@@ -52,6 +53,7 @@ export function ConcertContent({ post, expanded }: PostContentProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
+  poster: { width: '100%', maxWidth: MAX_MEDIA_HEIGHT * POSTER_ASPECT_RATIO },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   details: { flex: 1, gap: 2 },
   facts: { gap: 6 },

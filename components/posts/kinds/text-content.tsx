@@ -1,6 +1,5 @@
 import { textLength } from '@tarima/contract';
 import type { ReactNode } from 'react';
-import { Text } from '@/components/ui';
 import type { PostContentProps } from '../post-props';
 import { PostText } from '../post-text';
 
@@ -8,12 +7,6 @@ const MAX_LARGE_TEXT_LENGTH = 140;
 
 /** A short paragraph is set large, so that it is not lost between pictures. */
 export function TextContent({ post, expanded }: PostContentProps): ReactNode {
-  if (textLength(post.body) > MAX_LARGE_TEXT_LENGTH || post.body.includes('\n')) {
-    return <PostText post={post} expanded={expanded} />;
-  }
-  return (
-    <Text variant="title" weight="medium" selectable={expanded}>
-      {post.body}
-    </Text>
-  );
+  const isShort = textLength(post.body) <= MAX_LARGE_TEXT_LENGTH && !post.body.includes('\n');
+  return <PostText post={post} expanded={expanded} large={isShort} />;
 }
