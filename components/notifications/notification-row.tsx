@@ -1,10 +1,10 @@
 import type { AppNotification } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { PostThumbnail } from '@/components/posts/post-thumbnail';
 import { Avatar, IconDisc, Text, Touchable } from '@/components/ui';
-import { radius, space } from '@/constants/layout';
+import { radius, SMALL_PHONE_WIDTH, space } from '@/constants/layout';
 import { NOTIFICATION_STYLES } from '@/constants/notifications';
 import { themedStyles } from '@/contexts/theme';
 import { useFormats } from '@/hooks/use-formats';
@@ -61,6 +61,8 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   const { title, body } = describeNotification(notification, t);
   const { read, post, created_at } = notification;
   const age = useFormats().ago(created_at);
+  const { width, fontScale } = useWindowDimensions();
+  const isWideEnough = width / fontScale >= SMALL_PHONE_WIDTH;
 
   return (
     <Touchable
@@ -83,7 +85,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
           </Text>
         </View>
       </View>
-      {post && <PostThumbnail post={post} size={PICTURE_SIZE} />}
+      {post && isWideEnough && <PostThumbnail post={post} size={PICTURE_SIZE} />}
     </Touchable>
   );
 }

@@ -1,13 +1,16 @@
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Tag, Text, Touchable } from '@/components/ui';
-import { space, TOUCH_TARGET } from '@/constants/layout';
+import { TOUCH_TARGET } from '@/constants/layout';
 import { useFormats } from '@/hooks/use-formats';
+import { formatShortAge } from '@/utils/short-age';
 import type { PostProps } from './post-props';
 
 /** Who posted, as which type of profile, and when. Leads to the profile. */
 export function PostAuthor({ post }: PostProps): ReactNode {
+  const { t } = useTranslation();
   const formats = useFormats();
   const { author } = post;
   return (
@@ -20,7 +23,7 @@ export function PostAuthor({ post }: PostProps): ReactNode {
         <View style={styles.details}>
           <Tag look="tonal" label={formats.type(author.type)} style={styles.typeBadge} />
           <Text variant="caption" weight="regular" tone="muted">
-            {formats.ago(post.published_at ?? post.created_at)}
+            {formatShortAge(post.published_at ?? post.created_at, t, formats)}
           </Text>
         </View>
       </View>
@@ -42,6 +45,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', justifyContent: 'space-between', marginRight: -12 },
   row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
   texts: { flexShrink: 1 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   typeBadge: { paddingVertical: 1, paddingHorizontal: 6 },
 });

@@ -14,6 +14,12 @@ export const posts = {
   title: 'Post',
   byAuthor: 'Post by {{name}}',
   open: 'Open post',
+  age: {
+    now: 'now',
+    minute: '{{amount}} min',
+    hour: '{{amount}} h',
+    day: '{{amount}} d',
+  },
   status: {
     pending: 'In review',
     rejected: 'Not approved',

@@ -100,7 +100,7 @@ export const composer: Translated<typeof en.composer> = {
     address: 'Dirección',
     date: 'Fecha',
     time: 'Hora',
-    timeHint: 'Hora de la sala',
+    timeHint: 'Hora local de la sala',
     tickets: 'Enlace a las entradas (opcional)',
     ticketsExample: 'example.org/entradas',
   },

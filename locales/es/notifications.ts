@@ -44,7 +44,7 @@ export const notifications: Translated<typeof en.notifications> = {
     team: 'Del equipo de Tarima',
   },
   permission: {
-    offer: 'Recibe respuestas y reacciones en este dispositivo.',
+    offer: 'Recibe avisos en este dispositivo.',
     turnOn: 'Activar',
     blockedInBrowser: 'Permite las notificaciones de este sitio en los ajustes del navegador',
   },

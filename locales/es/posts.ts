@@ -17,6 +17,12 @@ export const posts: Translated<typeof en.posts> = {
   title: 'Publicación',
   byAuthor: 'Publicación de {{name}}',
   open: 'Abrir publicación',
+  age: {
+    now: 'ahora',
+    minute: '{{amount}} min',
+    hour: '{{amount}} h',
+    day: '{{amount}} d',
+  },
   status: {
     pending: 'En revisión',
     rejected: 'No aprobada',

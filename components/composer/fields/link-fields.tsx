@@ -2,11 +2,12 @@ import { LINK_TITLE_LIMIT, PLAYLIST_LINKS } from '@tarima/contract';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { LINK_INPUT } from '@/components/form/link-input';
 import { TextField } from '@/components/form/text-field';
 import { Button, Card, Text } from '@/components/ui';
 import { space } from '@/constants/layout';
+import { themedStyles } from '@/contexts/theme';
 import { usePostForm } from '@/hooks/use-post-form';
 import { ItemMenuButton } from './item-menu';
 
@@ -35,6 +36,7 @@ export function LinkFields({ index }: { index: number }): ReactNode {
 export function PlaylistFields(): ReactNode {
   const { t } = useTranslation();
   const { control } = usePostForm();
+  const styles = useStyles();
   const { fields, append, move, remove } = useFieldArray({ control, name: 'links' });
   const list = { count: fields.length, move, remove };
   return (
@@ -65,9 +67,16 @@ export function PlaylistFields(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   tracks: { gap: space.sm },
-  track: { padding: 12, paddingTop: space.xs },
-  header: { minHeight: 48, flexDirection: 'row', alignItems: 'center', marginBottom: -space.sm },
+  track: {
+    gap: 12,
+    padding: 12,
+    paddingTop: space.xs,
+    borderWidth: 1,
+    borderColor: colors.containerHigh,
+    backgroundColor: colors.background,
+  },
+  header: { minHeight: 48, flexDirection: 'row', alignItems: 'center', marginBottom: -12 },
   name: { flex: 1, paddingHorizontal: space.xs },
-});
+}));

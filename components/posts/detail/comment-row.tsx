@@ -8,6 +8,7 @@ import { Avatar, IconButton, Text, Touchable } from '@/components/ui';
 import { space, TOUCH_TARGET } from '@/constants/layout';
 import { useMe } from '@/contexts/member';
 import { useFormats } from '@/hooks/use-formats';
+import { formatShortAge } from '@/utils/short-age';
 
 interface CommentRowProps {
   comment: Comment;
@@ -45,7 +46,7 @@ export function CommentRow({ comment, onDelete }: CommentRowProps): ReactNode {
             {author.display_name}
           </Text>
           <Text variant="caption" weight="regular" tone="muted">
-            {formats.ago(comment.created_at)}
+            {formatShortAge(comment.created_at, t, formats)}
           </Text>
         </View>
         <Text selectable>{comment.body}</Text>

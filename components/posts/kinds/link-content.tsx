@@ -29,16 +29,16 @@ export function LinkContent({ post, expanded }: PostContentProps): ReactNode {
             />
           )}
           <View style={styles.caption}>
-            {!cover && <IconDisc icon="link" look="tonal" />}
+            {!cover && <IconDisc icon="open-in-new" look="tonal" />}
             <View style={styles.texts}>
-              <Text variant="subtitle" numberOfLines={expanded ? undefined : 2}>
+              <Text variant="subtitle" numberOfLines={expanded ? undefined : 3}>
                 {link.title || linkHost(link.url)}
               </Text>
               <Text variant="detail" tone="muted" numberOfLines={expanded ? 3 : 1}>
                 {expanded || !link.title ? link.url : linkHost(link.url)}
               </Text>
             </View>
-            <Icon name="open-in-new" size={20} tone="muted" />
+            {cover && <Icon name="open-in-new" size={20} tone="muted" />}
           </View>
         </Touchable>
       )}
