@@ -7,6 +7,7 @@ import { Avatar, IconDisc, Text, Touchable } from '@/components/ui';
 import { radius, SMALL_PHONE_WIDTH, space } from '@/constants/layout';
 import { NOTIFICATION_STYLES } from '@/constants/notifications';
 import { themedStyles } from '@/contexts/theme';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useFormats } from '@/hooks/use-formats';
 import { dotted } from '@/utils/formats';
 import { describeNotification, formatActors } from '@/utils/notifications';
@@ -61,8 +62,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   const { title, body } = describeNotification(notification, t);
   const { read, post, created_at } = notification;
   const age = useFormats().ago(created_at);
-  const { width, fontScale } = useWindowDimensions();
-  const isWideEnough = width / fontScale >= SMALL_PHONE_WIDTH;
+  const isWideEnough = useWindowDimensions().width / useFontScale() >= SMALL_PHONE_WIDTH;
 
   return (
     <Touchable

@@ -41,7 +41,7 @@ export const notifications = {
     team: 'From the Tarima team',
   },
   permission: {
-    offer: 'Get replies and reactions on this device.',
+    offer: 'Get notified on this device.',
     turnOn: 'Turn on',
     blockedInBrowser: "Allow notifications for this site in your browser's settings",
   },

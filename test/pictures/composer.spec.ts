@@ -45,7 +45,7 @@ test('a listing', async ({ open, people, picture, t }) => {
 
   await textbox(page, t('composer.listing.price')).fill('35');
   await radio(page, t('composer.listing.periods.day')).click();
-  await button(page, t('composer.submitAndAdd')).scrollIntoViewIfNeeded();
+  await textbox(page, t('composer.body.description')).scrollIntoViewIfNeeded();
   await picture(page, 'composer-listing-end');
 
   await button(page, t('composer.preview')).click();
