@@ -3,13 +3,14 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FormBody } from '@/components/form/form-body';
 import { FormFailure } from '@/components/form/form-failure';
 import { Button, Screen, TopBar } from '@/components/ui';
 import { space } from '@/constants/layout';
 import { useIsPicking } from '@/hooks/use-attachment-picker';
 import { submitWith } from '@/hooks/use-checked-form';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useOnline } from '@/hooks/use-online';
 import { applyValues, useDraftForm } from '@/hooks/use-post-form';
 import { goBack } from '@/services/navigation';
@@ -40,7 +41,7 @@ interface DraftFormProps {
 
 function DraftForm({ draft, onNextDraft }: DraftFormProps): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isOnline = useOnline();
   const isPicking = useIsPicking(draft.id);
   const [isQueued, setQueued] = useState(false);

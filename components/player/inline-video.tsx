@@ -70,6 +70,7 @@ export function InlineVideo({
 const styles = StyleSheet.create({
   frame: {
     width: '100%',
+    alignSelf: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.lg,

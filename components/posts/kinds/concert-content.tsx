@@ -53,7 +53,7 @@ export function ConcertContent({ post, expanded }: PostContentProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  poster: { width: '100%', maxWidth: MAX_MEDIA_HEIGHT * POSTER_ASPECT_RATIO },
+  poster: { width: '100%', maxWidth: MAX_MEDIA_HEIGHT * POSTER_ASPECT_RATIO, alignSelf: 'center' },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   details: { flex: 1, gap: 2 },
   facts: { gap: 6 },
