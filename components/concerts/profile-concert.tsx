@@ -6,6 +6,7 @@ import { PostCover } from '@/components/posts/post-cover';
 import { PostLink } from '@/components/posts/post-link';
 import { IconButton, Text } from '@/components/ui';
 import { radius, space } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useFormats } from '@/hooks/use-formats';
 import { useOverlay } from '@/hooks/use-overlay';
 import { getVenueClock } from '@/utils/concerts';
@@ -16,6 +17,7 @@ import { UnlinkVenueDialog, useIsVenueOwner } from './unlink-venue';
 /** A date on a profile. On the author's profile it names the venue, and on the venue's the author. */
 export function ProfileConcert({ post, profileId }: { post: Post; profileId: string }): ReactNode {
   const formats = useFormats();
+  const isLargeText = useIsLargeText();
   const { concert, author } = post;
   const isVenueOwner = useIsVenueOwner(concert);
   if (!concert) return null;
@@ -36,7 +38,7 @@ export function ProfileConcert({ post, profileId }: { post: Post; profileId: str
           </Text>
           <ConcertStatusTag concert={concert} />
         </View>
-        <PostCover post={post} size="small" style={styles.poster} />
+        {!isLargeText && <PostCover post={post} size="small" style={styles.poster} />}
       </PostLink>
       {isHosted && isVenueOwner && <UnlinkButton key={post.id} postId={post.id} />}
     </View>

@@ -15,7 +15,7 @@ interface FactProps {
 
 /** A detail of a post, after a small icon. */
 export function Fact({ icon, text, tone = 'muted', numberOfLines }: FactProps): ReactNode {
-  const lineHeight = TEXT_STYLES.detail.lineHeight * Math.min(2, useFontScale());
+  const lineHeight = TEXT_STYLES.detail.lineHeight * useFontScale();
   return (
     <View style={styles.fact}>
       <View style={[styles.icon, { height: lineHeight }]}>

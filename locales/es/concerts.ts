@@ -29,8 +29,8 @@ export const concerts: Translated<typeof en.concerts> = {
   },
   tickets: 'Entradas',
   addToCalendar: 'Añadir al calendario',
-  directions: 'Ver en un mapa',
-  venueProfile: 'Perfil de la sala',
+  directions: 'Ver el mapa',
+  venueProfile: 'Ver la sala',
   newDate: 'Añadir otra fecha',
   cancel: {
     action: 'Cancelar concierto',

@@ -30,6 +30,7 @@ test('chats and threads', async ({ people, open, picture, t }) => {
   await textbox(page, t('report.ownWords')).fill(
     'Me pide una señal por adelantado y no quiere quedar en persona.',
   );
+  await expect(page.getByRole('dialog')).toHaveCount(1);
   await picture(page, 'report');
   await button(page, t('common.close')).click();
   await expect(button(page, t('common.keepEditing'))).toBeVisible();
