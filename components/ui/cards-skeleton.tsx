@@ -4,16 +4,11 @@ import { radius, space } from '@/constants/layout';
 import { Card } from './card';
 import { Bone, Skeleton } from './skeleton';
 
-interface CardsSkeletonProps {
-  count?: number;
-  height?: number;
-}
-
-export function CardsSkeleton({ count = 4, height = 142 }: CardsSkeletonProps): ReactNode {
+export function CardsSkeleton({ count = 4 }: { count?: number }): ReactNode {
   return (
     <Skeleton style={styles.cards}>
       {Array.from({ length: count }, (_, index) => (
-        <Card key={index} style={[styles.card, { height }]}>
+        <Card key={index} style={styles.card}>
           <Bone width={88} height={88} borderRadius={radius.lg} />
           <View style={styles.lines}>
             <Bone width="70%" height={18} />
@@ -29,6 +24,6 @@ export function CardsSkeleton({ count = 4, height = 142 }: CardsSkeletonProps): 
 
 const styles = StyleSheet.create({
   cards: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.xs },
-  card: { flexDirection: 'row', gap: 12, padding: 12 },
+  card: { height: 142, flexDirection: 'row', gap: 12, padding: 12 },
   lines: { flex: 1, gap: 10, paddingTop: 2 },
 });
