@@ -18,7 +18,7 @@ export const marketplace = {
   oneCurrency: 'Only prices in {{currency}} are compared',
   changeCurrency: 'Change',
   empty: 'Nothing for sale yet',
-  emptyHint: 'List an instrument or an accessory for free. Others see it once it is approved.',
+  emptyHint: 'Listing is free. Others see an item once it is approved.',
   noMatch: 'No items match',
   noMatchHint: 'Try other words, or fewer filters.',
   messageSeller: 'Message seller',

@@ -21,7 +21,7 @@ export const marketplace: Translated<typeof en.marketplace> = {
   oneCurrency: 'Solo se comparan precios en {{currency}}',
   changeCurrency: 'Cambiar',
   empty: 'Aún no hay nada en venta',
-  emptyHint: 'Publica gratis un instrumento o un accesorio. Los demás lo verán cuando se apruebe.',
+  emptyHint: 'Publicar es gratis. Los anuncios se ven cuando se aprueban.',
   noMatch: 'Ningún artículo coincide',
   noMatchHint: 'Prueba con otras palabras o con menos filtros.',
   messageSeller: 'Escribir al vendedor',
