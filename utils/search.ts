@@ -13,6 +13,7 @@ import {
   type ProfileType,
   type Recognised,
   type Search,
+  type Weekday,
 } from '@tarima/contract';
 import dayjs from 'dayjs';
 import { without, type Params, type ParamsOf } from './params';
@@ -30,11 +31,17 @@ export const OPEN_PARAMS = ['open_now', 'open_day', 'open_time'] as const;
 /** Most who look for a room or a stage want it for the evening. */
 export const EVENING_TIME = '21:00';
 
+/** The seven weekdays, starting with that of `date`. */
+export function listWeekdaysFrom(date: Date): Weekday[] {
+  const index = (date.getDay() + 6) % 7;
+  return [...WEEKDAYS.slice(index), ...WEEKDAYS.slice(0, index)];
+}
+
 /** Open today at `EVENING_TIME` or, from then until the night ends, open now. */
 export function getTonightParams(now: Date): Params {
   const eveningDate = dayjs(tonight(now).from).format('YYYY-MM-DD');
   if (!dayjs(now).isBefore(`${eveningDate}T${EVENING_TIME}`)) return { open_now: true };
-  return { open_day: WEEKDAYS[(now.getDay() + 6) % 7], open_time: EVENING_TIME };
+  return { open_day: listWeekdaysFrom(now)[0], open_time: EVENING_TIME };
 }
 
 /** A town to be near changes the start page, but is no search yet. */

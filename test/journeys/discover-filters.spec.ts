@@ -58,6 +58,25 @@ test('a room for five with drums, under €15 an hour, open at nine tonight, nea
   await expectMarkers(page, ['Redoble', 'Trasnoche']);
 });
 
+test('the Tonight chip sets and clears the filter on opening hours', async ({
+  people,
+  newDevice,
+}) => {
+  await addPlaces(people, 'rehearsal_space', {
+    Madrugador: space(1, [room()], '20:00'),
+    Redoble: space(2, [room()]),
+  });
+  const device = await newDevice({ as: await people.member(), position: SOL });
+  await device.clock.setSystemTime('2099-04-01T10:00:00Z');
+  const page = await device.newPage();
+  await page.goto('/app/discover?type=rehearsal_space');
+
+  await page.getByRole('checkbox', { name: 'Tonight', checked: false }).click();
+  await expectCards(page, ['Redoble']);
+  await page.getByRole('checkbox', { name: 'Tonight', checked: true }).click();
+  await expectCards(page, ['Madrugador', 'Redoble']);
+});
+
 test('venues for 200 to 400 with a PA near Bilbao', async ({ people, open }) => {
   const venue = (km, capacity, house_pa) => ({
     city: 'Bilbao',

@@ -49,7 +49,7 @@ test('a band finds a room for tonight and writes to venues in three cities', asy
 
   await tab(page, t('tabs.discover')).click();
   await button(page, t('discover.tiles.rehearsal_space')).click();
-  await button(page, t('discover.filters.tonight')).click();
+  await checkbox(page, t('discover.filters.tonight')).click();
   await expectCards(page, ['Redoble']);
   await openThread(page, 'Redoble');
   await sendText(page, roomRequest);

@@ -2,19 +2,15 @@ import { WEEKDAYS, type Weekday } from '@tarima/contract';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isActive, textIn, type Filter, type Filtering } from '@/components/filters';
+import { textIn, type Filter, type Filtering } from '@/components/filters';
 import { ChoiceChips } from '@/components/form/choice-chips';
 import { DateTimePicker } from '@/components/form/date-time-picker';
 import { Chip } from '@/components/ui';
 import { useFormats } from '@/hooks/use-formats';
+import { useMinute } from '@/hooks/use-minute';
 import { capitalizeText, formatsFor } from '@/utils/formats';
 import { without, type Params } from '@/utils/params';
-import { EVENING_TIME, getTonightParams, OPEN_PARAMS } from '@/utils/search';
-
-function weekFromToday(): Weekday[] {
-  const sinceMonday = (new Date().getDay() + 6) % 7;
-  return [...WEEKDAYS.slice(sinceMonday), ...WEEKDAYS.slice(0, sinceMonday)];
-}
+import { EVENING_TIME, getTonightParams, listWeekdaysFrom, OPEN_PARAMS } from '@/utils/search';
 
 function dayIn(values: Params): Weekday | undefined {
   return WEEKDAYS.find((day) => day === values.open_day);
@@ -23,7 +19,7 @@ function dayIn(values: Params): Weekday | undefined {
 function OpenControl({ values, onChange }: Filtering): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
-  const week = weekFromToday();
+  const week = listWeekdaysFrom(new Date());
   const day = dayIn(values);
   const ways = { now: { open_now: true }, later: { open_day: week[0], open_time: EVENING_TIME } };
 
@@ -74,7 +70,7 @@ export function openFilter(t: TFunction): Filter {
       const day = dayIn(values);
       const time = textIn(values, 'open_time');
       if (!day || !time) return t(`discover.filters.${values.open_now ? 'openNow' : 'anyTime'}`);
-      if (day === weekFromToday()[0]) return t('discover.filters.openToday', { time });
+      if (day === listWeekdaysFrom(new Date())[0]) return t('discover.filters.openToday', { time });
       return t('discover.filters.openOn', { day: formatsFor(language).weekday(day), time });
     },
     control: (filtering) => <OpenControl {...filtering} />,
@@ -84,11 +80,16 @@ export function openFilter(t: TFunction): Filter {
 /** Sets the open filter in one tap, for rehearsal spaces, which are sought at short notice. */
 export function TonightChip({ values, onChange }: Filtering): ReactNode {
   const { t } = useTranslation();
-  if (values.type !== 'rehearsal_space' || isActive(openFilter(t), values)) return null;
+  const params = getTonightParams(useMinute());
+  if (values.type !== 'rehearsal_space') return null;
+
+  const isSelected = OPEN_PARAMS.every((name) => values[name] === params[name]);
   return (
     <Chip
+      kind="checkbox"
       label={t('discover.filters.tonight')}
-      onPress={() => onChange(getTonightParams(new Date()))}
+      selected={isSelected}
+      onPress={() => onChange({ ...without(OPEN_PARAMS), ...(!isSelected && params) })}
     />
   );
 }
