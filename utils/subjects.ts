@@ -7,7 +7,7 @@ export const POPULAR_SUBJECTS: readonly { id: keyof typeof SUBJECTS; icon: IconN
   { id: 'piano', icon: 'piano' },
   { id: 'vocals', icon: 'microphone-variant' },
   { id: 'music_theory', icon: 'music-clef-treble' },
-  { id: 'drums', icon: 'album' },
+  { id: 'drums', icon: 'metronome' },
   { id: 'saxophone', icon: 'saxophone' },
   { id: 'bass', icon: 'guitar-electric' },
   { id: 'violin', icon: 'violin' },
