@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Tag, Text, Touchable } from '@/components/ui';
 import { TOUCH_TARGET } from '@/constants/layout';
 import { useFormats } from '@/hooks/use-formats';
+import { useLanguage } from '@/hooks/use-language';
 import { formatShortAge } from '@/utils/short-age';
 import type { PostProps } from './post-props';
 
@@ -12,6 +13,7 @@ import type { PostProps } from './post-props';
 export function PostAuthor({ post }: PostProps): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
+  const language = useLanguage();
   const { author } = post;
   return (
     <Touchable role="link" onPress={() => router.push(`/profile/${author.id}`)} style={styles.row}>
@@ -23,7 +25,7 @@ export function PostAuthor({ post }: PostProps): ReactNode {
         <View style={styles.details}>
           <Tag look="tonal" label={formats.type(author.type)} style={styles.typeBadge} />
           <Text variant="caption" weight="regular" tone="muted">
-            {formatShortAge(post.published_at ?? post.created_at, t, formats)}
+            {formatShortAge(post.published_at ?? post.created_at, t, language)}
           </Text>
         </View>
       </View>

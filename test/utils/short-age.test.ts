@@ -1,6 +1,5 @@
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { i18n, loadLanguage } from '@/locales/i18n';
-import { formatsFor } from '@/utils/formats';
 import { formatShortAge } from '@/utils/short-age';
 
 beforeAll(async () => {
@@ -18,5 +17,5 @@ test.each([
   ['2027-01-13T12:00', '13 Jan'],
   ['2026-12-31T12:00', '31 Dec 2026'],
 ])('at noon on 20 January 2027, %s is "%s"', (timestamp, expected) => {
-  expect(formatShortAge(timestamp, i18n.getFixedT('en'), formatsFor('en'))).toBe(expected);
+  expect(formatShortAge(timestamp, i18n.getFixedT('en'), 'en')).toBe(expected);
 });

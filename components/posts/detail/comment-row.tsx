@@ -7,7 +7,7 @@ import { useReportAction } from '@/components/report/use-report-action';
 import { Avatar, IconButton, Text, Touchable } from '@/components/ui';
 import { space, TOUCH_TARGET } from '@/constants/layout';
 import { useMe } from '@/contexts/member';
-import { useFormats } from '@/hooks/use-formats';
+import { useLanguage } from '@/hooks/use-language';
 import { formatShortAge } from '@/utils/short-age';
 
 interface CommentRowProps {
@@ -17,7 +17,7 @@ interface CommentRowProps {
 
 export function CommentRow({ comment, onDelete }: CommentRowProps): ReactNode {
   const { t } = useTranslation();
-  const formats = useFormats();
+  const language = useLanguage();
   const { id, author } = comment;
   const isOwn = useMe().user.id === author.user_id;
   const reportAction = useReportAction('comment', id);
@@ -46,7 +46,7 @@ export function CommentRow({ comment, onDelete }: CommentRowProps): ReactNode {
             {author.display_name}
           </Text>
           <Text variant="caption" weight="regular" tone="muted">
-            {formatShortAge(comment.created_at, t, formats)}
+            {formatShortAge(comment.created_at, t, language)}
           </Text>
         </View>
         <Text selectable>{comment.body}</Text>
