@@ -12,6 +12,7 @@ import { choiceFilter, priceFilter, type Filter, type Filtering } from '@/compon
 import { CatalogFilters } from '@/components/trade/catalog-filters';
 import { Chip, ChoiceSheet } from '@/components/ui';
 import { useOverlay } from '@/hooks/use-overlay';
+import type { Params } from '@/utils/params';
 import type { ListingFilters } from '@/utils/trade-filters';
 import { CurrencyNotice } from './currency-notice';
 
@@ -82,12 +83,17 @@ export function ListingFilterBar({ values, onChange, currency }: ListingFilterBa
   const { t } = useTranslation();
   const sortSheet = useOverlay();
   const { sort = 'newest' } = values;
+
+  function changeFilters(changes: Params): void {
+    onChange(changes.deal === 'sale' ? { ...changes, rent_period: undefined } : changes);
+  }
+
   return (
     <>
       <CatalogFilters
         filters={createFilters(t, values, currency)}
         values={values}
-        onChange={onChange}
+        onChange={changeFilters}
       >
         <Chip
           kind="menu"

@@ -80,6 +80,18 @@ test('rentals are compared by price within one rent period', async ({ people, op
   await expectCards(page, ['Cello', 'Piano']);
 });
 
+test('choosing "For sale" drops the rent period', async ({ people, open }) => {
+  await publishListings(people, await people.member(), { Amplifier: { price: '100' } });
+  const page = await open('/marketplace?deal=rent&rent_period=day', { as: await people.member() });
+
+  await button(page, 'Filters • 2').click();
+  const sheet = page.getByRole('dialog', { name: 'Filters' });
+  await radio(sheet, 'For sale').click();
+  await button(sheet, 'Show results').click();
+
+  await expectCards(page, ['Amplifier']);
+});
+
 test('prices are sorted as numbers, within one currency', async ({ people, open }) => {
   await publishListings(people, await people.member(), {
     Amplifier: { price: '100' },
