@@ -3,7 +3,7 @@ import type { Picture } from '@tarima/contract';
 /** Beyond these aspect ratios a picture is cropped, so that one post cannot fill the feed. */
 const RATIO_LIMITS = { abridged: { min: 0.8, max: 2 }, expanded: { min: 0.5, max: 3 } };
 
-/** Keeps a poster or a video within the height of a wide window. Phones stay below it. */
+/** Keeps a row of pictures, a poster or a video within the height of a wide window. */
 export const MAX_MEDIA_HEIGHT = 520;
 
 interface PictureRow {

@@ -6,7 +6,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Photo, Tag, Touchable } from '@/components/ui';
 import { PictureViewer } from '@/components/viewer/picture-viewer';
 import { radius, space } from '@/constants/layout';
-import { buildPictureRows } from '@/utils/picture-rows';
+import { buildPictureRows, MAX_MEDIA_HEIGHT } from '@/utils/picture-rows';
 
 const ABRIDGED_PICTURE_COUNT = 4;
 
@@ -23,9 +23,11 @@ export function PostPictures({ pictures, expanded = false }: PostPicturesProps):
 
   const visiblePictures = expanded ? pictures : pictures.slice(0, ABRIDGED_PICTURE_COUNT);
   const hiddenCount = pictures.length - visiblePictures.length;
+  const rows = buildPictureRows(visiblePictures, expanded);
+  const maxWidth = MAX_MEDIA_HEIGHT * Math.min(...rows.map(({ aspectRatio }) => aspectRatio));
   return (
-    <View style={styles.frame}>
-      {buildPictureRows(visiblePictures, expanded).map((row, rowIndex) => (
+    <View style={[styles.frame, { maxWidth }]}>
+      {rows.map((row, rowIndex) => (
         <View key={rowIndex} style={[styles.row, { aspectRatio: row.aspectRatio }]}>
           {row.cells.map(({ picture, index, widthShare }) => (
             <Touchable
@@ -51,7 +53,13 @@ export function PostPictures({ pictures, expanded = false }: PostPicturesProps):
 }
 
 const styles = StyleSheet.create({
-  frame: { gap: 2, overflow: 'hidden', borderRadius: radius.lg },
+  frame: {
+    width: '100%',
+    alignSelf: 'center',
+    gap: 2,
+    overflow: 'hidden',
+    borderRadius: radius.lg,
+  },
   row: { width: '100%', flexDirection: 'row', gap: 2 },
   count: { position: 'absolute', right: space.sm, bottom: space.sm, pointerEvents: 'none' },
 });
