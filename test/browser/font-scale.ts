@@ -35,8 +35,29 @@ function scaleFonts(fontScale) {
   new MutationObserver(scaleNewElements).observe(document.body, { subtree: true, childList: true });
 }
 
-/**
- * Multiplies font sizes and line heights as a phone's text size setting does.
- * `useWindowDimensions().fontScale` stays 1, since react-native-web has it as a constant.
- */
-export const emulateFontScale = (page, fontScale) => page.evaluate(scaleFonts, fontScale);
+/** Runs in the page. react-native-web always reports 1, so this sets each `useWindowDimensions`. */
+function setReportedFontScale(fontScale) {
+  let updateCount = 0;
+
+  function updateFiber(fiber) {
+    for (let hook = fiber.memoizedState; hook; hook = hook.next) {
+      if (!hook.queue || !hook.memoizedState?.fontScale) continue;
+      // Components that mount later start from this same object.
+      hook.memoizedState.fontScale = fontScale;
+      hook.queue.dispatch({ ...hook.memoizedState });
+      updateCount += 1;
+    }
+    for (let child = fiber.child; child; child = child.sibling) updateFiber(child);
+  }
+
+  const root = document.getElementById('root');
+  const containerKey = Object.keys(root).find((key) => key.startsWith('__reactContainer$'));
+  updateFiber(root[containerKey].stateNode.current);
+  if (updateCount === 0) throw new Error('No component calls useWindowDimensions.');
+}
+
+/** Scales text and reports the factor to layouts, as a phone's text size setting does. */
+export async function emulateFontScale(page, fontScale) {
+  await page.evaluate(setReportedFontScale, fontScale);
+  await page.evaluate(scaleFonts, fontScale);
+}
