@@ -90,8 +90,12 @@ test('an unsent picture is shown and sent after a restart', async ({ pair, open,
   await pickFromLibrary(page, 'Send a photo', await createJpegFile({ width: 640, height: 480 }));
   await expect(button(page, 'Retry')).toBeVisible();
 
+  const retryResponse = page.waitForResponse('**/media');
   await page.reload();
   await expect(page.getByAltText('Photo')).toHaveJSProperty('naturalWidth', 640);
+  // A reload during the automatic retry can abort it with a non-transient failure.
+  await retryResponse;
+  await expect(button(page, 'Retry')).toBeVisible();
   await page.unroute('**/media');
   await page.reload();
 
