@@ -12,7 +12,7 @@ export const posts = defineFeature(postRoutes, {
   entities: [PostRow, PostMediaRow, OfferRow],
   handlers: (context) => ({
     createPost: async ({ caller, body, once }) => {
-      const id = await once((tx) => createPost(tx, context.pool, caller, body));
+      const id = await once((tx) => createPost(tx, caller, body));
       return loadPost(context, caller, id);
     },
     getPost: ({ caller, params }) => loadPost(context, caller, params.id),

@@ -2,6 +2,7 @@ import { townRoutes } from '@tarima/contract';
 import { defineFeature } from '../feature';
 import { found } from '../refusal';
 import { findDistricts } from './districts';
+import { findTown } from './find-towns';
 import { findLargestTowns } from './largest-towns';
 import { nearestTown } from './nearest-town';
 import { presentTown } from './present';
@@ -26,6 +27,6 @@ export const towns = defineFeature(townRoutes, {
       ]);
       return { items: lists.flat() };
     },
-    getTown: async ({ params }) => presentTown(found(await db.findOneBy(TownRow, params))),
+    getTown: async ({ params }) => presentTown(found(await findTown(pool, params.id))),
   }),
 });
